@@ -1,0 +1,82 @@
+import { View } from 'react-native';
+
+import {
+  createThemedStyles,
+  radius,
+  spacing,
+  toneColorNames,
+  useToneColors,
+  type IconName,
+  type Tone,
+} from '../../theme';
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+  secondaryAction?: Action;
+};
+
+export function EmptyState({ icon, title, message, tone = 'primary', action, secondaryAction }: Props) {
+  const styles = useStyles();
+  const { background } = useToneColors(tone);
+
+  return (
+    <Stack gap="sm" style={styles.container}>
+      <View style={[styles.circle, { backgroundColor: background }]}>
+        <View style={styles.tile}>
+          <Icon name={icon} size={40} color={toneColorNames[tone].foreground} />
+        </View>
+      </View>
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {(action || secondaryAction) && (
+        <Stack gap="sm" style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  circle: {
+    width: 132,
+    height: 132,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.md,
+    borderRadius: radius.pill,
+  },
+  tile: {
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: '0 8px 20px rgba(20, 23, 43, 0.12)',
+    transform: [{ rotate: '-6deg' }],
+  },
+  actions: { width: '100%', maxWidth: 260, marginTop: spacing.lg },
+}));

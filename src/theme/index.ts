@@ -1,0 +1,5 @@
+export * from './FontScaleProvider';
+export * from './icons';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './tones';
