@@ -55,6 +55,8 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  italic: 'Inter_400Regular_Italic',
+  boldItalic: 'Inter_700Bold_Italic',
 };
 
 export const typography = {
