@@ -1,0 +1,3 @@
+import type { SeedContext } from './seedContext.js';
+
+export async function seedAttempts(_context: SeedContext): Promise<void> {}

@@ -1,0 +1,215 @@
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"member_id" uuid,
+	"code_verified_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"failure_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "exam_assignments" (
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"extra_time_min" integer DEFAULT 0 NOT NULL,
+	"extra_attempt_count" integer DEFAULT 0 NOT NULL,
+	"is_proctoring_waived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "exam_assignments_exam_id_member_id_pk" PRIMARY KEY("exam_id","member_id"),
+	CONSTRAINT "exam_assignments_institute_unique" UNIQUE("institute_id","exam_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "exam_candidates" (
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "exam_candidates_exam_id_member_id_pk" PRIMARY KEY("exam_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "exam_groups" (
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	CONSTRAINT "exam_groups_exam_id_group_id_pk" PRIMARY KEY("exam_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "exam_questions" (
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "exam_questions_exam_id_question_id_pk" PRIMARY KEY("exam_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "exams" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"opens_at" timestamp (3) with time zone NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"allow_pause" boolean NOT NULL,
+	"allow_bookmark" boolean NOT NULL,
+	"proctored" boolean NOT NULL,
+	"answer_release" text,
+	"learn_mode_availability" text,
+	"max_attempts" integer NOT NULL,
+	"shuffle_questions" boolean NOT NULL,
+	"shuffle_options" boolean NOT NULL,
+	"pass_percent" numeric(9, 2),
+	"negative_mark_percent" numeric(9, 2) NOT NULL,
+	"paper_total_marks" numeric(9, 2),
+	"paper_page_count" integer DEFAULT 0 NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "exams_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"institute_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "group_members_group_id_member_id_pk" PRIMARY KEY("group_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "groups_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "institutes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"logo_key" text,
+	"proctoring_retention_days" integer DEFAULT 90 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"user_id" uuid,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"display_name" text NOT NULL,
+	"roll_number" text,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "members_institute_id_id_unique" UNIQUE("institute_id","id"),
+	CONSTRAINT "members_email_institute_id_unique" UNIQUE("email","institute_id")
+);
+--> statement-breakpoint
+CREATE TABLE "mail_outbox" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"priority" text NOT NULL,
+	"recipient" text NOT NULL,
+	"subject" text NOT NULL,
+	"body" text NOT NULL,
+	"failure_count" integer NOT NULL,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "question_versions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"type" text NOT NULL,
+	"stem" text NOT NULL,
+	"options" jsonb NOT NULL,
+	"correct" jsonb NOT NULL,
+	"allow_chip_reuse" boolean NOT NULL,
+	"explanation" text NOT NULL,
+	"flash_card" text,
+	"topic_id" uuid NOT NULL,
+	"marks" numeric(9, 2) NOT NULL,
+	"prompt_assets" jsonb NOT NULL,
+	"solution_assets" jsonb NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "question_versions_question_id_version_unique" UNIQUE("question_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"current_version_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"search_text" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "questions_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "topics" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "topics_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_assignments" ADD CONSTRAINT "exam_assignments_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_assignments" ADD CONSTRAINT "exam_assignments_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_candidates" ADD CONSTRAINT "exam_candidates_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_candidates" ADD CONSTRAINT "exam_candidates_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_groups" ADD CONSTRAINT "exam_groups_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_groups" ADD CONSTRAINT "exam_groups_group_fk" FOREIGN KEY ("institute_id","group_id") REFERENCES "public"."groups"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_questions" ADD CONSTRAINT "exam_questions_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_questions" ADD CONSTRAINT "exam_questions_question_fk" FOREIGN KEY ("institute_id","question_id") REFERENCES "public"."questions"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exams" ADD CONSTRAINT "exams_updated_by_fk" FOREIGN KEY ("institute_id","updated_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_fk" FOREIGN KEY ("institute_id","group_id") REFERENCES "public"."groups"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_question_fk" FOREIGN KEY ("institute_id","question_id") REFERENCES "public"."questions"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "exam_assignments_member_id_index" ON "exam_assignments" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "exam_groups_group_id_index" ON "exam_groups" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "exam_questions_question_id_index" ON "exam_questions" USING btree ("question_id");--> statement-breakpoint
+CREATE INDEX "exams_institute_id_closes_at_id_index" ON "exams" USING btree ("institute_id","closes_at","id");--> statement-breakpoint
+CREATE INDEX "group_members_member_id_index" ON "group_members" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "groups_name_unique" ON "groups" USING btree ("institute_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "members_institute_id_display_name_id_index" ON "members" USING btree ("institute_id","display_name","id");--> statement-breakpoint
+CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "mail_outbox_priority_send_at_index" ON "mail_outbox" USING btree ("priority","send_at");--> statement-breakpoint
+CREATE INDEX "questions_institute_id_updated_at_id_index" ON "questions" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "questions_topic_id_updated_at_id_index" ON "questions" USING btree ("topic_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "questions_institute_id_content_hash_index" ON "questions" USING btree ("institute_id","content_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("institute_id",lower("name")) WHERE "topics"."deleted_at" IS NULL;

@@ -1,0 +1,59 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** A Drizzle handle: a member's transaction, the owner pool or a transaction on the owner pool. */
+export type Transaction = PgDatabase<NodePgQueryResultHKT>;
+
+export type Database = {
+  /** Connections switched to the request role, which row-level security restricts. */
+  requestPool: pg.Pool;
+  ownerPool: pg.Pool;
+  /** Bypasses row-level security. For sign-in, background jobs and reads of answer keys for scoring. */
+  owner: Transaction;
+  close: () => Promise<void>;
+};
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createDrizzleHandle(client: pg.Pool | pg.PoolClient): Transaction {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+function createPool(poolConfig: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: 300_000,
+    // JIT compilation costs more than any of this server's queries takes.
+    options: '-c jit=off',
+    ...poolConfig,
+  });
+  // An `error` event without a listener ends the process. The pool listens only while a client is idle.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function connectDatabase(connectionString: string, poolSize: number, logger: Logger): Database {
+  const ownerPool = createPool({ connectionString, max: poolSize }, logger);
+  const requestPool = createPool(
+    {
+      connectionString,
+      max: poolSize,
+      pipeline: true,
+      onConnect: (client) => client.query('SET ROLE markwell_request'),
+    },
+    logger,
+  );
+
+  return {
+    requestPool,
+    ownerPool,
+    owner: createDrizzleHandle(ownerPool),
+    close: async () => {
+      await Promise.all([requestPool.end(), ownerPool.end()]);
+    },
+  };
+}

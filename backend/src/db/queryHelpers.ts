@@ -1,0 +1,30 @@
+import { and, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+
+/** Like `inArray` with a single parameter, so that the list has no length limit. */
+export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} = ANY(${sql.param(values)})`;
+}
+
+/** True when the lower-case expression contains every word of `search`; undefined for an empty search. */
+export function containsWords(lowerCaseText: SQLWrapper, search: string | undefined): SQL | undefined {
+  const words = (search ?? '').normalize('NFC').toLowerCase().split(/\s+/).filter(Boolean);
+  return and(...words.map((word) => sql`strpos(${lowerCaseText}, ${word}) > 0`));
+}
+
+/**
+ * The source for `insert(table).select(...)`: any number of complete rows in one JSON parameter.
+ * `values()` needs a parameter per cell, which is slow for thousands of rows and limited to 65,535.
+ */
+export function selectRows<Table extends PgTable>(table: Table, rows: Table['$inferSelect'][]): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const definitions = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`SELECT * FROM json_to_recordset(${JSON.stringify(rows)}::json) AS source(${sql.join(definitions, sql`, `)})`;
+}
+
+/** Holds a lock on `key` until the transaction ends. Serializes writes to a row that may not exist yet. */
+export function lockKey(key: string): SQL {
+  return sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`;
+}

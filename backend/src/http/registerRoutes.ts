@@ -1,0 +1,38 @@
+import express, { type Express, type Response } from 'express';
+import type { Dependencies } from '../dependencies.js';
+import { signFileUrl } from '../storage/signedUrls.js';
+import type { Route } from './route.js';
+import { downloadSchema } from './schemas.js';
+
+const DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024;
+
+function sendResult(route: Route, result: unknown, response: Response): void {
+  response.setHeader('Cache-Control', 'no-store');
+  if (route.response === undefined) {
+    response.status(204).end();
+  } else if (route.response === downloadSchema) {
+    const { fileName, contentType, data } = downloadSchema.parse(result);
+    response.attachment(fileName).type(contentType).send(data);
+  } else {
+    response.json(route.response.parse(result));
+  }
+}
+
+export function registerRoutes(app: Express, routes: readonly Route[], dependencies: Dependencies): void {
+  for (const route of routes) {
+    const bodyParsers = route.body
+      ? [express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES })]
+      : [];
+
+    app[route.method](route.path, ...bodyParsers, async (request, response) => {
+      const now = dependencies.clock.getTime();
+      const context = {
+        dependencies,
+        now,
+        ipAddress: request.ip ?? 'unknown',
+        signFileUrl: (key: string): string => signFileUrl(dependencies.config.SIGNING_SECRET, key, now),
+      };
+      sendResult(route, await route.execute(context, request, response), response);
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type { Job } from '../../jobs/jobRunner.js';
+
+export const accountJobs: Job[] = [];

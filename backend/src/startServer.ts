@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import { createApp } from './app.js';
+import type { Dependencies } from './dependencies.js';
+import { allJobs } from './jobs/allJobs.js';
+import { startJobs } from './jobs/jobRunner.js';
+
+// Longer than the usual 60 s idle timeout of a proxy, so that the proxy closes a connection first.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+/** Listens and runs the background jobs until SIGTERM or SIGINT, then drains both. Returns the port. */
+export async function startServer(
+  dependencies: Dependencies,
+  middleware: RequestHandler[] = [],
+): Promise<number> {
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies, middleware),
+  );
+  await once(server.listen(dependencies.config.PORT), 'listening');
+  const stopJobs = startJobs(allJobs, dependencies);
+
+  async function shutDown(): Promise<void> {
+    // `close` ends only the connections that are idle now; the others become idle as their requests finish.
+    setInterval(() => server.closeIdleConnections(), 100);
+    await Promise.all([once(server.close(), 'close'), stopJobs()]);
+    await dependencies.database.close();
+    process.exit(0);
+  }
+  void Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]).then(shutDown);
+
+  return (server.address() as AddressInfo).port;
+}
