@@ -29,6 +29,100 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "attempt_answers" (
+	"institute_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"sequence_number" bigint NOT NULL,
+	"answer" jsonb,
+	CONSTRAINT "attempt_answers_attempt_id_question_id_pk" PRIMARY KEY("attempt_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"attempt_id" uuid,
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"actor_id" uuid,
+	"duration_sec" integer,
+	"change_count" integer,
+	"local_submitted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"attempt_number" integer NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"question_set_id" uuid NOT NULL,
+	"question_count" integer NOT NULL,
+	"total_marks" numeric(9, 2) NOT NULL,
+	"negative_mark_percent" numeric(9, 2) NOT NULL,
+	"allow_pause" boolean NOT NULL,
+	"allow_bookmark" boolean NOT NULL,
+	"is_proctored" boolean NOT NULL,
+	"shuffle_seed" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"shuffle_questions" boolean NOT NULL,
+	"shuffle_options" boolean NOT NULL,
+	"state" text NOT NULL,
+	"deadline_at" timestamp (3) with time zone,
+	"resumes_at" timestamp (3) with time zone,
+	"finalized_at" timestamp (3) with time zone,
+	"allotted_ms" bigint NOT NULL,
+	"timer_version" integer NOT NULL,
+	"session_id" uuid NOT NULL,
+	"device_epoch" integer DEFAULT 1 NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"previous_seen_at" timestamp (3) with time zone NOT NULL,
+	"last_sequence_number" bigint DEFAULT 0 NOT NULL,
+	"progress_sequence_number" bigint DEFAULT -1 NOT NULL,
+	"current_question_index" integer DEFAULT 0 NOT NULL,
+	"time_per_q" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"bookmarks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"score" numeric(9, 2),
+	"topic_scores" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"late_change_count" integer DEFAULT 0 NOT NULL,
+	"is_release_notified" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "attempts_institute_id_id_unique" UNIQUE("institute_id","id"),
+	CONSTRAINT "attempts_member_id_id_unique" UNIQUE("member_id","institute_id","id"),
+	CONSTRAINT "attempts_number_unique" UNIQUE("exam_id","member_id","mode","attempt_number")
+);
+--> statement-breakpoint
+CREATE TABLE "exam_grants" (
+	"id" uuid NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"attempt_count" integer NOT NULL,
+	CONSTRAINT "exam_grants_exam_id_id_pk" PRIMARY KEY("exam_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "late_changes" (
+	"institute_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"sequence_number" bigint NOT NULL,
+	"answer" jsonb,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"was_key_released" boolean NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	CONSTRAINT "late_changes_attempt_id_question_id_pk" PRIMARY KEY("attempt_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "question_sets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"version_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "exam_assignments" (
 	"institute_id" uuid NOT NULL,
 	"exam_id" uuid NOT NULL,
@@ -170,6 +264,34 @@ CREATE TABLE "questions" (
 	CONSTRAINT "questions_institute_id_id_unique" UNIQUE("institute_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "corrections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" bigserial NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"attempt_id" uuid,
+	"member_id" uuid,
+	"correction" jsonb NOT NULL,
+	"reason" text,
+	"changed_count" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "score_changes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"cause" text NOT NULL,
+	"correction_id" uuid,
+	"previous_score" numeric(9, 2) NOT NULL,
+	"score" numeric(9, 2) NOT NULL,
+	"changed_by" uuid NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "topics" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -179,6 +301,15 @@ CREATE TABLE "topics" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_answers" ADD CONSTRAINT "attempt_answers_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_events" ADD CONSTRAINT "attempt_events_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_events" ADD CONSTRAINT "attempt_events_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempt_events" ADD CONSTRAINT "attempt_events_actor_fk" FOREIGN KEY ("institute_id","actor_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_question_set_id_question_sets_id_fk" FOREIGN KEY ("question_set_id") REFERENCES "public"."question_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_assignment_fk" FOREIGN KEY ("institute_id","exam_id","member_id") REFERENCES "public"."exam_assignments"("institute_id","exam_id","member_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_grants" ADD CONSTRAINT "exam_grants_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_changes" ADD CONSTRAINT "late_changes_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_sets" ADD CONSTRAINT "question_sets_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_assignments" ADD CONSTRAINT "exam_assignments_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_assignments" ADD CONSTRAINT "exam_assignments_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_candidates" ADD CONSTRAINT "exam_candidates_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -197,9 +328,20 @@ ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_question_fk" F
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_question_fk" FOREIGN KEY ("institute_id","question_id") REFERENCES "public"."questions"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_correction_id_corrections_id_fk" FOREIGN KEY ("correction_id") REFERENCES "public"."corrections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_changed_by_fk" FOREIGN KEY ("institute_id","changed_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "attempt_events_exam_id_member_id_at_index" ON "attempt_events" USING btree ("exam_id","member_id","at");--> statement-breakpoint
+CREATE UNIQUE INDEX "attempts_open_unique" ON "attempts" USING btree ("exam_id","member_id","mode") WHERE "attempts"."finalized_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "attempts_open_deadline_index" ON "attempts" USING btree ("deadline_at") WHERE "attempts"."finalized_at" IS NULL AND "attempts"."mode" = 'exam';--> statement-breakpoint
+CREATE INDEX "attempts_unnotified_index" ON "attempts" USING btree ("exam_id") WHERE NOT "attempts"."is_release_notified" AND "attempts"."mode" = 'exam';--> statement-breakpoint
 CREATE INDEX "exam_assignments_member_id_index" ON "exam_assignments" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "exam_groups_group_id_index" ON "exam_groups" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "exam_questions_question_id_index" ON "exam_questions" USING btree ("question_id");--> statement-breakpoint
@@ -212,4 +354,6 @@ CREATE INDEX "mail_outbox_priority_send_at_index" ON "mail_outbox" USING btree (
 CREATE INDEX "questions_institute_id_updated_at_id_index" ON "questions" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_id_updated_at_id_index" ON "questions" USING btree ("topic_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_institute_id_content_hash_index" ON "questions" USING btree ("institute_id","content_hash");--> statement-breakpoint
+CREATE INDEX "corrections_exam_id_sequence_number_index" ON "corrections" USING btree ("exam_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "score_changes_attempt_id_index" ON "score_changes" USING btree ("attempt_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("institute_id",lower("name")) WHERE "topics"."deleted_at" IS NULL;

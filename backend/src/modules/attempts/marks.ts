@@ -19,6 +19,11 @@ export function scaleMarks(marks: number, numerator: number, denominator: number
   return divideRoundingHalfUp(dividend, toHundredths(denominator)) / 100;
 }
 
+/** Returns the mean, rounded half up to 2 decimals, or null when `marks` is empty. */
+export function averageMarks(marks: readonly number[]): number | null {
+  return marks.length === 0 ? null : scaleMarks(sumMarks(marks), 1, marks.length);
+}
+
 export function calculatePercent(score: number, totalMarks: number): number {
   return totalMarks === 0 ? 0 : scaleMarks(score, 100, totalMarks);
 }

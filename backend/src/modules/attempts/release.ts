@@ -1,9 +1,10 @@
 export const RELEASE_CONDITIONS = ['ownAttempt', 'remainingAttempts', 'examClose', 'otherAttempts'] as const;
 export type ReleaseCondition = (typeof RELEASE_CONDITIONS)[number];
 
+/** A null setting counts as its strictest value. */
 export type ReleaseSettings = {
-  answerRelease: 'afterSubmit' | 'afterClose';
-  learnModeAvailability: 'always' | 'afterRelease' | 'never';
+  answerRelease: 'afterSubmit' | 'afterClose' | null;
+  learnModeAvailability: 'always' | 'afterRelease' | 'never' | null;
   opensAt: Date;
   closesAt: Date;
 };
@@ -31,6 +32,11 @@ export function getExamAvailability(
 ): ExamAvailability {
   if (now >= exam.closesAt) return 'closed';
   return now >= exam.opensAt ? 'open' : 'upcoming';
+}
+
+/** False when `getRelease` ignores `hasExamOpenAttempts`, which costs a query to know. */
+export function dependsOnOtherAttempts(exam: ReleaseSettings, now: Date): boolean {
+  return exam.answerRelease !== 'afterSubmit' && getExamAvailability(exam, now) === 'closed';
 }
 
 function findPendingCondition(
@@ -62,7 +68,7 @@ export function getRelease(exam: ReleaseSettings, usage: AttemptUsage, now: Date
 }
 
 export function isLearnModeAvailable(exam: ReleaseSettings, usage: AttemptUsage, now: Date): boolean {
-  return exam.learnModeAvailability !== 'never' && getRelease(exam, usage, now).isReleased;
+  return (exam.learnModeAvailability ?? 'never') !== 'never' && getRelease(exam, usage, now).isReleased;
 }
 
 export type StartRefusal = 'exam_not_open' | 'exam_closed' | 'attempt_limit_reached';

@@ -1,0 +1,85 @@
+import type { MemberContext } from '../../context.js';
+import { signContentAssets } from '../content/assets.js';
+import { countBlanks } from './answers.js';
+import type { MarkedQuestion } from './marking.js';
+import { readAnswers, type Attempt } from './queries.js';
+import { loadQuestionSet, type PinnedQuestion } from './questionSets.js';
+import type { AttemptQuestion, AttemptResponse, AttemptStatus, Solution } from './schemas.js';
+import { arrangeOptions, arrangeQuestions, toDisplayedKey, type ArrangedQuestion } from './shuffling.js';
+import type { AttemptRow } from './tables.js';
+import { capTimePerQuestion, getElapsedSec, getGracePeriodEnd, getRemainingSec } from './timer.js';
+
+export function toAttemptStatus(attempt: Attempt, now: Date): AttemptStatus {
+  return {
+    state: attempt.state,
+    serverTime: now,
+    remainingSec: getRemainingSec(attempt, now),
+    timerVersion: attempt.timerVersion,
+    deviceEpoch: attempt.deviceEpoch,
+    resumesAt: attempt.resumesAt,
+    finalizedAt: attempt.finalizedAt,
+    graceEndsAt: getGracePeriodEnd(attempt),
+    lateChangeCount: attempt.lateChangeCount,
+  };
+}
+
+export function toAttemptQuestion({
+  question,
+  optionOrder,
+}: ArrangedQuestion<PinnedQuestion>): AttemptQuestion {
+  return {
+    id: question.id,
+    type: question.key.type,
+    stem: question.stem,
+    options: arrangeOptions(question.options, optionOrder),
+    marks: question.marks,
+    blankCount: countBlanks(question.key),
+    allowChipReuse: question.allowChipReuse,
+  };
+}
+
+export function toSolution({ question, optionOrder, score }: MarkedQuestion): Solution {
+  return {
+    correct: toDisplayedKey(score.key, optionOrder),
+    explanation: question.explanation,
+    awardedMarks: score.awardedMarks,
+    outcome: score.outcome,
+    blankResults: score.blankResults,
+  };
+}
+
+export function getTimePerQuestion(attempt: AttemptRow, now: Date): Record<string, number> {
+  if (attempt.mode === 'learn') return attempt.timePerQ;
+  return capTimePerQuestion(attempt.timePerQ, getElapsedSec(attempt, now));
+}
+
+export async function buildAttemptResponse(
+  { transaction, dependencies, now, signFileUrl }: MemberContext,
+  attempt: AttemptRow,
+  examTitle: string,
+): Promise<AttemptResponse> {
+  const { questions } = await loadQuestionSet(dependencies.database, attempt.questionSetId);
+  const answersByAttemptId = await readAnswers(transaction, [attempt.id]);
+  return {
+    ...toAttemptStatus(attempt, now),
+    id: attempt.id,
+    examId: attempt.examId,
+    examTitle,
+    mode: attempt.mode,
+    startedAt: attempt.startedAt,
+    allowPause: attempt.allowPause,
+    allowBookmark: attempt.allowBookmark,
+    proctored: attempt.isProctored,
+    totalMarks: attempt.totalMarks,
+    questions: arrangeQuestions(questions, attempt).map(toAttemptQuestion),
+    assets: signContentAssets(
+      questions.map(({ promptAssets }) => promptAssets),
+      signFileUrl,
+    ),
+    answers: answersByAttemptId.get(attempt.id) ?? {},
+    lastSequenceNumber: attempt.lastSequenceNumber,
+    currentQuestionIndex: attempt.currentQuestionIndex,
+    timePerQ: getTimePerQuestion(attempt, now),
+    bookmarks: attempt.bookmarks,
+  };
+}
