@@ -1,0 +1,5 @@
+import type { FakeHandlers } from '../types';
+
+export function createInstituteHandlers(): FakeHandlers {
+  return {};
+}

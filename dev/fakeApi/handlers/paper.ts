@@ -1,0 +1,5 @@
+import type { FakeHandlers } from '../types';
+
+export function createPaperHandlers(): FakeHandlers {
+  return {};
+}

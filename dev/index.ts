@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createApp } from '../App';
+import { createNativeDeviceServices } from '../src/device/createNativeDeviceServices';
+import { DEFAULT_API_PORT } from './apiPort';
+import { PlaceholderVideoRoom } from './PlaceholderVideoRoom';
+import { createPreviewDeviceServices } from './preview/createPreviewDeviceServices';
+import { readApiPortOverride, takeInitialRoute } from './preview/previewSettings';
+
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT;
+
+function createPreviewApp() {
+  const device = createPreviewDeviceServices(`http://${location.hostname}:${readApiPortOverride() ?? apiPort}`);
+  return createApp({ ...device, VideoRoom: PlaceholderVideoRoom }, takeInitialRoute());
+}
+
+function createPhoneApp() {
+  // The machine that serves the bundle also runs the server.
+  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  const device = createNativeDeviceServices(`http://${host}:${apiPort}`);
+  return createApp({ ...device, VideoRoom: PlaceholderVideoRoom });
+}
+
+registerRootComponent(Platform.OS === 'web' ? createPreviewApp() : createPhoneApp());

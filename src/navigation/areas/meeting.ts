@@ -1,0 +1,5 @@
+import type { AreaScreens } from '../screenDefinitions';
+
+export const meetingArea: AreaScreens = {
+  stackScreens: [],
+};

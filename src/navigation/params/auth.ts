@@ -1,0 +1,3 @@
+export type AuthParamList = {
+  ChangePassword: undefined;
+};

@@ -1,0 +1,4 @@
+export type BankParamList = {
+  QuestionEditor: { questionId?: string } | undefined;
+  Topics: undefined;
+};

@@ -1,0 +1,4 @@
+export type ExamsParamList = {
+  ExamDetail: { examId: string };
+  ExamBuilder: { examId?: string } | undefined;
+};

@@ -1,0 +1,5 @@
+export type GradebookParamList = {
+  Gradebook: { examId: string };
+  QuestionAnalysis: { examId: string };
+  MemberResults: { memberId: string };
+};

@@ -1,0 +1,3 @@
+export type LearnParamList = {
+  LearnSession: { examId: string };
+};

@@ -1,0 +1,4 @@
+export type LessonsParamList = {
+  LessonReader: { lessonId: string };
+  LessonEditor: { lessonId?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type MeetingParamList = {
+  MeetingRoom: undefined;
+};

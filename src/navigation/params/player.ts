@@ -1,0 +1,4 @@
+export type PlayerParamList = {
+  ExamIntroduction: { examId: string };
+  ExamPlayer: { attemptId: string };
+};

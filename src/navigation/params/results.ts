@@ -1,0 +1,4 @@
+export type ResultsParamList = {
+  AttemptResult: { attemptId: string };
+  AttemptReview: { attemptId: string };
+};
