@@ -5,8 +5,7 @@ import { useStore } from 'zustand';
 
 import { AppProviders } from './src/AppProviders';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { createAppServices } from './src/createAppServices';
-import type { DeviceServices } from './src/device/types';
+import type { AppServices } from './src/createAppServices';
 import { SessionNavigator, type InitialRoute } from './src/navigation/SessionNavigator';
 import { RecoveryScreen } from './src/screens/recovery/RecoveryScreen';
 import { fontAssets } from './src/theme/fonts';
@@ -14,9 +13,7 @@ import { fontAssets } from './src/theme/fonts';
 void SplashScreen.preventAutoHideAsync();
 
 /** Builds the root component for an entry point. The app opens on `initialRoute` if the session allows it. */
-export function createApp(device: DeviceServices, initialRoute?: InitialRoute): ComponentType {
-  const services = createAppServices(device);
-
+export function createApp(services: AppServices, initialRoute?: InitialRoute): ComponentType {
   return function App() {
     const [areFontsLoaded, fontError] = useFonts(fontAssets);
     const isSessionRestored = useStore(services.sessionStore, (state) => state.status !== 'restoring');

@@ -78,6 +78,6 @@ module.exports = defineConfig([
   {
     // Playwright names the callback that provides a fixture `use`.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 ]);

@@ -1,1 +1,1 @@
-export const DEFAULT_API_PORT = '3000';
+export const DEFAULT_API_PORT = '4000';

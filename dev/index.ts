@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createApp } from '../App';
+import { createAppServices } from '../src/createAppServices';
 import { createNativeDeviceServices } from '../src/device/createNativeDeviceServices';
 import { DEFAULT_API_PORT } from './apiPort';
 import { PlaceholderVideoRoom } from './PlaceholderVideoRoom';
@@ -13,14 +14,17 @@ const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT;
 
 function createPreviewApp() {
   const device = createPreviewDeviceServices(`http://${location.hostname}:${readApiPortOverride() ?? apiPort}`);
-  return createApp({ ...device, VideoRoom: PlaceholderVideoRoom }, takeInitialRoute());
+  const services = createAppServices({ ...device, VideoRoom: PlaceholderVideoRoom });
+  // Applies display preferences that another tab or the screenshot gallery has stored.
+  addEventListener('storage', services.displayPrefsStore.getState().restore);
+  return createApp(services, takeInitialRoute());
 }
 
 function createPhoneApp() {
   // The machine that serves the bundle also runs the server.
   const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
   const device = createNativeDeviceServices(`http://${host}:${apiPort}`);
-  return createApp({ ...device, VideoRoom: PlaceholderVideoRoom });
+  return createApp(createAppServices({ ...device, VideoRoom: PlaceholderVideoRoom }));
 }
 
 registerRootComponent(Platform.OS === 'web' ? createPreviewApp() : createPhoneApp());

@@ -1,14 +1,31 @@
-import type { ChildProcess } from 'node:child_process';
-import { setTimeout } from 'node:timers/promises';
+import { spawn, type ChildProcessByStdio } from 'node:child_process';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
 
-const POLL_INTERVAL_MS = 200;
+export const BACKEND_DIRECTORY = path.join(__dirname, '../backend');
 
-/** Resolves to true once `/health` answers, or to false if `server` exits first. */
-export async function waitForServer(server: ChildProcess, baseUrl: string): Promise<boolean> {
-  while (server.exitCode === null && server.signalCode === null) {
-    const response = await fetch(`${baseUrl}/health`).catch(() => null);
-    if (response?.ok) return true;
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-  return false;
+export type ServerProcess = ChildProcessByStdio<null, Readable, null>;
+
+/** Starts the server's dev entry point. `env` adds to this process's environment. */
+export function spawnDevServer(env: Record<string, string> = {}): ServerProcess {
+  return spawn(process.execPath, ['--import', 'tsx', 'dev/server.ts'], {
+    cwd: BACKEND_DIRECTORY,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
+
+/** Resolves to the port that the server reports when it is ready, and rejects if it exits first. */
+export function waitForServerPort(server: ServerProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    let output = '';
+    server.stdout.on('data', function findPort(chunk: Buffer) {
+      output += chunk.toString();
+      const port = /API listening on \S+:(\d+)\s/.exec(output)?.[1];
+      if (!port) return;
+      server.stdout.off('data', findPort);
+      resolve(port);
+    });
+    server.on('close', (exitCode) => reject(new Error(`the server exited with code ${exitCode}:\n${output}`)));
+  });
 }
