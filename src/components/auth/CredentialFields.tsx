@@ -1,12 +1,12 @@
 import { useState, type ComponentProps } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, IconButton } from '../ui';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
-type Props<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values>>;
+type Props<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values, FieldPath<Values>>>;
 
 export function FormEmailField<Values extends FieldValues>(props: Props<Values>) {
   const { t } = useTranslation();

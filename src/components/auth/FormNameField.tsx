@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../ui';
 
 const MAX_NAME_LENGTH = 120;
 
-type Props<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values>> & { isOptional?: boolean };
+type Props<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values, FieldPath<Values>>> & { isOptional?: boolean };
 
 /** The name of a person, group or institute. */
 export function FormNameField<Values extends FieldValues>({ isOptional, ...props }: Props<Values>) {
