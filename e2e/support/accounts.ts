@@ -66,7 +66,7 @@ export async function demoAccount(role: Role): Promise<Account> {
 
 export async function createInstitute(name = 'Riverside College'): Promise<TestInstitute> {
   const user = await signInWithCode(createEmail('Dana Whitfield'));
-  await user.api.post('/institutes', { body: { id: randomUUID(), name } });
+  await user.api.post('/institutes', { body: { id: randomUUID(), name, displayName: 'Dana Whitfield' } });
 
   return {
     admin: await loadMember(user),

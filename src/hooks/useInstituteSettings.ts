@@ -1,31 +1,26 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { LocalFile } from '../device/types';
-import type { ApiClient } from '../lib/apiClient';
-import { createInstitute, uploadLogo } from '../lib/institutesApi';
-import { useApiClient } from './useAppServices';
-import { useSession } from './useSession';
+import type { RequestBody } from '../lib/apiTypes';
+import { createInstitute, removeLogo, updateInstitute, uploadLogo } from '../lib/institutesApi';
+import { useMeMutation } from './useAccount';
 
-/** A mutation that changes what `/me` returns, and reloads it. */
-export function useMeMutation<Input>(
-  sendChange: (apiClient: ApiClient, input: Input) => Promise<unknown>,
-): UseMutationResult<void, Error, Input> {
-  const apiClient = useApiClient();
-  const refresh = useSession((state) => state.refresh);
-
-  return useMutation({
-    async mutationFn(input: Input) {
-      await sendChange(apiClient, input);
-      await refresh();
-    },
-  });
-}
-
-type NewInstitute = { id: string; name: string; logo: LocalFile | null };
+type NewInstitute = RequestBody<'createInstitute'> & { logo: LocalFile | null };
 
 export function useCreateInstitute(): UseMutationResult<void, Error, NewInstitute> {
   return useMeMutation(async (apiClient, { logo, ...institute }: NewInstitute) => {
     await createInstitute(apiClient, institute);
     if (logo) await uploadLogo(apiClient, logo);
+  });
+}
+
+/** `logo` is undefined to keep the current logo, and null to remove it. */
+type InstituteChanges = RequestBody<'updateInstitute'> & { logo: LocalFile | null | undefined };
+
+export function useUpdateInstitute(): UseMutationResult<void, Error, InstituteChanges> {
+  return useMeMutation(async (apiClient, { logo, ...changes }: InstituteChanges) => {
+    await updateInstitute(apiClient, changes);
+    if (logo) await uploadLogo(apiClient, logo);
+    if (logo === null) await removeLogo(apiClient);
   });
 }

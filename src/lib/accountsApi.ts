@@ -1,9 +1,9 @@
 import type { ApiClient } from './apiClient';
-import type { Me } from './apiTypes';
+import type { Me, RequestBody } from './apiTypes';
 
 type Session = { token: string };
 
-export function logIn(apiClient: ApiClient, body: { email: string; password: string }): Promise<Session> {
+export function logIn(apiClient: ApiClient, body: RequestBody<'signInWithPassword'>): Promise<Session> {
   return apiClient.post('/auth/login', { body });
 }
 
@@ -11,7 +11,7 @@ export function requestSignInCode(apiClient: ApiClient, email: string): Promise<
   return apiClient.post('/auth/code/request', { body: { email } });
 }
 
-export function verifySignInCode(apiClient: ApiClient, body: { email: string; code: string }): Promise<Session> {
+export function verifySignInCode(apiClient: ApiClient, body: RequestBody<'signInWithCode'>): Promise<Session> {
   return apiClient.post('/auth/code/verify', { body });
 }
 
@@ -21,4 +21,24 @@ export function logOut(apiClient: ApiClient): Promise<void> {
 
 export function getMe(apiClient: ApiClient): Promise<Me> {
   return apiClient.get('/me');
+}
+
+export function renameSelf(apiClient: ApiClient, displayName: string): Promise<Me> {
+  return apiClient.patch('/me', { body: { displayName } });
+}
+
+export function changePassword(apiClient: ApiClient, body: RequestBody<'changePassword'>): Promise<void> {
+  return apiClient.put('/me/password', { body });
+}
+
+export function deleteAccount(apiClient: ApiClient): Promise<void> {
+  return apiClient.delete('/me');
+}
+
+export function selectMembership(apiClient: ApiClient, memberId: string): Promise<Session> {
+  return apiClient.post('/me/memberships/{id}/select', { path: { id: memberId } });
+}
+
+export function declineInvite(apiClient: ApiClient, memberId: string): Promise<void> {
+  return apiClient.post('/me/memberships/{id}/decline', { path: { id: memberId } });
 }

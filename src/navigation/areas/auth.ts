@@ -1,5 +1,9 @@
-import type { AreaScreens } from '../screenDefinitions';
+import { ALL_ROLES } from '../../lib/roles';
+import { ChangePasswordScreen } from '../../screens/auth/ChangePasswordScreen';
+import { ProfileScreen } from '../../screens/auth/ProfileScreen';
+import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 export const authArea: AreaScreens = {
-  stackScreens: [],
+  tabScreens: { Profile: ProfileScreen },
+  stackScreens: [defineStackScreen({ name: 'ChangePassword', component: ChangePasswordScreen, roles: ALL_ROLES })],
 };

@@ -14,12 +14,12 @@ export function InstituteSetupScreen() {
   const { createUuid } = useDevice();
   const [id] = useState(() => createUuid());
   const [logo, setLogo] = useState<LocalFile | null>(null);
-  const form = useForm({ defaultValues: { name: '' } });
+  const form = useForm({ defaultValues: { name: '', displayName: '' } });
   const createInstitute = useCreateInstitute();
   useDiscardGuard(form.formState.isDirty || logo !== null);
 
-  const submit = form.handleSubmit(({ name }) =>
-    createInstitute.mutate({ id, name: name.trim(), logo }, { onError: (error) => applyFieldErrors(error, form) }),
+  const submit = form.handleSubmit((values) =>
+    createInstitute.mutate({ id, ...values, logo }, { onError: (error) => applyFieldErrors(error, form) }),
   );
 
   return (
@@ -30,6 +30,7 @@ export function InstituteSetupScreen() {
       <Text color="textSecondary">{t('institute.setup.message')}</Text>
       <ErrorNotice error={createInstitute.error} />
       <FormNameField control={form.control} name="name" icon="institute" label={t('institute.name')} />
+      <FormNameField control={form.control} name="displayName" icon="profile" label={t('auth.profile.name')} autoComplete="name" />
       <LogoField uri={logo?.uri ?? null} onChange={setLogo} />
     </ScreenLayout>
   );
