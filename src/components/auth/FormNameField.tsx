@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../ui';
 
-const MAX_NAME_LENGTH = 120;
+const MAX_NAME_LENGTH = 200;
 
 type Props<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values, FieldPath<Values>>> & { isOptional?: boolean };
 
