@@ -13,7 +13,9 @@ import { readApiPortOverride, takeInitialRoute } from './preview/previewSettings
 const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT;
 
 function createPreviewApp() {
-  const device = createPreviewDeviceServices(`http://${location.hostname}:${readApiPortOverride() ?? apiPort}`);
+  const device = createPreviewDeviceServices(
+    `http://${location.hostname}:${readApiPortOverride() ?? apiPort}`,
+  );
   const services = createAppServices({ ...device, VideoRoom: PlaceholderVideoRoom });
   // Applies display preferences that another tab or the screenshot gallery has stored.
   addEventListener('storage', services.displayPrefsStore.getState().restore);

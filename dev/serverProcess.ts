@@ -26,6 +26,8 @@ export function waitForServerPort(server: ServerProcess): Promise<string> {
       server.stdout.off('data', findPort);
       resolve(port);
     });
-    server.on('close', (exitCode) => reject(new Error(`the server exited with code ${exitCode}:\n${output}`)));
+    server.on('close', (exitCode) =>
+      reject(new Error(`the server exited with code ${exitCode}:\n${output}`)),
+    );
   });
 }

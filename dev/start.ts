@@ -18,10 +18,14 @@ async function startServerAndApp(): Promise<void> {
   const apiPort = await waitForServerPort(server);
 
   // Expo inherits the terminal, for its QR code and keyboard commands.
-  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', __dirname, ...process.argv.slice(2)], {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
-  });
+  const expo = spawn(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'start', __dirname, ...process.argv.slice(2)],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
+    },
+  );
   process.on('exit', () => expo.kill());
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 1));
 }

@@ -7,6 +7,8 @@ const ROUTE_DECLARATION = /\b([A-Z]\w+): (?:undefined|\{|NavigatorScreenParams)/
 /** Reads the route names from the param lists. Importing the navigators would load every screen in each test. */
 export function readRouteNames(): string[] {
   const paramFiles = readdirSync(path.join(NAVIGATION_DIRECTORY, 'params')).map((name) => `params/${name}`);
-  const source = ['types.ts', ...paramFiles].map((file) => readFileSync(path.join(NAVIGATION_DIRECTORY, file), 'utf8')).join('\n');
+  const source = ['types.ts', ...paramFiles]
+    .map((file) => readFileSync(path.join(NAVIGATION_DIRECTORY, file), 'utf8'))
+    .join('\n');
   return [...new Set(Array.from(source.matchAll(ROUTE_DECLARATION), (match) => String(match[1])))];
 }

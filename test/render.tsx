@@ -1,4 +1,9 @@
-import { createNavigationContainerRef, NavigationContainer, type NavigationContainerRef, type ParamListBase } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  type NavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
@@ -22,14 +27,20 @@ function EmptyScreen() {
  * Renders one screen on top of a route named 'Previous'. A navigation to any other route succeeds and
  * shows an empty screen, so `navigation.getCurrentRoute()` tells where the screen went.
  */
-export async function renderScreen<Props>(Screen: ComponentType<Props>, options: RenderOptions = {}): Promise<RenderResult> {
+export async function renderScreen<Props>(
+  Screen: ComponentType<Props>,
+  options: RenderOptions = {},
+): Promise<RenderResult> {
   const { params, routeName = 'ScreenUnderTest' } = options;
   const testServices = await createTestServices(options);
   const navigation = createNavigationContainerRef<ParamListBase>();
 
   await renderAsync(
     <AppProviders services={testServices.services}>
-      <NavigationContainer ref={navigation} initialState={{ routes: [{ name: PREVIOUS_ROUTE_NAME }, { name: routeName, params }] }}>
+      <NavigationContainer
+        ref={navigation}
+        initialState={{ routes: [{ name: PREVIOUS_ROUTE_NAME }, { name: routeName, params }] }}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {[PREVIOUS_ROUTE_NAME, ...readRouteNames()]
             .filter((name) => name !== routeName)
@@ -44,6 +55,9 @@ export async function renderScreen<Props>(Screen: ComponentType<Props>, options:
   return { ...testServices, navigation };
 }
 
-export function renderWithServices(element: ReactElement, options: RenderOptions = {}): Promise<RenderResult> {
+export function renderWithServices(
+  element: ReactElement,
+  options: RenderOptions = {},
+): Promise<RenderResult> {
   return renderScreen(() => element, options);
 }

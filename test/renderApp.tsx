@@ -7,7 +7,11 @@ import { createTestServices, type TestServices, type TestServicesOptions } from 
 type RenderAppOptions = TestServicesOptions & { screen?: InitialRoute['name']; params?: object };
 
 /** Renders the real navigators with every screen. Prefer `renderScreen` for the behaviour of one screen. */
-export async function renderApp({ screen, params, ...options }: RenderAppOptions = {}): Promise<TestServices> {
+export async function renderApp({
+  screen,
+  params,
+  ...options
+}: RenderAppOptions = {}): Promise<TestServices> {
   const testServices = await createTestServices(options);
   await renderAsync(
     <AppProviders services={testServices.services}>

@@ -13,7 +13,10 @@ const ROUTES = Object.entries<Record<string, { operationId: string }>>(openApiDo
   // A literal segment takes precedence over a parameter.
   .sort((first, second) => first.parameterCount - second.parameterCount);
 
-export function findOperation(method: string, url: string): { operationId: OperationId; path: Record<string, string> } {
+export function findOperation(
+  method: string,
+  url: string,
+): { operationId: OperationId; path: Record<string, string> } {
   const route = ROUTES.find((candidate) => candidate.method === method && candidate.pattern.test(url));
   if (!route) throw new Error(`openapi.json has no operation for ${method.toUpperCase()} ${url}`);
   return { operationId: route.operationId, path: { ...route.pattern.exec(url)?.groups } };

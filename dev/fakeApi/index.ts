@@ -13,7 +13,10 @@ export type FakeApi = {
   adapter: AxiosAdapter;
   session: FakeSession;
   /** Replaces the operation's handler with a fixed body or another handler. */
-  setResponse: <Id extends OperationId>(operationId: Id, response: FakeResponse<Id> | FakeHandler<Id>) => void;
+  setResponse: <Id extends OperationId>(
+    operationId: Id,
+    response: FakeResponse<Id> | FakeHandler<Id>,
+  ) => void;
   setError: (operationId: OperationId, error: FakeError) => void;
   /** Restores the operation's default handler. */
   clearResponse: (operationId: OperationId) => void;
@@ -79,6 +82,8 @@ export function createFakeApi(): FakeApi {
       isOffline = value;
     },
     getRequests: <Id extends OperationId>(operationId: Id) =>
-      requestLog.filter((entry) => entry.operationId === operationId).map((entry) => entry.request as FakeRequest<Id>),
+      requestLog
+        .filter((entry) => entry.operationId === operationId)
+        .map((entry) => entry.request as FakeRequest<Id>),
   };
 }

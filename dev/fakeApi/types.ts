@@ -1,4 +1,11 @@
-import type { BodyOf, Me, OperationId, PathParameters, QueryParameters, ResponseBody } from '../../src/lib/apiTypes';
+import type {
+  BodyOf,
+  Me,
+  OperationId,
+  PathParameters,
+  QueryParameters,
+  ResponseBody,
+} from '../../src/lib/apiTypes';
 import type { operations } from '../../src/lib/schema';
 
 export type FakeRequest<Id extends OperationId> = {
@@ -15,7 +22,9 @@ export type FakeResponse<Id extends OperationId> = [ResponseBody<Id>] extends [u
   : ResponseBody<Id>;
 
 /** A handler stores and returns rows. It can throw an ApiError to send an error response. */
-export type FakeHandler<Id extends OperationId> = (request: FakeRequest<Id>) => FakeResponse<Id> | Promise<FakeResponse<Id>>;
+export type FakeHandler<Id extends OperationId> = (
+  request: FakeRequest<Id>,
+) => FakeResponse<Id> | Promise<FakeResponse<Id>>;
 
 export type FakeHandlers = { [Id in OperationId]?: FakeHandler<Id> };
 

@@ -10,7 +10,12 @@ async function doNothing(): Promise<void> {}
 /** Browser stand-ins for the native modules that have no web implementation. */
 export function createPreviewDeviceServices(apiBaseUrl: string): DeviceServices {
   return {
-    api: { baseUrl: apiBaseUrl, adapter: 'xhr', retryBaseDelayMs: 500, createMultipartBody: createBlobFormData },
+    api: {
+      baseUrl: apiBaseUrl,
+      adapter: 'xhr',
+      retryBaseDelayMs: 500,
+      createMultipartBody: createBlobFormData,
+    },
     tokenStorage: {
       get: async (key) => localStorage.getItem(key),
       set: async (key, token) => localStorage.setItem(key, token),

@@ -11,7 +11,9 @@ function waitForResult<Result>(request: IDBRequest<Result>): Promise<Result> {
   });
 }
 
-async function runRequest<Result>(createRequest: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
+async function runRequest<Result>(
+  createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
+): Promise<Result> {
   const openRequest = indexedDB.open(DATABASE_NAME);
   openRequest.onupgradeneeded = () => openRequest.result.createObjectStore(STORE_NAME);
   const database = await waitForResult(openRequest);

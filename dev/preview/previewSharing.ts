@@ -15,7 +15,11 @@ function downloadBlob(blob: Blob, name: string): void {
 export const previewSharing: Pick<DeviceServices, 'sharePdf' | 'shareFile' | 'shareText'> = {
   async sharePdf({ html, fileName }) {
     document.getElementById(PRINT_FRAME_ID)?.remove();
-    const frame = Object.assign(document.createElement('iframe'), { id: PRINT_FRAME_ID, title: fileName, srcdoc: html });
+    const frame = Object.assign(document.createElement('iframe'), {
+      id: PRINT_FRAME_ID,
+      title: fileName,
+      srcdoc: html,
+    });
     frame.style.display = 'none';
     frame.onload = () => frame.contentWindow?.print();
     document.body.append(frame);

@@ -41,7 +41,9 @@ export function createEmail(displayName: string): string {
 /** Signs in with a one-time code, which creates the account if `email` is new. */
 export async function signInWithCode(email: string): Promise<UserAccount> {
   const anonymousApi = createClient(null);
-  const code = await receiveSignInCode(email, () => anonymousApi.post('/auth/code/request', { body: { email } }));
+  const code = await receiveSignInCode(email, () =>
+    anonymousApi.post('/auth/code/request', { body: { email } }),
+  );
   const { token } = await anonymousApi.post('/auth/code/verify', { body: { email, code } });
   return { email, token, api: createClient(token) };
 }
@@ -60,7 +62,9 @@ export async function createSecondSession({ email }: Account): Promise<Account> 
 /** Signs in to the seeded institute, which all tests of a run share. */
 export async function demoAccount(role: Role): Promise<Account> {
   const email = `${role}@northfield.example`;
-  const { token } = await createClient(null).post('/auth/login', { body: { email, password: DEMO_PASSWORD } });
+  const { token } = await createClient(null).post('/auth/login', {
+    body: { email, password: DEMO_PASSWORD },
+  });
   return loadMember({ email, token, api: createClient(token) });
 }
 

@@ -12,14 +12,21 @@ export type OpenOptions = { screen?: InitialRoute['name']; params?: object };
 /** Stops the app and starts it again with its storage intact. This also works offline, unlike `page.reload`. */
 export async function restartApp(page: Page, { screen, params }: OpenOptions = {}): Promise<void> {
   const { appUrl } = getEnvironment();
-  const route = new URLSearchParams({ ...(screen && { screen }), ...(params && { params: JSON.stringify(params) }) });
+  const route = new URLSearchParams({
+    ...(screen && { screen }),
+    ...(params && { params: JSON.stringify(params) }),
+  });
   await page.goto(`${appUrl}${BLANK_PAGE_PATH}`);
   await page.goto(`${appUrl}/#${route}`);
   await page.locator('#root > *').first().waitFor({ state: 'attached' });
 }
 
 /** Opens the app in `page` with the session of `account`, or signed out when it is null. */
-export async function openAppInPage(page: Page, account: UserAccount | null, options?: OpenOptions): Promise<void> {
+export async function openAppInPage(
+  page: Page,
+  account: UserAccount | null,
+  options?: OpenOptions,
+): Promise<void> {
   const { appUrl, apiUrl } = getEnvironment();
   const entries = {
     [API_PORT_STORAGE_KEY]: new URL(apiUrl).port,

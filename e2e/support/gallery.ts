@@ -56,9 +56,14 @@ export function createGallery(page: Page, area: string): Gallery {
     const isMainRequest = ({ origin, pathname }: URL) =>
       origin === getEnvironment().apiUrl &&
       (typeof requestPath === 'string' ? pathname === requestPath : requestPath.test(pathname));
-    const waitForRetryButton = () => expect(page.getByRole('button', { name: /retry|try again/i }).first()).toBeVisible();
+    const waitForRetryButton = () =>
+      expect(page.getByRole('button', { name: /retry|try again/i }).first()).toBeVisible();
 
-    async function captureState(state: string, respond: (route: Route) => unknown, prepare?: () => Promise<void>) {
+    async function captureState(
+      state: string,
+      respond: (route: Route) => unknown,
+      prepare?: () => Promise<void>,
+    ) {
       await page.route(isMainRequest, respond);
       const request = page.waitForRequest((candidate) => isMainRequest(new URL(candidate.url())));
       await openAppInPage(page, account, options);

@@ -21,6 +21,8 @@ function readSignInCodes(email: string): string[] {
 export async function receiveSignInCode(email: string, requestCode: () => Promise<unknown>): Promise<string> {
   const previousCodeCount = readSignInCodes(email).length;
   await requestCode();
-  await expect.poll(() => readSignInCodes(email).length, { intervals: [25] }).toBeGreaterThan(previousCodeCount);
+  await expect
+    .poll(() => readSignInCodes(email).length, { intervals: [25] })
+    .toBeGreaterThan(previousCodeCount);
   return String(readSignInCodes(email).at(-1));
 }

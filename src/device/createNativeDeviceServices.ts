@@ -19,7 +19,8 @@ async function createMultipartBody({ fields, files }: MultipartContent): Promise
   for (const [fieldName, value] of Object.entries(fields)) formData.append(fieldName, value);
   for (const [fieldName, fieldFiles] of Object.entries(files)) {
     // React Native streams a `{ uri, name, type }` part from disk; the DOM types know only Blob.
-    for (const { uri, name, type } of fieldFiles) formData.append(fieldName, { uri, name, type } as unknown as Blob);
+    for (const { uri, name, type } of fieldFiles)
+      formData.append(fieldName, { uri, name, type } as unknown as Blob);
   }
   return formData;
 }
@@ -31,7 +32,12 @@ function setFullScreen(isFullScreen: boolean): void {
 
 export function createNativeDeviceServices(apiBaseUrl: string): DeviceServices {
   return {
-    api: { baseUrl: apiBaseUrl.replace(/\/+$/, ''), adapter: 'xhr', retryBaseDelayMs: 500, createMultipartBody },
+    api: {
+      baseUrl: apiBaseUrl.replace(/\/+$/, ''),
+      adapter: 'xhr',
+      retryBaseDelayMs: 500,
+      createMultipartBody,
+    },
     tokenStorage: {
       get: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
       set: (key, token) => SecureStore.setItemAsync(key, token, KEYCHAIN_OPTIONS),

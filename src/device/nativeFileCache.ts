@@ -28,7 +28,8 @@ export const nativeFileCache: FileCache = {
     });
   },
   download: (url, path) => replaceFile(path, (temporaryFile) => File.downloadFileAsync(url, temporaryFile)),
-  importFile: (sourceUri, path) => replaceFile(path, (temporaryFile) => new File(sourceUri).copy(temporaryFile)),
+  importFile: (sourceUri, path) =>
+    replaceFile(path, (temporaryFile) => new File(sourceUri).copy(temporaryFile)),
   async getUri(path) {
     const file = getFile(path);
     return file.exists ? file.uri : null;

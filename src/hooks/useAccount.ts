@@ -1,6 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { changePassword, declineInvite, deleteAccount, renameSelf, selectMembership } from '../lib/accountsApi';
+import {
+  changePassword,
+  declineInvite,
+  deleteAccount,
+  renameSelf,
+  selectMembership,
+} from '../lib/accountsApi';
 import type { ApiClient } from '../lib/apiClient';
 import type { RequestBody } from '../lib/apiTypes';
 import { useApiClient } from './useAppServices';

@@ -1,7 +1,14 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import type { RequestBody } from '../lib/apiTypes';
-import { changeGroupMembers, deleteGroup, getGroup, listGroups, saveGroup, type Group } from '../lib/groupsApi';
+import {
+  changeGroupMembers,
+  deleteGroup,
+  getGroup,
+  listGroups,
+  saveGroup,
+  type Group,
+} from '../lib/groupsApi';
 import { useApiClient } from './useAppServices';
 import { useRosterMutation } from './useMembers';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
@@ -23,7 +30,9 @@ export function useSaveGroup(): UseMutationResult<Group, Error, Pick<Group, 'id'
   return useRosterMutation(saveGroup);
 }
 
-export function useChangeGroupMembers(groupId: string): UseMutationResult<Group, Error, RequestBody<'changeGroupMembers'>> {
+export function useChangeGroupMembers(
+  groupId: string,
+): UseMutationResult<Group, Error, RequestBody<'changeGroupMembers'>> {
   return useRosterMutation((apiClient, changes) => changeGroupMembers(apiClient, groupId, changes));
 }
 

@@ -1,8 +1,23 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from '../lib/apiClient';
 import type { Member, RequestBody, Schemas } from '../lib/apiTypes';
-import { countMembers, getMember, inviteMember, listMembers, removeMember, restoreMember, updateMember, type MemberFilter } from '../lib/membersApi';
+import {
+  countMembers,
+  getMember,
+  inviteMember,
+  listMembers,
+  removeMember,
+  restoreMember,
+  updateMember,
+  type MemberFilter,
+} from '../lib/membersApi';
 import { useApiClient } from './useAppServices';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useMember, useSession } from './useSession';
@@ -23,7 +38,10 @@ export function useMemberCounts(): UseQueryResult<Schemas['MemberCounts']> {
 
 export function useMemberDetail(memberId: string): UseQueryResult<Member> {
   const apiClient = useApiClient();
-  return useQuery({ queryKey: ['members', 'detail', memberId], queryFn: () => getMember(apiClient, memberId) });
+  return useQuery({
+    queryKey: ['members', 'detail', memberId],
+    queryFn: () => getMember(apiClient, memberId),
+  });
 }
 
 /** A mutation of members or groups. Each can change the other's lists, and who is assigned to an exam. */
@@ -36,7 +54,8 @@ export function useRosterMutation<Input, Output>(
   return useMutation({
     mutationFn: (input: Input) => sendChange(apiClient, input),
     onSuccess() {
-      for (const resource of ['members', 'groups', 'exams']) void queryClient.invalidateQueries({ queryKey: [resource] });
+      for (const resource of ['members', 'groups', 'exams'])
+        void queryClient.invalidateQueries({ queryKey: [resource] });
     },
   });
 }
@@ -60,7 +79,9 @@ function useMemberMutation<Input>(
   });
 }
 
-export function useUpdateMember(memberId: string): UseMutationResult<Member, Error, RequestBody<'updateMember'>> {
+export function useUpdateMember(
+  memberId: string,
+): UseMutationResult<Member, Error, RequestBody<'updateMember'>> {
   return useMemberMutation((apiClient, changes) => updateMember(apiClient, memberId, changes));
 }
 

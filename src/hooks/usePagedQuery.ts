@@ -24,7 +24,11 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-export function usePagedQuery<Item>({ fetchPage, keepPreviousItems, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>({
+  fetchPage,
+  keepPreviousItems,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),

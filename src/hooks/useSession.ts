@@ -10,7 +10,10 @@ export function useSession<Value>(selector: (state: SessionState) => Value): Val
 }
 
 /** Keeps the last value after sign-out, because a portal can render once more before it unmounts. */
-function useRequiredSession<Value>(name: string, selector: (state: SessionState) => Value | null | undefined): Value {
+function useRequiredSession<Value>(
+  name: string,
+  selector: (state: SessionState) => Value | null | undefined,
+): Value {
   const value = useSession(selector);
   const [lastValue, setLastValue] = useState(value);
   if (value && value !== lastValue) setLastValue(value);

@@ -11,7 +11,10 @@ export function requestSignInCode(apiClient: ApiClient, email: string): Promise<
   return apiClient.post('/auth/code/request', { body: { email } });
 }
 
-export function verifySignInCode(apiClient: ApiClient, body: RequestBody<'signInWithCode'>): Promise<Session> {
+export function verifySignInCode(
+  apiClient: ApiClient,
+  body: RequestBody<'signInWithCode'>,
+): Promise<Session> {
   return apiClient.post('/auth/code/verify', { body });
 }
 

@@ -20,7 +20,9 @@ type TransferOptions = {
 };
 
 /** A property that is required unless `Value` admits undefined. */
-type Property<Key extends string, Value> = undefined extends Value ? { [_ in Key]?: Value } : { [_ in Key]: Value };
+type Property<Key extends string, Value> = undefined extends Value
+  ? { [_ in Key]?: Value }
+  : { [_ in Key]: Value };
 
 type UrlOptions<Operation> = TransferOptions &
   Property<'path', ParametersOf<Operation, 'path'>> &
@@ -50,7 +52,11 @@ export type ApiClient = { [Method in HttpMethod]: JsonMethod<Method> } & {
   resolveFileUrl: (fileUrl: string) => string;
 };
 
-type UntypedOptions = TransferOptions & { path?: Record<string, string | number>; query?: object; body?: unknown };
+type UntypedOptions = TransferOptions & {
+  path?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+};
 
 type ApiClientOptions = ApiTransport & {
   getToken: () => string | null;
@@ -136,7 +142,8 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     put: bindMethod('put'),
     patch: bindMethod('patch'),
     delete: bindMethod('delete'),
-    getText: (url: string, options?: UntypedOptions) => sendRequest('get', url, options, { responseType: 'text' }),
+    getText: (url: string, options?: UntypedOptions) =>
+      sendRequest('get', url, options, { responseType: 'text' }),
     upload: uploadFiles,
     resolveFileUrl: (fileUrl: string) => `${baseUrl}/${fileUrl.replace(/^\//, '')}`,
   } as ApiClient;

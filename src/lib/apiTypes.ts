@@ -10,7 +10,9 @@ export type ResponseOf<Operation> = Operation extends { responses: infer Respons
   ? JsonContent<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
   : never;
 
-export type BodyOf<Operation> = Operation extends { requestBody?: infer Holder } ? JsonContent<Holder> : undefined;
+export type BodyOf<Operation> = Operation extends { requestBody?: infer Holder }
+  ? JsonContent<Holder>
+  : undefined;
 
 export type ParametersOf<Operation, Location extends 'path' | 'query'> = Operation extends {
   parameters: infer Parameters;

@@ -3,7 +3,11 @@ import type { Page, QueryParameters, RequestBody, Schemas } from './apiTypes';
 
 export type Group = Schemas['Group'];
 
-export function listGroups(apiClient: ApiClient, query: QueryParameters<'listGroups'>, signal?: AbortSignal): Promise<Page<Group>> {
+export function listGroups(
+  apiClient: ApiClient,
+  query: QueryParameters<'listGroups'>,
+  signal?: AbortSignal,
+): Promise<Page<Group>> {
   return apiClient.get('/groups', { query, signal });
 }
 
@@ -15,7 +19,11 @@ export function saveGroup(apiClient: ApiClient, { id, name }: Pick<Group, 'id' |
   return apiClient.put('/groups/{id}', { path: { id }, body: { name } });
 }
 
-export function changeGroupMembers(apiClient: ApiClient, id: string, body: RequestBody<'changeGroupMembers'>): Promise<Group> {
+export function changeGroupMembers(
+  apiClient: ApiClient,
+  id: string,
+  body: RequestBody<'changeGroupMembers'>,
+): Promise<Group> {
   return apiClient.patch('/groups/{id}/members', { path: { id }, body });
 }
 

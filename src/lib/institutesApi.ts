@@ -2,7 +2,10 @@ import type { LocalFile } from '../device/types';
 import type { ApiClient } from './apiClient';
 import type { Institute, RequestBody } from './apiTypes';
 
-export function createInstitute(apiClient: ApiClient, body: RequestBody<'createInstitute'>): Promise<Institute> {
+export function createInstitute(
+  apiClient: ApiClient,
+  body: RequestBody<'createInstitute'>,
+): Promise<Institute> {
   return apiClient.post('/institutes', { body });
 }
 
@@ -14,6 +17,9 @@ export function removeLogo(apiClient: ApiClient): Promise<Institute> {
   return apiClient.delete('/institute/logo');
 }
 
-export function updateInstitute(apiClient: ApiClient, body: RequestBody<'updateInstitute'>): Promise<Institute> {
+export function updateInstitute(
+  apiClient: ApiClient,
+  body: RequestBody<'updateInstitute'>,
+): Promise<Institute> {
   return apiClient.patch('/institute', { body });
 }

@@ -3,11 +3,18 @@ import type { Member, Page, QueryParameters, RequestBody, Schemas } from './apiT
 
 export type MemberFilter = Omit<QueryParameters<'listMembers'>, 'cursor' | 'limit'>;
 
-export function listMembers(apiClient: ApiClient, query: QueryParameters<'listMembers'>, signal?: AbortSignal): Promise<Page<Member>> {
+export function listMembers(
+  apiClient: ApiClient,
+  query: QueryParameters<'listMembers'>,
+  signal?: AbortSignal,
+): Promise<Page<Member>> {
   return apiClient.get('/members', { query, signal });
 }
 
-export async function listCandidateIds(apiClient: ApiClient, query: QueryParameters<'listCandidateIds'>): Promise<string[]> {
+export async function listCandidateIds(
+  apiClient: ApiClient,
+  query: QueryParameters<'listCandidateIds'>,
+): Promise<string[]> {
   const { ids } = await apiClient.get('/candidate-ids', { query });
   return ids;
 }
@@ -24,7 +31,11 @@ export function inviteMember(apiClient: ApiClient, body: RequestBody<'inviteMemb
   return apiClient.post('/members', { body });
 }
 
-export function updateMember(apiClient: ApiClient, id: string, body: RequestBody<'updateMember'>): Promise<Member> {
+export function updateMember(
+  apiClient: ApiClient,
+  id: string,
+  body: RequestBody<'updateMember'>,
+): Promise<Member> {
   return apiClient.patch('/members/{id}', { path: { id }, body });
 }
 

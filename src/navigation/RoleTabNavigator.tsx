@@ -19,7 +19,10 @@ export function RoleTabNavigator() {
   const routeNames = tabs.flatMap((tab) => tab.routeNames);
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
       {routeNames.map((name) => {
         const component = TAB_SCREENS[name];
         return component && <Tab.Screen key={name} name={name} component={component} />;

@@ -27,10 +27,17 @@ export function SessionNavigator({ initialRoute }: Props) {
   const sessionKey = member ? `${member.id}/${member.role}` : 'entry';
   const [initialSessionKey] = useState(sessionKey);
   const initialState =
-    initialRoute && member && sessionKey === initialSessionKey ? buildInitialState(initialRoute, member.role) : undefined;
+    initialRoute && member && sessionKey === initialSessionKey
+      ? buildInitialState(initialRoute, member.role)
+      : undefined;
 
   return (
-    <NavigationContainer key={sessionKey} theme={navigationTheme} initialState={initialState} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={sessionKey}
+      theme={navigationTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {member ? <MemberNavigator role={member.role} /> : <EntryNavigator isSignedIn={isSignedIn} />}
     </NavigationContainer>

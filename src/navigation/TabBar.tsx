@@ -27,7 +27,12 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
             onPress={() => !isActive && navigation.navigate(routeNames[0])}
           >
             <Icon name={icon} size={22} color={color} />
-            <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.label, isActive && styles.activeLabel]}>
+            <Text
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.label, isActive && styles.activeLabel]}
+            >
               {t(`navigation.tabs.${label}`)}
             </Text>
           </Touchable>
@@ -38,7 +43,12 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   label: { fontFamily: fonts.medium, fontSize: 11.5, lineHeight: 15 },
   activeLabel: { fontFamily: fonts.semibold },

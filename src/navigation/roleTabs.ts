@@ -3,7 +3,17 @@ import type { IconName } from '../theme';
 import type { TabParamList } from './types';
 
 export type TabDefinition = {
-  label: 'home' | 'lessons' | 'results' | 'profile' | 'questions' | 'exams' | 'toCorrect' | 'corrected' | 'library' | 'correction';
+  label:
+    | 'home'
+    | 'lessons'
+    | 'results'
+    | 'profile'
+    | 'questions'
+    | 'exams'
+    | 'toCorrect'
+    | 'corrected'
+    | 'library'
+    | 'correction';
   icon: IconName;
   /** A tab with two routes opens on the first; TabSectionSwitch moves between them. */
   routeNames: [keyof TabParamList, ...(keyof TabParamList)[]];
@@ -20,7 +30,12 @@ export const ROLE_TABS: Record<Role, TabDefinition[]> = {
     { label: 'results', icon: 'results', routeNames: ['ResultList'] },
     PROFILE_TAB,
   ],
-  author: [{ label: 'questions', icon: 'question', routeNames: ['QuestionBank'] }, LESSONS_TAB, EXAMS_TAB, PROFILE_TAB],
+  author: [
+    { label: 'questions', icon: 'question', routeNames: ['QuestionBank'] },
+    LESSONS_TAB,
+    EXAMS_TAB,
+    PROFILE_TAB,
+  ],
   examiner: [
     { label: 'toCorrect', icon: 'correction', routeNames: ['CorrectionQueue'] },
     { label: 'corrected', icon: 'success', routeNames: ['CorrectedSheets'] },

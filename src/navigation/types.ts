@@ -29,7 +29,19 @@ export type TabParamList = {
 };
 
 /** The screens of a signed-in member: the role's tabs, and the screens that open over them. */
-export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AuthParamList & BankParamList & ExamsParamList & GradebookParamList & ImportsParamList & InstituteParamList & LearnParamList & LessonsParamList & MeetingParamList & MonitorParamList & PaperParamList & PlayerParamList & ResultsParamList;
+export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AuthParamList &
+  BankParamList &
+  ExamsParamList &
+  GradebookParamList &
+  ImportsParamList &
+  InstituteParamList &
+  LearnParamList &
+  LessonsParamList &
+  MeetingParamList &
+  MonitorParamList &
+  PaperParamList &
+  PlayerParamList &
+  ResultsParamList;
 
 /** The screens before sign-in, and those of a user with no institute. */
 export type EntryParamList = {
@@ -39,14 +51,20 @@ export type EntryParamList = {
   InstituteSetup: undefined;
 };
 
-export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
 
 export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
   BottomTabScreenProps<TabParamList, Name>,
   NativeStackScreenProps<StackParamList>
 >;
 
-export type EntryScreenProps<Name extends keyof EntryParamList> = NativeStackScreenProps<EntryParamList, Name>;
+export type EntryScreenProps<Name extends keyof EntryParamList> = NativeStackScreenProps<
+  EntryParamList,
+  Name
+>;
 
 /** The type argument for `useNavigation` where a component needs `replace` or `popTo`. */
 export type StackNavigation = NativeStackNavigationProp<StackParamList>;

@@ -29,7 +29,9 @@ export function createDisplayPrefsStore(): DisplayPrefsStore {
     update(changes) {
       set(changes);
       const { fontSize, theme, fullScreen } = get();
-      AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ fontSize, theme, fullScreen })).catch(() => undefined);
+      AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ fontSize, theme, fullScreen })).catch(
+        () => undefined,
+      );
     },
   }));
 }

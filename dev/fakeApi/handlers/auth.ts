@@ -16,7 +16,10 @@ export function createAuthHandlers(session: FakeSession): FakeHandlers {
     deleteAccount: () => undefined,
     selectMembership: ({ path }) => ({ token: `token-of-${path.id}` }),
     declineInvite({ path }) {
-      session.me = { ...session.me, memberships: session.me.memberships.filter(({ memberId }) => memberId !== path.id) };
+      session.me = {
+        ...session.me,
+        memberships: session.me.memberships.filter(({ memberId }) => memberId !== path.id),
+      };
     },
   };
 }

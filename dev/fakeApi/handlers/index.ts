@@ -13,7 +13,21 @@ import { createPaperHandlers } from './paper';
 import { createPlayerHandlers } from './player';
 import { createResultsHandlers } from './results';
 
-const HANDLER_FACTORIES: ((session: FakeSession) => FakeHandlers)[] = [createAuthHandlers, createBankHandlers, createExamsHandlers, createGradebookHandlers, createImportsHandlers, createInstituteHandlers, createLearnHandlers, createLessonsHandlers, createMeetingHandlers, createMonitorHandlers, createPaperHandlers, createPlayerHandlers, createResultsHandlers];
+const HANDLER_FACTORIES: ((session: FakeSession) => FakeHandlers)[] = [
+  createAuthHandlers,
+  createBankHandlers,
+  createExamsHandlers,
+  createGradebookHandlers,
+  createImportsHandlers,
+  createInstituteHandlers,
+  createLearnHandlers,
+  createLessonsHandlers,
+  createMeetingHandlers,
+  createMonitorHandlers,
+  createPaperHandlers,
+  createPlayerHandlers,
+  createResultsHandlers,
+];
 
 export function createHandlers(session: FakeSession): FakeHandlers {
   return Object.assign({}, ...HANDLER_FACTORIES.map((createAreaHandlers) => createAreaHandlers(session)));

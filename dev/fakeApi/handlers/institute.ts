@@ -26,7 +26,8 @@ export function createInstituteHandlers(session: FakeSession): FakeHandlers {
     return group;
   }
 
-  const countRole = (role: Member['role']) => [...members.values()].filter((member) => member.role === role).length;
+  const countRole = (role: Member['role']) =>
+    [...members.values()].filter((member) => member.role === role).length;
 
   return {
     createInstitute({ body: { id, name } }) {

@@ -6,7 +6,12 @@ export const FAKE_TOKEN = 'fake-token';
 /** The `/me` response of a member with `role`. `overrides` replace its top-level fields. */
 export function buildMe(role: Role = 'candidate', overrides: Partial<Me> = {}): Me {
   const institute = buildInstitute();
-  const member = buildMember({ id: 'signed-in-member', role, displayName: 'Asha Rao', email: 'asha@northfield.example' });
+  const member = buildMember({
+    id: 'signed-in-member',
+    role,
+    displayName: 'Asha Rao',
+    email: 'asha@northfield.example',
+  });
   return {
     user: { id: 'signed-in-user', email: member.email, hasPassword: true, isCurrentPasswordRequired: true },
     member,

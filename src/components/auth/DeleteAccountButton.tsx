@@ -28,6 +28,11 @@ export function DeleteAccountButton() {
   }
 
   return (
-    <Button variant="text" label={t('auth.deleteAccount.action')} loading={deleteAccount.isPending} onPress={() => confirmDeletion().catch(showError)} />
+    <Button
+      variant="text"
+      label={t('auth.deleteAccount.action')}
+      loading={deleteAccount.isPending}
+      onPress={() => confirmDeletion().catch(showError)}
+    />
   );
 }

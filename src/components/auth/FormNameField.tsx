@@ -6,7 +6,9 @@ import { FormTextField } from '../ui';
 
 const MAX_NAME_LENGTH = 200;
 
-type Props<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values, FieldPath<Values>>> & { isOptional?: boolean };
+type Props<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values, FieldPath<Values>>> & {
+  isOptional?: boolean;
+};
 
 /** The name of a person, group or institute. */
 export function FormNameField<Values extends FieldValues>({ isOptional, ...props }: Props<Values>) {
@@ -17,7 +19,9 @@ export function FormNameField<Values extends FieldValues>({ isOptional, ...props
       autoCapitalize="words"
       autoCorrect={false}
       maxLength={MAX_NAME_LENGTH}
-      rules={{ validate: (name: string) => isOptional || name.trim() !== '' || t('common.validation.required') }}
+      rules={{
+        validate: (name: string) => isOptional || name.trim() !== '' || t('common.validation.required'),
+      }}
       {...props}
     />
   );

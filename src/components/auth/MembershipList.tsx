@@ -47,11 +47,30 @@ function InviteCard({ membership: { memberId, instituteName, role } }: Props) {
 
   return (
     <Card>
-      <ListRow plain icon="invite" tone="success" title={instituteName} subtitle={t('auth.memberships.invitedAs', { role: t(`common.roles.${role}`) })} />
+      <ListRow
+        plain
+        icon="invite"
+        tone="success"
+        title={instituteName}
+        subtitle={t('auth.memberships.invitedAs', { role: t(`common.roles.${role}`) })}
+      />
       <ErrorNotice error={accept.error ?? decline.error} />
       <Row>
-        <Button grow compact variant="secondary" label={t('auth.memberships.decline')} loading={decline.isPending} onPress={confirmDecline} />
-        <Button grow compact label={t('auth.memberships.accept')} loading={accept.isPending} onPress={() => accept.mutate(memberId)} />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          label={t('auth.memberships.decline')}
+          loading={decline.isPending}
+          onPress={confirmDecline}
+        />
+        <Button
+          grow
+          compact
+          label={t('auth.memberships.accept')}
+          loading={accept.isPending}
+          onPress={() => accept.mutate(memberId)}
+        />
       </Row>
     </Card>
   );

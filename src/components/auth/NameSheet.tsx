@@ -23,8 +23,20 @@ export function NameSheet({ title, label, hint, initialName, onSave, onClose }: 
   const submit = form.handleSubmit(({ name }) => save.mutate(name.trim()));
 
   return (
-    <BottomSheet visible title={title} onClose={onClose} footer={<Button grow label={t('common.save')} loading={save.isPending} onPress={submit} />}>
-      <FormNameField control={form.control} name="name" label={label} hint={hint} autoFocus onSubmitEditing={() => submit()} />
+    <BottomSheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<Button grow label={t('common.save')} loading={save.isPending} onPress={submit} />}
+    >
+      <FormNameField
+        control={form.control}
+        name="name"
+        label={label}
+        hint={hint}
+        autoFocus
+        onSubmitEditing={() => submit()}
+      />
       <ErrorNotice error={save.error} />
     </BottomSheet>
   );

@@ -15,7 +15,17 @@ export function ProfileCard() {
 
   return (
     <>
-      <MemberCard member={member} action={<IconButton icon="edit" variant="tonal" label={t('auth.profile.editName')} onPress={() => setIsEditing(true)} />} />
+      <MemberCard
+        member={member}
+        action={
+          <IconButton
+            icon="edit"
+            variant="tonal"
+            label={t('auth.profile.editName')}
+            onPress={() => setIsEditing(true)}
+          />
+        }
+      />
       {isEditing && (
         <NameSheet
           title={t('auth.profile.editName')}

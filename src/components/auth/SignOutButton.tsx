@@ -28,5 +28,12 @@ export function SignOutButton(props: Props) {
     onError: showError,
   });
 
-  return <Button icon="signOut" label={t('auth.signOut.action')} onPress={() => confirmSignOut.mutate()} {...props} />;
+  return (
+    <Button
+      icon="signOut"
+      label={t('auth.signOut.action')}
+      onPress={() => confirmSignOut.mutate()}
+      {...props}
+    />
+  );
 }

@@ -20,7 +20,13 @@ export function LogoField({ uri, onChange }: Props) {
     <Card>
       <Row gap="lg">
         {uri ? (
-          <Image source={{ uri }} accessible accessibilityLabel={t('institute.logo.preview')} contentFit="contain" style={styles.preview} />
+          <Image
+            source={{ uri }}
+            accessible
+            accessibilityLabel={t('institute.logo.preview')}
+            contentFit="contain"
+            style={styles.preview}
+          />
         ) : (
           <IconTile icon="image" size={PREVIEW_SIZE} />
         )}

@@ -5,7 +5,12 @@ import type { Member, Role } from '../../lib/apiTypes';
 import { spacing, type Tone } from '../../theme';
 import { Row, StatusPill } from '../ui';
 
-const ROLE_TONES: Record<Role, Tone> = { admin: 'primary', author: 'success', examiner: 'warning', candidate: 'neutral' };
+const ROLE_TONES: Record<Role, Tone> = {
+  admin: 'primary',
+  author: 'success',
+  examiner: 'warning',
+  candidate: 'neutral',
+};
 
 type Props = { member: Member };
 
@@ -15,9 +20,15 @@ export function MemberPills({ member: { role, status, rollNumber } }: Props) {
   return (
     <Row wrap gap="xs" style={styles.pills}>
       <StatusPill label={t(`common.roles.${role}`)} tone={ROLE_TONES[role]} />
-      {rollNumber ? <StatusPill label={t('institute.member.rollNumberPill', { rollNumber })} tone="neutral" /> : null}
-      {status === 'invited' && <StatusPill label={t('institute.statuses.invited')} tone="primary" icon="mail" />}
-      {status === 'removed' && <StatusPill label={t('institute.statuses.removed')} tone="danger" icon="removeMember" />}
+      {rollNumber ? (
+        <StatusPill label={t('institute.member.rollNumberPill', { rollNumber })} tone="neutral" />
+      ) : null}
+      {status === 'invited' && (
+        <StatusPill label={t('institute.statuses.invited')} tone="primary" icon="mail" />
+      )}
+      {status === 'removed' && (
+        <StatusPill label={t('institute.statuses.removed')} tone="danger" icon="removeMember" />
+      )}
     </Row>
   );
 }

@@ -5,5 +5,7 @@ import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 export const authArea: AreaScreens = {
   tabScreens: { Profile: ProfileScreen },
-  stackScreens: [defineStackScreen({ name: 'ChangePassword', component: ChangePasswordScreen, roles: ALL_ROLES })],
+  stackScreens: [
+    defineStackScreen({ name: 'ChangePassword', component: ChangePasswordScreen, roles: ALL_ROLES }),
+  ],
 };

@@ -13,4 +13,18 @@ import { paperArea } from './paper';
 import { playerArea } from './player';
 import { resultsArea } from './results';
 
-export const AREAS: AreaScreens[] = [authArea, bankArea, examsArea, gradebookArea, importsArea, instituteArea, learnArea, lessonsArea, meetingArea, monitorArea, paperArea, playerArea, resultsArea];
+export const AREAS: AreaScreens[] = [
+  authArea,
+  bankArea,
+  examsArea,
+  gradebookArea,
+  importsArea,
+  instituteArea,
+  learnArea,
+  lessonsArea,
+  meetingArea,
+  monitorArea,
+  paperArea,
+  playerArea,
+  resultsArea,
+];

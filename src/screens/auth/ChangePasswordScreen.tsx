@@ -2,7 +2,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormPasswordField } from '../../components/auth/CredentialFields';
-import { applyFieldErrors, Button, ErrorNotice, ScreenLayout, useDiscardGuard, useSnackbar } from '../../components/ui';
+import {
+  applyFieldErrors,
+  Button,
+  ErrorNotice,
+  ScreenLayout,
+  useDiscardGuard,
+  useSnackbar,
+} from '../../components/ui';
 import { useChangePassword } from '../../hooks/useAccount';
 import { useMe } from '../../hooks/useSession';
 import { isApiError } from '../../lib/apiError';
@@ -37,11 +44,20 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
     <ScreenLayout
       title={t(user.hasPassword ? 'auth.profile.changePassword' : 'auth.profile.setPassword')}
       subtitle={user.email}
-      footer={<Button grow label={t('auth.passwordForm.action')} loading={changePassword.isPending} onPress={submit} />}
+      footer={
+        <Button
+          grow
+          label={t('auth.passwordForm.action')}
+          loading={changePassword.isPending}
+          onPress={submit}
+        />
+      }
     >
       {!hasFieldError && <ErrorNotice error={changePassword.error} />}
       {/* The server's reset period can end while this screen is open; it then reports this field. */}
-      {(user.isCurrentPasswordRequired || form.formState.errors.currentPassword || form.formState.dirtyFields.currentPassword) && (
+      {(user.isCurrentPasswordRequired ||
+        form.formState.errors.currentPassword ||
+        form.formState.dirtyFields.currentPassword) && (
         <FormPasswordField
           control={form.control}
           name="currentPassword"
@@ -59,7 +75,10 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
         name="password"
         label={t('auth.passwordForm.new')}
         hint={t('auth.passwordForm.hint', { count: MIN_PASSWORD_LENGTH })}
-        rules={{ required: tooShortMessage, minLength: { value: MIN_PASSWORD_LENGTH, message: tooShortMessage } }}
+        rules={{
+          required: tooShortMessage,
+          minLength: { value: MIN_PASSWORD_LENGTH, message: tooShortMessage },
+        }}
         autoComplete="new-password"
         onSubmitEditing={() => submit()}
       />

@@ -16,7 +16,10 @@ export function NoInstituteScreen({ navigation }: EntryScreenProps<'NoInstitute'
   const checkInvites = useMutation({ mutationFn: refresh, onError: showError });
 
   const headerProps = { onBack: null, headerRight: <SignOutButton variant="text" compact /> };
-  const setUpAction = { label: t('auth.noInstitute.setUp'), onPress: () => navigation.navigate('InstituteSetup') };
+  const setUpAction = {
+    label: t('auth.noInstitute.setUp'),
+    onPress: () => navigation.navigate('InstituteSetup'),
+  };
 
   if (memberships.length > 0) {
     return (
@@ -36,7 +39,8 @@ export function NoInstituteScreen({ navigation }: EntryScreenProps<'NoInstitute'
         action={{
           label: t('auth.noInstitute.check'),
           icon: 'refresh',
-          onPress: () => checkInvites.mutate(undefined, { onSuccess: () => showMessage(t('auth.noInstitute.checked')) }),
+          onPress: () =>
+            checkInvites.mutate(undefined, { onSuccess: () => showMessage(t('auth.noInstitute.checked')) }),
         }}
         secondaryAction={{ icon: 'institute', ...setUpAction }}
       />

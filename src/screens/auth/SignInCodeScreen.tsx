@@ -46,11 +46,24 @@ export function SignInCodeScreen({ route }: EntryScreenProps<'SignInCode'>) {
         onSubmitEditing={() => submitCode()}
         style={styles.code}
       />
-      <Button variant="text" icon="refresh" label={t('auth.code.resend')} loading={requestCode.isPending} onPress={resendCode} />
+      <Button
+        variant="text"
+        icon="refresh"
+        label={t('auth.code.resend')}
+        loading={requestCode.isPending}
+        onPress={resendCode}
+      />
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { minHeight: 64, fontFamily: fonts.semibold, fontSize: 28, lineHeight: 34, letterSpacing: 8, textAlign: 'center' },
+  code: {
+    minHeight: 64,
+    fontFamily: fonts.semibold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
 });

@@ -52,6 +52,9 @@ it('opens the code screen for the trimmed email without a password', async () =>
   fireEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
 
   await waitFor(() =>
-    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'SignInCode', params: { email: 'asha@northfield.example' } }),
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'SignInCode',
+      params: { email: 'asha@northfield.example' },
+    }),
   );
 });

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormEmailField, FormPasswordField } from '../../components/auth/CredentialFields';
-import { Button, Divider, ErrorNotice, MarkwellMark, Notice, ScreenLayout, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  Divider,
+  ErrorNotice,
+  MarkwellMark,
+  Notice,
+  ScreenLayout,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { usePasswordSignIn, useRequestSignInCode } from '../../hooks/useSignIn';
 import type { EntryScreenProps } from '../../navigation/types';
@@ -33,7 +42,9 @@ export function SignInScreen({ navigation }: EntryScreenProps<'SignIn'>) {
     <ScreenLayout
       onBack={null}
       hideOfflineNotice
-      footer={<Button grow label={t('auth.signIn.action')} loading={signIn.isPending} onPress={submitPassword} />}
+      footer={
+        <Button grow label={t('auth.signIn.action')} loading={signIn.isPending} onPress={submitPassword} />
+      }
     >
       <Stack gap="sm" style={styles.welcome}>
         <MarkwellMark size={64} />

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FormNameField } from '../../components/auth/FormNameField';
 import { LogoField } from '../../components/institute/LogoField';
-import { applyFieldErrors, Button, ErrorNotice, ScreenLayout, Text, useDiscardGuard } from '../../components/ui';
+import {
+  applyFieldErrors,
+  Button,
+  ErrorNotice,
+  ScreenLayout,
+  Text,
+  useDiscardGuard,
+} from '../../components/ui';
 import type { LocalFile } from '../../device/types';
 import { useDevice } from '../../hooks/useAppServices';
 import { useCreateInstitute } from '../../hooks/useInstituteSettings';
@@ -25,12 +32,25 @@ export function InstituteSetupScreen() {
   return (
     <ScreenLayout
       title={t('institute.setup.title')}
-      footer={<Button grow label={t('institute.setup.action')} loading={createInstitute.isPending} onPress={submit} />}
+      footer={
+        <Button
+          grow
+          label={t('institute.setup.action')}
+          loading={createInstitute.isPending}
+          onPress={submit}
+        />
+      }
     >
       <Text color="textSecondary">{t('institute.setup.message')}</Text>
       <ErrorNotice error={createInstitute.error} />
       <FormNameField control={form.control} name="name" icon="institute" label={t('institute.name')} />
-      <FormNameField control={form.control} name="displayName" icon="profile" label={t('auth.profile.name')} autoComplete="name" />
+      <FormNameField
+        control={form.control}
+        name="displayName"
+        icon="profile"
+        label={t('auth.profile.name')}
+        autoComplete="name"
+      />
       <LogoField uri={logo?.uri ?? null} onChange={setLogo} />
     </ScreenLayout>
   );
