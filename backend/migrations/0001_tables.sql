@@ -230,6 +230,17 @@ CREATE TABLE "mail_outbox" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "papers" (
+	"exam_id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"topic_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"scheme" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"scheme_updated_by" uuid,
+	"are_results_held" boolean DEFAULT false NOT NULL,
+	"pages" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"original_key" text
+);
+--> statement-breakpoint
 CREATE TABLE "question_versions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -292,6 +303,60 @@ CREATE TABLE "score_changes" (
 	"changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "answer_sheets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"upload_id" uuid NOT NULL,
+	"pages" jsonb NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"claimed_by" uuid,
+	"claimed_at" timestamp (3) with time zone,
+	CONSTRAINT "answer_sheets_institute_id_id_unique" UNIQUE("institute_id","id"),
+	CONSTRAINT "answer_sheets_exam_id_member_id_unique" UNIQUE("exam_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sheet_amendments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"sheet_id" uuid NOT NULL,
+	"previous_version" integer NOT NULL,
+	"previous_score" numeric(9, 2) NOT NULL,
+	"previous_marks" jsonb NOT NULL,
+	"score" numeric(9, 2) NOT NULL,
+	"reason" text NOT NULL,
+	"amended_by" uuid NOT NULL,
+	"amended_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sheet_amendments_version_unique" UNIQUE("sheet_id","previous_version")
+);
+--> statement-breakpoint
+CREATE TABLE "sheet_drafts" (
+	"sheet_id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"upload_id" uuid NOT NULL,
+	"correction" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sheet_results" (
+	"sheet_id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"request_id" uuid NOT NULL,
+	"total_score" numeric(9, 2) NOT NULL,
+	"marks" jsonb NOT NULL,
+	"topic_scores" jsonb NOT NULL,
+	"comment" text NOT NULL,
+	"page_markups" jsonb NOT NULL,
+	"corrected_by" uuid NOT NULL,
+	"corrected_at" timestamp (3) with time zone NOT NULL,
+	"released_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "topics" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -324,6 +389,8 @@ ALTER TABLE "group_members" ADD CONSTRAINT "group_members_member_fk" FOREIGN KEY
 ALTER TABLE "groups" ADD CONSTRAINT "groups_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "papers" ADD CONSTRAINT "papers_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "papers" ADD CONSTRAINT "papers_scheme_updated_by_fk" FOREIGN KEY ("institute_id","scheme_updated_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_question_fk" FOREIGN KEY ("institute_id","question_id") REFERENCES "public"."questions"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +402,14 @@ ALTER TABLE "corrections" ADD CONSTRAINT "corrections_created_by_fk" FOREIGN KEY
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_correction_id_corrections_id_fk" FOREIGN KEY ("correction_id") REFERENCES "public"."corrections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_changed_by_fk" FOREIGN KEY ("institute_id","changed_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_assignment_fk" FOREIGN KEY ("institute_id","exam_id","member_id") REFERENCES "public"."exam_assignments"("institute_id","exam_id","member_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_uploaded_by_fk" FOREIGN KEY ("institute_id","uploaded_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_claimed_by_fk" FOREIGN KEY ("institute_id","claimed_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sheet_amendments" ADD CONSTRAINT "sheet_amendments_sheet_fk" FOREIGN KEY ("institute_id","sheet_id") REFERENCES "public"."answer_sheets"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sheet_amendments" ADD CONSTRAINT "sheet_amendments_amended_by_fk" FOREIGN KEY ("institute_id","amended_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sheet_drafts" ADD CONSTRAINT "sheet_drafts_sheet_fk" FOREIGN KEY ("institute_id","sheet_id") REFERENCES "public"."answer_sheets"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sheet_results" ADD CONSTRAINT "sheet_results_sheet_fk" FOREIGN KEY ("institute_id","sheet_id") REFERENCES "public"."answer_sheets"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sheet_results" ADD CONSTRAINT "sheet_results_corrected_by_fk" FOREIGN KEY ("institute_id","corrected_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -356,4 +431,8 @@ CREATE INDEX "questions_topic_id_updated_at_id_index" ON "questions" USING btree
 CREATE INDEX "questions_institute_id_content_hash_index" ON "questions" USING btree ("institute_id","content_hash");--> statement-breakpoint
 CREATE INDEX "corrections_exam_id_sequence_number_index" ON "corrections" USING btree ("exam_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "score_changes_attempt_id_index" ON "score_changes" USING btree ("attempt_id");--> statement-breakpoint
+CREATE INDEX "answer_sheets_institute_id_state_uploaded_at_id_index" ON "answer_sheets" USING btree ("institute_id","state","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "answer_sheets_member_id_index" ON "answer_sheets" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "sheet_results_exam_id_index" ON "sheet_results" USING btree ("exam_id");--> statement-breakpoint
+CREATE INDEX "sheet_results_member_id_index" ON "sheet_results" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "topics_name_unique" ON "topics" USING btree ("institute_id",lower("name")) WHERE "topics"."deleted_at" IS NULL;
