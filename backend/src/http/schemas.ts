@@ -47,3 +47,8 @@ export const errorSchema = z
     current: z.unknown().optional(),
   })
   .meta({ id: 'Error' });
+
+/** A list of IDs in a request. Repeats are dropped and the order is kept. */
+export function createIdListSchema(maxCount: number): z.ZodType<string[], string[]> {
+  return z.array(idSchema).max(maxCount).transform((ids) => [...new Set(ids)]);
+}

@@ -1,0 +1,81 @@
+import { and, eq, gt, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import type { MemberContext } from '../../context.js';
+import { isAnyOf, lockKey } from '../../db/queryHelpers.js';
+import { ApiError } from '../../errors.js';
+import { groupMembers } from '../groups/tables.js';
+import { members } from '../members/tables.js';
+import { sendAssignmentMail } from './assignmentMail.js';
+import { hasParticipated } from './participation.js';
+import { MAX_CANDIDATE_COUNT } from './schemas.js';
+import { examAssignments, examCandidates, examGroups, exams } from './tables.js';
+
+/** The (exam_id, member_id) pairs of current candidates who are picked directly or through a group. */
+function selectPicks(examIds: string[], memberCondition: SQL): SQL {
+  return sql`
+    SELECT picks.exam_id, picks.member_id FROM (
+      SELECT exam_id, member_id FROM ${examCandidates}
+      UNION
+      SELECT exam_id, member_id FROM ${examGroups} JOIN ${groupMembers} USING (group_id)
+    ) AS picks
+    JOIN ${members} ON ${members.id} = picks.member_id AND ${members.role} = 'candidate' AND ${members.status} <> 'removed'
+    WHERE ${isAnyOf(sql`picks.exam_id`, examIds)} AND ${memberCondition}`;
+}
+
+async function requireCandidateLimit({ transaction }: MemberContext, examIds: string[]): Promise<void> {
+  const [exceeded] = await transaction
+    .select({ examId: examAssignments.examId })
+    .from(examAssignments)
+    .where(isAnyOf(examAssignments.examId, examIds))
+    .groupBy(examAssignments.examId)
+    .having(sql`count(*) > ${MAX_CANDIDATE_COUNT}`);
+  if (exceeded) {
+    throw new ApiError(400, 'too_many_candidates', `exam ${exceeded.examId} exceeds the limit of ${MAX_CANDIDATE_COUNT} candidates`);
+  }
+}
+
+/**
+ * Makes the assignments of `examIds` match their picks, for `memberIds` or for everyone.
+ * An assignment with an attempt or a sheet always stays.
+ */
+export async function syncAssignments(context: MemberContext, examIds: string[], memberIds?: string[]): Promise<void> {
+  const { transaction, actor } = context;
+  // Otherwise a new group member and a new exam for that group, saved at the same time, would miss each other.
+  await transaction.execute(lockKey(`assignments:${actor.instituteId}`));
+  const picks = selectPicks(examIds, memberIds ? isAnyOf(members.id, memberIds) : sql`true`);
+
+  await transaction.delete(examAssignments).where(
+    and(
+      isAnyOf(examAssignments.examId, examIds),
+      memberIds && isAnyOf(examAssignments.memberId, memberIds),
+      sql`(${examAssignments.examId}, ${examAssignments.memberId}) IN (
+        SELECT exam_id, member_id FROM ${examAssignments} WHERE ${isAnyOf(sql`exam_id`, examIds)} EXCEPT ${picks})`,
+      not(hasParticipated()),
+    ),
+  );
+  const { rows: added } = await transaction.execute<{ examId: string; memberId: string }>(sql`
+    INSERT INTO ${examAssignments} (institute_id, exam_id, member_id)
+    SELECT ${actor.instituteId}, exam_id, member_id FROM (${picks}) AS picked
+    ON CONFLICT DO NOTHING
+    RETURNING exam_id AS "examId", member_id AS "memberId"`);
+
+  await requireCandidateLimit(context, examIds);
+  await sendAssignmentMail(context, added);
+}
+
+/** After a change to members or groups. A closed exam keeps the candidates that it had. */
+export async function syncUnclosedAssignments(context: MemberContext, memberIds: string[]): Promise<void> {
+  if (memberIds.length === 0) return;
+  await context.transaction.execute(lockKey(`assignments:${context.actor.instituteId}`));
+  const rows = await context.transaction
+    .select({ id: exams.id })
+    .from(exams)
+    .where(or(isNull(exams.publishedAt), gt(exams.closesAt, context.now)));
+  await syncAssignments(context, rows.map((row) => row.id), memberIds);
+}
+
+export function listAssignments({ transaction }: MemberContext, examId: string): Promise<{ examId: string; memberId: string }[]> {
+  return transaction
+    .select({ examId: examAssignments.examId, memberId: examAssignments.memberId })
+    .from(examAssignments)
+    .where(eq(examAssignments.examId, examId));
+}
