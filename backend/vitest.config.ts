@@ -6,6 +6,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // Each file has its own database and server, so a worker can keep its loaded modules.
     isolate: false,
+    // Child processes that the server forks inherit this, and so can run from TypeScript source.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

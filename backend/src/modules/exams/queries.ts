@@ -90,7 +90,7 @@ export async function getExam(context: MemberContext, id: string): Promise<Exam>
   return {
     ...exam,
     ...(await listPicks(transaction, id)),
-    ...(await getExamUsage(transaction, exam, now)),
+    ...(await getExamUsage(context, id)),
     questionIds: await listExamQuestionIds(transaction, id),
     publishBlockers: exam.status === 'draft' ? listPublishBlockers(exam, now) : [],
   };
