@@ -44,5 +44,8 @@ const allowCrossOriginImages: RequestHandler = (_request, response, next) => {
   response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');
   next();
 };
-const port = await startServer(dependencies, [cors({ exposedHeaders: 'Content-Disposition', maxAge: 600 }), allowCrossOriginImages]);
+const port = await startServer(dependencies, [
+  cors({ exposedHeaders: 'Content-Disposition', maxAge: 600 }),
+  allowCrossOriginImages,
+]);
 console.log(`API listening on http://localhost:${port}`);

@@ -123,6 +123,16 @@ CREATE TABLE "question_sets" (
 	"version_ids" uuid[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "content_images" (
+	"institute_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"stored_hash" text NOT NULL,
+	"storage_key" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	CONSTRAINT "content_images_institute_id_id_pk" PRIMARY KEY("institute_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "exam_assignments" (
 	"institute_id" uuid NOT NULL,
 	"exam_id" uuid NOT NULL,
@@ -375,6 +385,7 @@ ALTER TABLE "attempts" ADD CONSTRAINT "attempts_assignment_fk" FOREIGN KEY ("ins
 ALTER TABLE "exam_grants" ADD CONSTRAINT "exam_grants_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "late_changes" ADD CONSTRAINT "late_changes_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_sets" ADD CONSTRAINT "question_sets_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "content_images" ADD CONSTRAINT "content_images_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_assignments" ADD CONSTRAINT "exam_assignments_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_assignments" ADD CONSTRAINT "exam_assignments_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_candidates" ADD CONSTRAINT "exam_candidates_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -417,6 +428,7 @@ CREATE INDEX "attempt_events_exam_id_member_id_at_index" ON "attempt_events" USI
 CREATE UNIQUE INDEX "attempts_open_unique" ON "attempts" USING btree ("exam_id","member_id","mode") WHERE "attempts"."finalized_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "attempts_open_deadline_index" ON "attempts" USING btree ("deadline_at") WHERE "attempts"."finalized_at" IS NULL AND "attempts"."mode" = 'exam';--> statement-breakpoint
 CREATE INDEX "attempts_unnotified_index" ON "attempts" USING btree ("exam_id") WHERE NOT "attempts"."is_release_notified" AND "attempts"."mode" = 'exam';--> statement-breakpoint
+CREATE INDEX "content_images_institute_id_stored_hash_index" ON "content_images" USING btree ("institute_id","stored_hash");--> statement-breakpoint
 CREATE INDEX "exam_assignments_member_id_index" ON "exam_assignments" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "exam_groups_group_id_index" ON "exam_groups" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "exam_questions_question_id_index" ON "exam_questions" USING btree ("question_id");--> statement-breakpoint

@@ -20,7 +20,11 @@ export async function seedBank({ author }: SeedPeople): Promise<SeedBank> {
     const topicId = randomUUID();
     await requireBody(author.put(`/topics/${topicId}`, { name }));
     const saved = await Promise.all(
-      questions.map((question) => requireBody<{ id: string }>(author.put(`/questions/${randomUUID()}`, { ...question, version: 0, topicId }))),
+      questions.map((question) =>
+        requireBody<{ id: string }>(
+          author.put(`/questions/${randomUUID()}`, { ...question, version: 0, topicId }),
+        ),
+      ),
     );
     bank.topicIds[name] = topicId;
     bank.questionIds[name] = saved.map(({ id }) => id);

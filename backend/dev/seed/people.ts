@@ -16,9 +16,25 @@ export const TEST_LOGINS: Record<Role, string> = {
 const TEST_PASSWORD = 'markwell-demo';
 
 const CLASSMATE_NAMES = [
-  'Tomas Lind', 'Mei Tanaka', 'Omar Haddad', 'Sofía Herrera', 'Kwame Mensah', 'Ingrid Solberg', 'Luca Bianchi', 'Priya Nair',
-  'Noah Fischer', 'Amara Okafor', 'Chloé Martin', 'Yusuf Demir', 'Hana Novák', 'Ethan Brooks', 'Zara Qureshi', 'Mateus Carvalho',
-  'Ji-woo Park', 'Elena Petrova', 'Samuel Adeyemi',
+  'Tomas Lind',
+  'Mei Tanaka',
+  'Omar Haddad',
+  'Sofía Herrera',
+  'Kwame Mensah',
+  'Ingrid Solberg',
+  'Luca Bianchi',
+  'Priya Nair',
+  'Noah Fischer',
+  'Amara Okafor',
+  'Chloé Martin',
+  'Yusuf Demir',
+  'Hana Novák',
+  'Ethan Brooks',
+  'Zara Qureshi',
+  'Mateus Carvalho',
+  'Ji-woo Park',
+  'Elena Petrova',
+  'Samuel Adeyemi',
 ];
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
@@ -34,7 +50,9 @@ export function describeTestLogins(): string {
 async function createGroup(admin: MemberClient, name: string, groupMembers: MemberClient[]): Promise<string> {
   const id = randomUUID();
   await requireBody(admin.put(`/groups/${id}`, { name }));
-  await requireBody(admin.patch(`/groups/${id}/members`, { addedMemberIds: groupMembers.map((member) => member.id) }));
+  await requireBody(
+    admin.patch(`/groups/${id}/members`, { addedMemberIds: groupMembers.map((member) => member.id) }),
+  );
   return id;
 }
 
@@ -42,7 +60,12 @@ export async function seedPeople(server: LocalServer): Promise<SeedPeople> {
   const instituteId = await insertInstitute(server, 'Northfield Academy');
   const passwordHash = await hashPassword(TEST_PASSWORD);
   const createLogin = (role: Role, displayName: string, rollNumber?: string): Promise<MemberClient> =>
-    createMember(server, instituteId, role, { email: TEST_LOGINS[role], displayName, rollNumber, passwordHash });
+    createMember(server, instituteId, role, {
+      email: TEST_LOGINS[role],
+      displayName,
+      rollNumber,
+      passwordHash,
+    });
 
   const admin = await createLogin('admin', 'Helen Carter');
   const author = await createLogin('author', 'Daniel Osei');
@@ -51,15 +74,32 @@ export async function seedPeople(server: LocalServer): Promise<SeedPeople> {
   const classmates = await Promise.all(
     CLASSMATE_NAMES.map((displayName, index) => {
       const rollNumber = String(1102 + index);
-      return createMember(server, instituteId, 'candidate', { email: `s${rollNumber}@northfield.example`, displayName, rollNumber });
+      return createMember(server, instituteId, 'candidate', {
+        email: `s${rollNumber}@northfield.example`,
+        displayName,
+        rollNumber,
+      });
     }),
   );
   const candidates = [candidate, ...classmates];
 
   const logo = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
   await requireBody(admin.put('/institute/logo').attach('file', logo, 'logo.png'));
-  await requireBody(admin.post('/members', { email: 'r.alvarez@northfield.example', role: 'author', displayName: 'Rosa Álvarez' }));
+  await requireBody(
+    admin.post('/members', {
+      email: 'r.alvarez@northfield.example',
+      role: 'author',
+      displayName: 'Rosa Álvarez',
+    }),
+  );
   await createGroup(admin, 'Science olympiad', candidates.slice(0, 6));
 
-  return { admin, author, examiner, candidate, candidates, groupId: await createGroup(admin, 'Year 11 Science', candidates) };
+  return {
+    admin,
+    author,
+    examiner,
+    candidate,
+    candidates,
+    groupId: await createGroup(admin, 'Year 11 Science', candidates),
+  };
 }

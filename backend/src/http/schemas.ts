@@ -50,5 +50,8 @@ export const errorSchema = z
 
 /** A list of IDs in a request. Repeats are dropped and the order is kept. */
 export function createIdListSchema(maxCount: number): z.ZodType<string[], string[]> {
-  return z.array(idSchema).max(maxCount).transform((ids) => [...new Set(ids)]);
+  return z
+    .array(idSchema)
+    .max(maxCount)
+    .transform((ids) => [...new Set(ids)]);
 }

@@ -9,7 +9,11 @@ export async function deleteAccount({ dependencies, session }: AccountContext): 
   await dependencies.database.owner.transaction(async (owner) => {
     const memberships = await owner.select().from(members).where(eq(members.userId, session.userId));
     for (const member of memberships) {
-      const isOtherActiveMember = and(eq(members.instituteId, member.instituteId), eq(members.status, 'active'), ne(members.id, member.id));
+      const isOtherActiveMember = and(
+        eq(members.instituteId, member.instituteId),
+        eq(members.status, 'active'),
+        ne(members.id, member.id),
+      );
       if ((await owner.$count(members, isOtherActiveMember)) > 0) await requireAnotherAdmin(owner, member);
     }
 

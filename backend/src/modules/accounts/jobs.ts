@@ -10,4 +10,6 @@ async function deleteExpiredCredentials({ database, clock }: Dependencies): Prom
   await database.owner.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
 }
 
-export const accountJobs: Job[] = [{ name: 'deleteExpiredCredentials', intervalMs: 60 * 60_000, run: deleteExpiredCredentials }];
+export const accountJobs: Job[] = [
+  { name: 'deleteExpiredCredentials', intervalMs: 60 * 60_000, run: deleteExpiredCredentials },
+];

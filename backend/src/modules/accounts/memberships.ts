@@ -40,7 +40,10 @@ export async function resolveDefaultMemberId(owner: Transaction, user: UserRow):
  * Accepts the invite if the membership is one, and returns a new token that acts as it.
  * The current token keeps its membership, so that the app can still deliver queued work with it.
  */
-export async function selectMembership({ dependencies, session, now }: AccountContext, memberId: string): Promise<string> {
+export async function selectMembership(
+  { dependencies, session, now }: AccountContext,
+  memberId: string,
+): Promise<string> {
   const { owner } = dependencies.database;
   const user = await findUser(owner, session.userId);
   const member = (await listMemberships(owner, user.email)).find(({ id }) => id === memberId);
@@ -50,7 +53,10 @@ export async function selectMembership({ dependencies, session, now }: AccountCo
   return createSession(owner, { userId: user.id, memberId }, now);
 }
 
-export async function declineInvite({ dependencies, session }: AccountContext, memberId: string): Promise<void> {
+export async function declineInvite(
+  { dependencies, session }: AccountContext,
+  memberId: string,
+): Promise<void> {
   const { owner } = dependencies.database;
   const { email } = await findUser(owner, session.userId);
   const declined = await owner

@@ -13,7 +13,10 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** Takes as long without a hash as with one, so that timing does not reveal which accounts exist. */
-export async function verifyPassword(passwordHash: string | null | undefined, password: string): Promise<boolean> {
+export async function verifyPassword(
+  passwordHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
   if (passwordHash) return limitConcurrency(() => verify(passwordHash, password.normalize('NFKC')));
   await hashPassword(generateToken());
   return false;

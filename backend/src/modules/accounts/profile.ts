@@ -11,7 +11,10 @@ import type { Profile } from './schemas.js';
 import { setSessionMember } from './sessions.js';
 import { findUser, type UserRow } from './users.js';
 
-async function ensureSessionMember({ dependencies, session }: AccountContext, user: UserRow): Promise<string | null> {
+async function ensureSessionMember(
+  { dependencies, session }: AccountContext,
+  user: UserRow,
+): Promise<string | null> {
   if (session.actor) return session.actor.memberId;
   const memberId = await resolveDefaultMemberId(dependencies.database.owner, user);
   if (memberId) await setSessionMember(dependencies.database.owner, session.id, memberId);
@@ -49,6 +52,9 @@ export async function getProfile(context: AccountContext): Promise<Profile> {
 export async function renameOwnMember(context: AccountContext, displayName: string): Promise<Profile> {
   const { actor } = context.session;
   if (!actor) throw new ApiError(403, 'no_membership', 'session has no active membership');
-  await context.dependencies.database.owner.update(members).set({ displayName }).where(eq(members.id, actor.memberId));
+  await context.dependencies.database.owner
+    .update(members)
+    .set({ displayName })
+    .where(eq(members.id, actor.memberId));
   return getProfile(context);
 }

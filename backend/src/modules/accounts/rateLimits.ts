@@ -34,16 +34,28 @@ async function consumePoint(context: PublicContext, name: RateLimitName, key: st
     if (!(error instanceof RateLimiterRes)) throw error;
     const { points, duration } = RATE_LIMITS[name];
     const retryAfterSec = Math.ceil(error.msBeforeNext / 1000);
-    throw new ApiError(429, 'rate_limited', `${name} exceeds ${points} per ${duration} s; retry in ${retryAfterSec} s`);
+    throw new ApiError(
+      429,
+      'rate_limited',
+      `${name} exceeds ${points} per ${duration} s; retry in ${retryAfterSec} s`,
+    );
   }
 }
 
 /** Counts one request against the account's limit, then against the IP address's. */
-export async function enforceRateLimit(context: PublicContext, name: RateLimitName, email: string): Promise<void> {
+export async function enforceRateLimit(
+  context: PublicContext,
+  name: RateLimitName,
+  email: string,
+): Promise<void> {
   await consumePoint(context, name, email);
   await consumePoint(context, 'addressRequests', context.ipAddress);
 }
 
-export async function resetRateLimit(context: PublicContext, name: RateLimitName, email: string): Promise<void> {
+export async function resetRateLimit(
+  context: PublicContext,
+  name: RateLimitName,
+  email: string,
+): Promise<void> {
   await createLimiter(context, name).delete(email);
 }

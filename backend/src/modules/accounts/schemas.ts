@@ -5,11 +5,20 @@ import { memberSchema, roleSchema } from '../members/schemas.js';
 
 const MAX_PASSWORD_LENGTH = 256;
 
-export const passwordSignInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) });
+export const passwordSignInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+});
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
-export const codeSignInSchema = z.object({ email: emailSchema, code: z.string().trim().regex(/^\d{6}$/) });
+export const codeSignInSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .trim()
+    .regex(/^\d{6}$/),
+});
 
 export const passwordChangeSchema = z.object({
   password: z.string().min(8).max(MAX_PASSWORD_LENGTH),
@@ -28,11 +37,15 @@ export const profileSchema = z
       id: idSchema,
       email: z.string(),
       hasPassword: z.boolean(),
-      isCurrentPasswordRequired: z.boolean().describe('False without a password, and shortly after a sign-in by code.'),
+      isCurrentPasswordRequired: z
+        .boolean()
+        .describe('False without a password, and shortly after a sign-in by code.'),
     }),
     member: memberSchema.nullable(),
     institute: instituteSchema.nullable(),
-    memberships: z.array(membershipSchema).describe('Every active membership and open invite, the current one included.'),
+    memberships: z
+      .array(membershipSchema)
+      .describe('Every active membership and open invite, the current one included.'),
   })
   .meta({ id: 'Profile' });
 

@@ -15,10 +15,16 @@ const MAX_CODE_FAILURE_COUNT = 5;
 
 /** Keyed, because a plain hash of six digits is reversed at once. */
 function hashCode({ dependencies }: PublicContext, email: string, code: string): string {
-  return createHmac('sha256', dependencies.config.SIGNING_SECRET).update(`code:${email}:${code}`).digest('hex');
+  return createHmac('sha256', dependencies.config.SIGNING_SECRET)
+    .update(`code:${email}:${code}`)
+    .digest('hex');
 }
 
-export async function signInWithPassword(context: PublicContext, email: string, password: string): Promise<string> {
+export async function signInWithPassword(
+  context: PublicContext,
+  email: string,
+  password: string,
+): Promise<string> {
   const { owner } = context.dependencies.database;
   await enforceRateLimit(context, 'passwordTries', email);
 
@@ -27,7 +33,11 @@ export async function signInWithPassword(context: PublicContext, email: string, 
   if (!user || !isPasswordValid) throw new ApiError(401, 'invalid_credentials', 'email or password is wrong');
 
   await resetRateLimit(context, 'passwordTries', email);
-  return createSession(owner, { userId: user.id, memberId: await resolveDefaultMemberId(owner, user) }, context.now);
+  return createSession(
+    owner,
+    { userId: user.id, memberId: await resolveDefaultMemberId(owner, user) },
+    context.now,
+  );
 }
 
 export async function requestSignInCode(context: PublicContext, email: string): Promise<void> {
@@ -46,7 +56,10 @@ export async function requestSignInCode(context: PublicContext, email: string): 
   };
 
   await context.dependencies.database.owner.transaction(async (owner) => {
-    await owner.insert(signInCodes).values({ email, ...storedCode }).onConflictDoUpdate({ target: signInCodes.email, set: storedCode });
+    await owner
+      .insert(signInCodes)
+      .values({ email, ...storedCode })
+      .onConflictDoUpdate({ target: signInCodes.email, set: storedCode });
     await enqueueMail(owner, [message], context.now, 'urgent');
   });
 }
@@ -57,7 +70,13 @@ async function consumeCode(context: PublicContext, email: string, code: string):
   const counted = await owner
     .update(signInCodes)
     .set({ failureCount: sql`${signInCodes.failureCount} + 1` })
-    .where(and(eq(signInCodes.email, email), gt(signInCodes.expiresAt, context.now), lt(signInCodes.failureCount, MAX_CODE_FAILURE_COUNT)))
+    .where(
+      and(
+        eq(signInCodes.email, email),
+        gt(signInCodes.expiresAt, context.now),
+        lt(signInCodes.failureCount, MAX_CODE_FAILURE_COUNT),
+      ),
+    )
     .returning({ email: signInCodes.email });
   if (counted.length === 0) return false;
 
@@ -75,7 +94,10 @@ export async function signInWithCode(context: PublicContext, email: string, code
     throw new ApiError(401, 'invalid_code', 'code is wrong, expired or already used');
   }
 
-  await Promise.all([resetRateLimit(context, 'codeTries', email), resetRateLimit(context, 'passwordTries', email)]);
+  await Promise.all([
+    resetRateLimit(context, 'codeTries', email),
+    resetRateLimit(context, 'passwordTries', email),
+  ]);
   const user = await findOrCreateUser(owner, email, context.now);
   const memberId = await resolveDefaultMemberId(owner, user);
   return createSession(owner, { userId: user.id, memberId, codeVerifiedAt: context.now }, context.now);

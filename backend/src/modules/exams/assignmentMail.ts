@@ -8,7 +8,11 @@ import { hasExamStatus } from './status.js';
 import { exams, type ExamRow } from './tables.js';
 
 // The server does not know a recipient's time zone, so the message names the zone and points to the app.
-const utcFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'full', timeStyle: 'short', timeZone: 'UTC' });
+const utcFormat = new Intl.DateTimeFormat('en-GB', {
+  dateStyle: 'full',
+  timeStyle: 'short',
+  timeZone: 'UTC',
+});
 
 function composeMessage(instituteName: string, exam: ExamRow): { subject: string; body: string } {
   return {
@@ -30,13 +34,19 @@ export async function sendAssignmentMail(
   assignments: readonly { examId: string; memberId: string }[],
 ): Promise<void> {
   const examIds = [...new Set(assignments.map(({ examId }) => examId))];
-  const examRows = await transaction.select().from(exams).where(and(isAnyOf(exams.id, examIds), hasExamStatus('published', now)));
+  const examRows = await transaction
+    .select()
+    .from(exams)
+    .where(and(isAnyOf(exams.id, examIds), hasExamStatus('published', now)));
   if (examRows.length === 0) return;
 
   const institute = await findInstitute(transaction, actor.instituteId);
   const messagesByExamId = new Map(examRows.map((exam) => [exam.id, composeMessage(institute.name, exam)]));
   const memberIds = assignments.map(({ memberId }) => memberId);
-  const memberRows = await transaction.select({ id: members.id, email: members.email }).from(members).where(isAnyOf(members.id, memberIds));
+  const memberRows = await transaction
+    .select({ id: members.id, email: members.email })
+    .from(members)
+    .where(isAnyOf(members.id, memberIds));
   const emailsByMemberId = new Map(memberRows.map(({ id, email }) => [id, email]));
 
   const messages = assignments.flatMap(({ examId, memberId }) => {

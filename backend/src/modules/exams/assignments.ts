@@ -29,7 +29,11 @@ async function requireCandidateLimit({ transaction }: MemberContext, examIds: st
     .groupBy(examAssignments.examId)
     .having(sql`count(*) > ${MAX_CANDIDATE_COUNT}`);
   if (exceeded) {
-    throw new ApiError(400, 'too_many_candidates', `exam ${exceeded.examId} exceeds the limit of ${MAX_CANDIDATE_COUNT} candidates`);
+    throw new ApiError(
+      400,
+      'too_many_candidates',
+      `exam ${exceeded.examId} exceeds the limit of ${MAX_CANDIDATE_COUNT} candidates`,
+    );
   }
 }
 
@@ -37,7 +41,11 @@ async function requireCandidateLimit({ transaction }: MemberContext, examIds: st
  * Makes the assignments of `examIds` match their picks, for `memberIds` or for everyone.
  * An assignment with an attempt or a sheet always stays.
  */
-export async function syncAssignments(context: MemberContext, examIds: string[], memberIds?: string[]): Promise<void> {
+export async function syncAssignments(
+  context: MemberContext,
+  examIds: string[],
+  memberIds?: string[],
+): Promise<void> {
   const { transaction, actor } = context;
   // Otherwise a new group member and a new exam for that group, saved at the same time, would miss each other.
   await transaction.execute(lockKey(`assignments:${actor.instituteId}`));
@@ -70,10 +78,17 @@ export async function syncUnclosedAssignments(context: MemberContext, memberIds:
     .select({ id: exams.id })
     .from(exams)
     .where(or(isNull(exams.publishedAt), gt(exams.closesAt, context.now)));
-  await syncAssignments(context, rows.map((row) => row.id), memberIds);
+  await syncAssignments(
+    context,
+    rows.map((row) => row.id),
+    memberIds,
+  );
 }
 
-export function listAssignments({ transaction }: MemberContext, examId: string): Promise<{ examId: string; memberId: string }[]> {
+export function listAssignments(
+  { transaction }: MemberContext,
+  examId: string,
+): Promise<{ examId: string; memberId: string }[]> {
   return transaction
     .select({ examId: examAssignments.examId, memberId: examAssignments.memberId })
     .from(examAssignments)

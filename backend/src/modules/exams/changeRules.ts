@@ -16,23 +16,36 @@ export function isFieldChanged(current: Exam, input: ExamInput, field: keyof Exa
 
 export function isRepeatedSave(current: Exam, input: ExamInput): boolean {
   const fields = (Object.keys(input) as (keyof ExamInput)[]).filter((field) => field !== 'version');
-  return current.version === input.version + 1 && !fields.some((field) => isFieldChanged(current, input, field));
+  return (
+    current.version === input.version + 1 && !fields.some((field) => isFieldChanged(current, input, field))
+  );
 }
 
 export function requireAllowedChanges(current: Exam, input: ExamInput): void {
-  if (input.kind !== current.kind) throw createFieldError('kind', 'fixed', `exam ${current.id} has kind ${current.kind}`);
+  if (input.kind !== current.kind)
+    throw createFieldError('kind', 'fixed', `exam ${current.id} has kind ${current.kind}`);
 
   const fixedField = FIELDS_FIXED_AFTER_START.find((field) => isFieldChanged(current, input, field));
   if (current.isLocked && fixedField) {
-    throw new ApiError(409, 'exam_locked', `${fixedField} of exam ${current.id} is fixed, because a candidate has started it`, { fields: { [fixedField]: 'exam_locked' } });
+    throw new ApiError(
+      409,
+      'exam_locked',
+      `${fixedField} of exam ${current.id} is fixed, because a candidate has started it`,
+      { fields: { [fixedField]: 'exam_locked' } },
+    );
   }
 
   if (current.status === 'draft') return;
   if (input.kind === 'paper') {
-    if (input.totalMarks === null) throw createFieldError('totalMarks', 'no_total_marks', 'a published paper exam needs totalMarks');
+    if (input.totalMarks === null)
+      throw createFieldError('totalMarks', 'no_total_marks', 'a published paper exam needs totalMarks');
   } else if (input.questionIds.length === 0) {
     throw createFieldError('questionIds', 'no_questions', 'a published exam needs a question');
   } else if (input.answerRelease === null || input.learnModeAvailability === null) {
-    throw createFieldError('answerRelease', 'no_mode_rules', 'a published exam needs answerRelease and learnModeAvailability');
+    throw createFieldError(
+      'answerRelease',
+      'no_mode_rules',
+      'a published exam needs answerRelease and learnModeAvailability',
+    );
   }
 }

@@ -6,6 +6,9 @@ export function hasParticipated(): SQL {
   return sql`false`;
 }
 
-export async function getExamUsage(_context: MemberContext, _examId: string): Promise<Pick<Exam, 'isLocked' | 'hasReleasedAnswers'>> {
+export async function getExamUsage(
+  _context: MemberContext,
+  _examId: string,
+): Promise<Pick<Exam, 'isLocked' | 'hasReleasedAnswers'>> {
   return { isLocked: false, hasReleasedAnswers: false };
 }

@@ -18,13 +18,26 @@ export async function requireQuestions(transaction: Transaction, questionIds: st
     .where(and(isAnyOf(questions.id, questionIds), isNull(questions.deletedAt)))
     .for('share');
   if (found.length < questionIds.length) {
-    throw createFieldError('questionIds', 'unknown_question', `${questionIds.length - found.length} of questionIds are not in the bank`);
+    throw createFieldError(
+      'questionIds',
+      'unknown_question',
+      `${questionIds.length - found.length} of questionIds are not in the bank`,
+    );
   }
 }
 
-export async function replaceQuestions({ transaction, actor }: MemberContext, examId: string, questionIds: string[]): Promise<void> {
+export async function replaceQuestions(
+  { transaction, actor }: MemberContext,
+  examId: string,
+  questionIds: string[],
+): Promise<void> {
   await requireQuestions(transaction, questionIds);
-  const rows = questionIds.map((questionId, position) => ({ instituteId: actor.instituteId, examId, questionId, position }));
+  const rows = questionIds.map((questionId, position) => ({
+    instituteId: actor.instituteId,
+    examId,
+    questionId,
+    position,
+  }));
   await transaction.delete(examQuestions).where(eq(examQuestions.examId, examId));
   await transaction.insert(examQuestions).select(selectRows(examQuestions, rows));
 }
@@ -34,7 +47,10 @@ export async function replaceCandidates(
   examId: string,
   { candidateIds, groupIds }: Pick<ExamInput, 'candidateIds' | 'groupIds'>,
 ): Promise<void> {
-  const { transaction, actor: { instituteId } } = context;
+  const {
+    transaction,
+    actor: { instituteId },
+  } = context;
   await requireCandidates(transaction, candidateIds, 'candidateIds');
   if ((await transaction.$count(groups, isAnyOf(groups.id, groupIds))) < groupIds.length) {
     throw createFieldError('groupIds', 'unknown_group', 'groupIds names a group that does not exist');

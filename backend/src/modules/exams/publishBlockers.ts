@@ -1,6 +1,13 @@
 import type { ExamRow } from './tables.js';
 
-export const PUBLISH_BLOCKERS = ['no_questions', 'no_mode_rules', 'no_paper', 'no_total_marks', 'no_candidates', 'window_in_past'] as const;
+export const PUBLISH_BLOCKERS = [
+  'no_questions',
+  'no_mode_rules',
+  'no_paper',
+  'no_total_marks',
+  'no_candidates',
+  'window_in_past',
+] as const;
 
 export type PublishBlocker = (typeof PUBLISH_BLOCKERS)[number];
 

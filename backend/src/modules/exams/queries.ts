@@ -72,13 +72,21 @@ export async function listExamQuestionIds(transaction: Transaction, examId: stri
   return rows.map((row) => row.id);
 }
 
-async function listPicks(transaction: Transaction, examId: string): Promise<Pick<Exam, 'candidateIds' | 'groupIds'>> {
+async function listPicks(
+  transaction: Transaction,
+  examId: string,
+): Promise<Pick<Exam, 'candidateIds' | 'groupIds'>> {
   const candidateRows = await transaction
     .select({ id: members.id })
     .from(examCandidates)
     .innerJoin(members, eq(members.id, examCandidates.memberId))
-    .where(and(eq(examCandidates.examId, examId), eq(members.role, 'candidate'), ne(members.status, 'removed')));
-  const groupRows = await transaction.select({ id: examGroups.groupId }).from(examGroups).where(eq(examGroups.examId, examId));
+    .where(
+      and(eq(examCandidates.examId, examId), eq(members.role, 'candidate'), ne(members.status, 'removed')),
+    );
+  const groupRows = await transaction
+    .select({ id: examGroups.groupId })
+    .from(examGroups)
+    .where(eq(examGroups.examId, examId));
   return { candidateIds: candidateRows.map((row) => row.id), groupIds: groupRows.map((row) => row.id) };
 }
 

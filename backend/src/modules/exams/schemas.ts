@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { createIdListSchema, idSchema, instantInputSchema, instantSchema, nameSchema, pageQuerySchema, searchSchema, versionSchema } from '../../http/schemas.js';
+import {
+  createIdListSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  nameSchema,
+  pageQuerySchema,
+  searchSchema,
+  versionSchema,
+} from '../../http/schemas.js';
 import { PUBLISH_BLOCKERS } from './publishBlockers.js';
 import { EXAM_STATUSES } from './status.js';
 import { ANSWER_RELEASES, EXAM_KINDS, LEARN_MODE_AVAILABILITIES } from './tables.js';
@@ -29,8 +38,17 @@ export const examInputSchema = z
     shuffleQuestions: z.boolean().default(false),
     shuffleOptions: z.boolean().default(false),
     passPercent: percentSchema.nullable().default(null),
-    negativeMarkPercent: percentSchema.default(0).describe("The share of a question's marks that a wrong choice answer costs."),
-    totalMarks: z.number().positive().max(100_000).multipleOf(0.01).nullable().default(null).describe('For a paper exam.'),
+    negativeMarkPercent: percentSchema
+      .default(0)
+      .describe("The share of a question's marks that a wrong choice answer costs."),
+    totalMarks: z
+      .number()
+      .positive()
+      .max(100_000)
+      .multipleOf(0.01)
+      .nullable()
+      .default(null)
+      .describe('For a paper exam.'),
   })
   .refine((exam) => !(exam.closesAt <= exam.opensAt), {
     path: ['closesAt'],
@@ -60,7 +78,9 @@ export const examSchema = z
     ...examSummarySchema.shape,
     version: z.int(),
     questionIds: z.array(idSchema),
-    candidateIds: z.array(idSchema).describe('The candidates picked one by one, without the members of groupIds.'),
+    candidateIds: z
+      .array(idSchema)
+      .describe('The candidates picked one by one, without the members of groupIds.'),
     groupIds: z.array(idSchema),
     allowPause: z.boolean(),
     allowBookmark: z.boolean(),
@@ -73,7 +93,9 @@ export const examSchema = z
     negativeMarkPercent: z.number(),
     paperPageCount: z.int(),
     publishBlockers: z.array(z.enum(PUBLISH_BLOCKERS)),
-    isLocked: z.boolean().describe('An attempt has started, so the questions and scoring settings are fixed.'),
+    isLocked: z
+      .boolean()
+      .describe('An attempt has started, so the questions and scoring settings are fixed.'),
     hasReleasedAnswers: z.boolean(),
     updatedByName: z.string(),
     updatedAt: instantSchema,

@@ -13,7 +13,11 @@ import { exams, type ExamRow } from './tables.js';
 /** Serializes writes to the exam, also before its row exists, and returns it if it does. */
 async function lockExam(context: MemberContext, id: string): Promise<Exam | undefined> {
   await context.transaction.execute(lockKey(`exam:${id}`));
-  const rows = await context.transaction.select({ id: exams.id }).from(exams).where(eq(exams.id, id)).for('no key update');
+  const rows = await context.transaction
+    .select({ id: exams.id })
+    .from(exams)
+    .where(eq(exams.id, id))
+    .for('no key update');
   return rows.length > 0 ? getExam(context, id) : undefined;
 }
 
@@ -23,7 +27,11 @@ async function lockExistingExam(context: MemberContext, id: string): Promise<Exa
   return exam;
 }
 
-async function updateExamRow({ transaction, actor, now }: MemberContext, id: string, changes: Partial<ExamRow>): Promise<void> {
+async function updateExamRow(
+  { transaction, actor, now }: MemberContext,
+  id: string,
+  changes: Partial<ExamRow>,
+): Promise<void> {
   await transaction
     .update(exams)
     .set({ ...changes, version: sql`${exams.version} + 1`, updatedBy: actor.memberId, updatedAt: now })
@@ -34,12 +42,22 @@ export async function saveExam(context: MemberContext, id: string, input: ExamIn
   const { transaction, actor, now } = context;
   const { version, questionIds, candidateIds, groupIds, totalMarks, ...settings } = input;
   const columns = { ...settings, paperTotalMarks: input.kind === 'paper' ? totalMarks : null };
-  if (input.kind === 'paper' && questionIds.length > 0) throw createFieldError('questionIds', 'too_big', 'a paper exam has no questionIds');
+  if (input.kind === 'paper' && questionIds.length > 0)
+    throw createFieldError('questionIds', 'too_big', 'a paper exam has no questionIds');
 
   const current = await lockExam(context, id);
   if (!current) {
     if (version !== 0) throw createNotFoundError('exam', id);
-    await transaction.insert(exams).values({ ...columns, id, instituteId: actor.instituteId, version: 1, updatedBy: actor.memberId, updatedAt: now });
+    await transaction
+      .insert(exams)
+      .values({
+        ...columns,
+        id,
+        instituteId: actor.instituteId,
+        version: 1,
+        updatedBy: actor.memberId,
+        updatedAt: now,
+      });
   } else if (current.version === version) {
     requireAllowedChanges(current, input);
     await updateExamRow(context, id, columns);
@@ -52,12 +70,19 @@ export async function saveExam(context: MemberContext, id: string, input: ExamIn
   await replaceQuestions(context, id, questionIds);
   // Correcting a closed exam's title must not assign it to those who joined its groups since.
   const keepsCandidates =
-    current?.status === 'closed' && input.closesAt <= now && !isFieldChanged(current, input, 'candidateIds') && !isFieldChanged(current, input, 'groupIds');
+    current?.status === 'closed' &&
+    input.closesAt <= now &&
+    !isFieldChanged(current, input, 'candidateIds') &&
+    !isFieldChanged(current, input, 'groupIds');
   if (!keepsCandidates) await replaceCandidates(context, id, { candidateIds, groupIds });
   return getExam(context, id);
 }
 
-export async function addExamQuestions(context: MemberContext, id: string, addedIds: string[]): Promise<Exam> {
+export async function addExamQuestions(
+  context: MemberContext,
+  id: string,
+  addedIds: string[],
+): Promise<Exam> {
   const exam = await lockExistingExam(context, id);
   const questionIds = [...new Set([...exam.questionIds, ...addedIds])];
   if (questionIds.length === exam.questionIds.length) return exam;
@@ -65,7 +90,11 @@ export async function addExamQuestions(context: MemberContext, id: string, added
     throw new ApiError(409, 'exam_locked', `exam ${id} is a paper exam, or a candidate has started it`);
   }
   if (questionIds.length > MAX_QUESTION_COUNT) {
-    throw new ApiError(400, 'too_many_questions', `exam ${id} would exceed the limit of ${MAX_QUESTION_COUNT} questions`);
+    throw new ApiError(
+      400,
+      'too_many_questions',
+      `exam ${id} would exceed the limit of ${MAX_QUESTION_COUNT} questions`,
+    );
   }
 
   await replaceQuestions(context, id, questionIds);
@@ -78,7 +107,11 @@ export async function publishExam(context: MemberContext, id: string): Promise<E
   const exam = await lockExistingExam(context, id);
   if (exam.status !== 'draft') return exam;
   if (exam.publishBlockers.length > 0) {
-    throw new ApiError(409, 'publish_blocked', `exam ${id} cannot be published: ${exam.publishBlockers.join(', ')}`);
+    throw new ApiError(
+      409,
+      'publish_blocked',
+      `exam ${id} cannot be published: ${exam.publishBlockers.join(', ')}`,
+    );
   }
 
   await updateExamRow(context, id, { publishedAt: context.now });

@@ -12,7 +12,10 @@ export function getExamStatus(exam: Pick<ExamRow, 'publishedAt' | 'closesAt'>, n
 
 export function hasExamStatus(status: ExamStatus, now: Date): SQL | undefined {
   if (status === 'draft') return isNull(exams.publishedAt);
-  return and(isNotNull(exams.publishedAt), status === 'closed' ? lte(exams.closesAt, now) : gt(exams.closesAt, now));
+  return and(
+    isNotNull(exams.publishedAt),
+    status === 'closed' ? lte(exams.closesAt, now) : gt(exams.closesAt, now),
+  );
 }
 
 export function isExamOpen(now: Date): SQL | undefined {

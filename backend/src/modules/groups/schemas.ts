@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { createIdListSchema, idSchema } from '../../http/schemas.js';
 import { MAX_CANDIDATE_COUNT } from '../exams/schemas.js';
 
-export const groupSchema = z.object({ id: idSchema, name: z.string(), memberCount: z.int() }).meta({ id: 'Group' });
+export const groupSchema = z
+  .object({ id: idSchema, name: z.string(), memberCount: z.int() })
+  .meta({ id: 'Group' });
 
 export const groupMemberChangesSchema = z.object({
   addedMemberIds: createIdListSchema(MAX_CANDIDATE_COUNT).optional(),

@@ -13,14 +13,32 @@ import type { Group, GroupMemberChanges } from './schemas.js';
 import { groupMembers, groups } from './tables.js';
 
 function selectGroups(transaction: Transaction, condition: SQL | undefined, limit: number): Promise<Group[]> {
-  const currentMemberIds = transaction.select({ id: members.id }).from(members).where(ne(members.status, 'removed'));
-  const memberCount = transaction.$count(groupMembers, and(eq(groupMembers.groupId, groups.id), inArray(groupMembers.memberId, currentMemberIds)));
-  return transaction.select({ id: groups.id, name: groups.name, memberCount }).from(groups).where(condition).orderBy(groups.name).limit(limit);
+  const currentMemberIds = transaction
+    .select({ id: members.id })
+    .from(members)
+    .where(ne(members.status, 'removed'));
+  const memberCount = transaction.$count(
+    groupMembers,
+    and(eq(groupMembers.groupId, groups.id), inArray(groupMembers.memberId, currentMemberIds)),
+  );
+  return transaction
+    .select({ id: groups.id, name: groups.name, memberCount })
+    .from(groups)
+    .where(condition)
+    .orderBy(groups.name)
+    .limit(limit);
 }
 
-export async function listGroups(transaction: Transaction, { cursor, limit }: PageQuery): Promise<Page<Group>> {
+export async function listGroups(
+  transaction: Transaction,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Group>> {
   const afterName = decodeCursor(cursor, z.string());
-  const rows = await selectGroups(transaction, afterName ? sql`${groups.name} > ${afterName}` : undefined, limit + 1);
+  const rows = await selectGroups(
+    transaction,
+    afterName ? sql`${groups.name} > ${afterName}` : undefined,
+    limit + 1,
+  );
   return createPage(rows, limit, (group) => group.name);
 }
 
@@ -30,9 +48,18 @@ export async function findGroup(transaction: Transaction, id: string): Promise<G
   return group;
 }
 
-export async function saveGroup({ transaction, actor }: MemberContext, id: string, name: string): Promise<Group> {
-  if ((await transaction.$count(groups, and(sql`lower(${groups.name}) = lower(${name})`, ne(groups.id, id)))) > 0) {
-    throw new ApiError(409, 'group_exists', `another group is named "${name}"`, { fields: { name: 'group_exists' } });
+export async function saveGroup(
+  { transaction, actor }: MemberContext,
+  id: string,
+  name: string,
+): Promise<Group> {
+  if (
+    (await transaction.$count(groups, and(sql`lower(${groups.name}) = lower(${name})`, ne(groups.id, id)))) >
+    0
+  ) {
+    throw new ApiError(409, 'group_exists', `another group is named "${name}"`, {
+      fields: { name: 'group_exists' },
+    });
   }
   await transaction.insert(groups).values({ id, instituteId: actor.instituteId, name }).onConflictDoNothing();
   await transaction.update(groups).set({ name }).where(eq(groups.id, id));
@@ -44,24 +71,46 @@ export function ensureGroups(context: MemberContext, names: readonly string[]): 
 }
 
 /** The new members get the group's exams that have not closed. */
-export async function addGroupMembers(context: MemberContext, pairs: readonly { groupId: string; memberId: string }[]): Promise<void> {
+export async function addGroupMembers(
+  context: MemberContext,
+  pairs: readonly { groupId: string; memberId: string }[],
+): Promise<void> {
   const rows = pairs.map((pair) => ({ ...pair, instituteId: context.actor.instituteId }));
   await context.transaction.insert(groupMembers).select(selectRows(groupMembers, rows)).onConflictDoNothing();
-  await syncUnclosedAssignments(context, pairs.map((pair) => pair.memberId));
+  await syncUnclosedAssignments(
+    context,
+    pairs.map((pair) => pair.memberId),
+  );
 }
 
 async function removeGroupMembers(context: MemberContext, condition: SQL | undefined): Promise<void> {
-  const removed = await context.transaction.delete(groupMembers).where(condition).returning({ memberId: groupMembers.memberId });
-  await syncUnclosedAssignments(context, removed.map((row) => row.memberId));
+  const removed = await context.transaction
+    .delete(groupMembers)
+    .where(condition)
+    .returning({ memberId: groupMembers.memberId });
+  await syncUnclosedAssignments(
+    context,
+    removed.map((row) => row.memberId),
+  );
 }
 
-export async function changeGroupMembers(context: MemberContext, groupId: string, changes: GroupMemberChanges): Promise<Group> {
+export async function changeGroupMembers(
+  context: MemberContext,
+  groupId: string,
+  changes: GroupMemberChanges,
+): Promise<Group> {
   const { addedMemberIds = [], removedMemberIds = [] } = changes;
   await findGroup(context.transaction, groupId);
   await requireCandidates(context.transaction, addedMemberIds, 'addedMemberIds');
 
-  await removeGroupMembers(context, and(eq(groupMembers.groupId, groupId), isAnyOf(groupMembers.memberId, removedMemberIds)));
-  await addGroupMembers(context, addedMemberIds.map((memberId) => ({ groupId, memberId })));
+  await removeGroupMembers(
+    context,
+    and(eq(groupMembers.groupId, groupId), isAnyOf(groupMembers.memberId, removedMemberIds)),
+  );
+  await addGroupMembers(
+    context,
+    addedMemberIds.map((memberId) => ({ groupId, memberId })),
+  );
   return findGroup(context.transaction, groupId);
 }
 

@@ -27,11 +27,18 @@ export async function findInstitute(transaction: Transaction, id: string): Promi
 }
 
 /** Runs as the owner, because the user has no membership in the new institute yet. */
-export function createInstitute(context: AccountContext, { id, name, displayName }: NewInstitute): Promise<Institute> {
+export function createInstitute(
+  context: AccountContext,
+  { id, name, displayName }: NewInstitute,
+): Promise<Institute> {
   const { session, now } = context;
 
   return context.dependencies.database.owner.transaction(async (owner) => {
-    const inserted = await owner.insert(institutes).values({ id, name, createdAt: now }).onConflictDoNothing().returning();
+    const inserted = await owner
+      .insert(institutes)
+      .values({ id, name, createdAt: now })
+      .onConflictDoNothing()
+      .returning();
     if (inserted.length > 0) {
       const { email } = await findUser(owner, session.userId);
       await owner.insert(members).values({
@@ -48,7 +55,14 @@ export function createInstitute(context: AccountContext, { id, name, displayName
     const [admin] = await owner
       .select({ id: members.id })
       .from(members)
-      .where(and(eq(members.instituteId, id), eq(members.userId, session.userId), eq(members.role, 'admin'), eq(members.status, 'active')));
+      .where(
+        and(
+          eq(members.instituteId, id),
+          eq(members.userId, session.userId),
+          eq(members.role, 'admin'),
+          eq(members.status, 'active'),
+        ),
+      );
     if (!admin) throw new ApiError(409, 'conflict', `institute id ${id} is taken`);
 
     await setSessionMember(owner, session.id, admin.id);
@@ -73,7 +87,10 @@ async function storeLogo({ actor, dependencies }: LongRunningContext, filePath: 
 }
 
 /** Without `filePath`, removes the logo. */
-export async function replaceLogo(context: LongRunningContext, filePath: string | undefined): Promise<Institute> {
+export async function replaceLogo(
+  context: LongRunningContext,
+  filePath: string | undefined,
+): Promise<Institute> {
   const logoKey = filePath ? await storeLogo(context, filePath) : null;
   const { previous, updated } = await context.runTransaction(async (memberContext) => ({
     previous: await findInstitute(memberContext.transaction, context.actor.instituteId),

@@ -46,7 +46,11 @@ export async function inviteMembers(context: MemberContext, invites: readonly In
     status: 'invited' as const,
     createdAt: context.now,
   }));
-  const created = await context.transaction.insert(members).select(selectRows(members, rows)).onConflictDoNothing().returning();
+  const created = await context.transaction
+    .insert(members)
+    .select(selectRows(members, rows))
+    .onConflictDoNothing()
+    .returning();
   await sendInviteMail(context, created);
   return created;
 }
@@ -60,5 +64,7 @@ export async function inviteMember(context: MemberContext, invite: Invite): Prom
   if (isRepeatedRequest) return existing;
 
   const code = existing?.status === 'removed' ? 'member_removed' : 'member_exists';
-  throw new ApiError(409, code, `${invite.email} is already a member with status ${existing?.status}`, { fields: { email: code } });
+  throw new ApiError(409, code, `${invite.email} is already a member with status ${existing?.status}`, {
+    fields: { email: code },
+  });
 }

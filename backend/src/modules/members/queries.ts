@@ -14,7 +14,10 @@ import { members } from './tables.js';
 const cursorSchema = z.tuple([z.string(), z.uuid()]);
 
 export function matchMemberSearch(search: string | undefined): SQL | undefined {
-  return containsWords(sql`lower(concat_ws(' ', ${members.displayName}, ${members.email}, ${members.rollNumber}))`, search);
+  return containsWords(
+    sql`lower(concat_ws(' ', ${members.displayName}, ${members.email}, ${members.rollNumber}))`,
+    search,
+  );
 }
 
 function matchMemberFilter({ transaction, actor }: MemberContext, filter: MemberFilter): SQL | undefined {
@@ -25,18 +28,32 @@ function matchMemberFilter({ transaction, actor }: MemberContext, filter: Member
     role && eq(members.role, role),
     status ? eq(members.status, status) : ne(members.status, 'removed'),
     groupId
-      ? inArray(members.id, transaction.select({ id: groupMembers.memberId }).from(groupMembers).where(eq(groupMembers.groupId, groupId)))
+      ? inArray(
+          members.id,
+          transaction
+            .select({ id: groupMembers.memberId })
+            .from(groupMembers)
+            .where(eq(groupMembers.groupId, groupId)),
+        )
       : undefined,
     matchMemberSearch(search),
   );
 }
 
-export async function listMembers(context: MemberContext, query: MemberFilter & PageQuery): Promise<Page<Member>> {
+export async function listMembers(
+  context: MemberContext,
+  query: MemberFilter & PageQuery,
+): Promise<Page<Member>> {
   const after = decodeCursor(query.cursor, cursorSchema);
   const rows = await context.transaction
     .select()
     .from(members)
-    .where(and(matchMemberFilter(context, query), after && sql`(${members.displayName}, ${members.id}) > (${after[0]}, ${after[1]})`))
+    .where(
+      and(
+        matchMemberFilter(context, query),
+        after && sql`(${members.displayName}, ${members.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
     .orderBy(members.displayName, members.id)
     .limit(query.limit + 1);
   return createPage(rows, query.limit, (member) => [member.displayName, member.id]);
@@ -57,7 +74,13 @@ export async function countMembers(transaction: Transaction): Promise<Record<Rol
     .from(members)
     .where(ne(members.status, 'removed'))
     .groupBy(members.role);
-  return { admin: 0, author: 0, examiner: 0, candidate: 0, ...Object.fromEntries(rows.map((row) => [row.role, row.memberCount])) };
+  return {
+    admin: 0,
+    author: 0,
+    examiner: 0,
+    candidate: 0,
+    ...Object.fromEntries(rows.map((row) => [row.role, row.memberCount])),
+  };
 }
 
 export async function findMember(transaction: Transaction, id: string): Promise<typeof members.$inferSelect> {
@@ -74,9 +97,20 @@ export async function getMember({ transaction, actor }: MemberContext, id: strin
 }
 
 /** `memberIds` has no duplicates. */
-export async function requireCandidates(transaction: Transaction, memberIds: string[], fieldPath: string): Promise<void> {
-  const foundCount = await transaction.$count(members, and(isAnyOf(members.id, memberIds), eq(members.role, 'candidate')));
+export async function requireCandidates(
+  transaction: Transaction,
+  memberIds: string[],
+  fieldPath: string,
+): Promise<void> {
+  const foundCount = await transaction.$count(
+    members,
+    and(isAnyOf(members.id, memberIds), eq(members.role, 'candidate')),
+  );
   if (foundCount < memberIds.length) {
-    throw createFieldError(fieldPath, 'unknown_candidate', `${memberIds.length - foundCount} of ${fieldPath} are not candidates of this institute`);
+    throw createFieldError(
+      fieldPath,
+      'unknown_candidate',
+      `${memberIds.length - foundCount} of ${fieldPath} are not candidates of this institute`,
+    );
   }
 }

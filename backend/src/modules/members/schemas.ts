@@ -5,7 +5,12 @@ import { MEMBER_STATUSES } from './tables.js';
 
 export const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
 
-export const rollNumberSchema = z.string().trim().max(50).transform((value) => value || null).nullable();
+export const rollNumberSchema = z
+  .string()
+  .trim()
+  .max(50)
+  .transform((value) => value || null)
+  .nullable();
 
 export const memberSchema = z
   .object({

@@ -17,12 +17,22 @@ export async function requireAnotherAdmin(transaction: Transaction, member: Memb
   await transaction.execute(lockKey(`admins:${member.instituteId}`));
   const otherAdminCount = await transaction.$count(
     members,
-    and(eq(members.instituteId, member.instituteId), eq(members.role, 'admin'), eq(members.status, 'active'), ne(members.id, member.id)),
+    and(
+      eq(members.instituteId, member.instituteId),
+      eq(members.role, 'admin'),
+      eq(members.status, 'active'),
+      ne(members.id, member.id),
+    ),
   );
-  if (otherAdminCount === 0) throw new ApiError(409, 'last_admin', `member ${member.id} is the only active administrator`);
+  if (otherAdminCount === 0)
+    throw new ApiError(409, 'last_admin', `member ${member.id} is the only active administrator`);
 }
 
-async function applyChanges(context: MemberContext, member: MemberRow, changes: Partial<MemberRow>): Promise<Member> {
+async function applyChanges(
+  context: MemberContext,
+  member: MemberRow,
+  changes: Partial<MemberRow>,
+): Promise<Member> {
   const updated = { ...member, ...changes };
   if (Object.keys(changes).length > 0) {
     await context.transaction.update(members).set(changes).where(eq(members.id, member.id));
@@ -33,16 +43,31 @@ async function applyChanges(context: MemberContext, member: MemberRow, changes: 
   return updated;
 }
 
-async function requireCorrectableEmail(transaction: Transaction, member: MemberRow, email: string): Promise<void> {
+async function requireCorrectableEmail(
+  transaction: Transaction,
+  member: MemberRow,
+  email: string,
+): Promise<void> {
   if (member.status !== 'invited') {
-    throw new ApiError(409, 'email_locked', `member ${member.id} has status ${member.status}; only an invited member's email can change`, { fields: { email: 'email_locked' } });
+    throw new ApiError(
+      409,
+      'email_locked',
+      `member ${member.id} has status ${member.status}; only an invited member's email can change`,
+      { fields: { email: 'email_locked' } },
+    );
   }
   if ((await transaction.$count(members, eq(members.email, email))) > 0) {
-    throw new ApiError(409, 'member_exists', `${email} belongs to another member`, { fields: { email: 'member_exists' } });
+    throw new ApiError(409, 'member_exists', `${email} belongs to another member`, {
+      fields: { email: 'member_exists' },
+    });
   }
 }
 
-export async function updateMember(context: MemberContext, id: string, changes: MemberChanges): Promise<Member> {
+export async function updateMember(
+  context: MemberContext,
+  id: string,
+  changes: MemberChanges,
+): Promise<Member> {
   const member = await findMember(context.transaction, id);
   const { email = member.email, role = member.role } = changes;
   if (role !== member.role) await requireAnotherAdmin(context.transaction, member);

@@ -30,7 +30,10 @@ function isInExam(examCondition: SQL | undefined): SQL<boolean> {
 }
 
 /** Returns the questions that exist, deleted ones included, in the order of `ids`. */
-export async function loadQuestions({ transaction, now, signFileUrl }: MemberContext, ids: readonly string[]): Promise<Question[]> {
+export async function loadQuestions(
+  { transaction, now, signFileUrl }: MemberContext,
+  ids: readonly string[],
+): Promise<Question[]> {
   const rows = await transaction
     .select({
       version: questionVersions,
@@ -47,29 +50,45 @@ export async function loadQuestions({ transaction, now, signFileUrl }: MemberCon
     .orderBy(sql`array_position(${sql.param(ids)}::uuid[], ${questions.id})`);
 
   return rows.map(({ version, ...details }) => {
-    const { questionId, instituteId, createdBy, createdAt, promptAssets, solutionAssets, ...content } = version;
+    const { questionId, instituteId, createdBy, createdAt, promptAssets, solutionAssets, ...content } =
+      version;
     const assets = signContentAssets([promptAssets, solutionAssets], signFileUrl);
     return { ...content, ...details, id: questionId, assets, updatedBy: createdBy, updatedAt: createdAt };
   });
 }
 
 export async function getQuestion(context: MemberContext, id: string): Promise<Question> {
-  const isPresent = (await context.transaction.$count(questions, and(eq(questions.id, id), isNull(questions.deletedAt)))) > 0;
+  const isPresent =
+    (await context.transaction.$count(questions, and(eq(questions.id, id), isNull(questions.deletedAt)))) > 0;
   const [question] = isPresent ? await loadQuestions(context, [id]) : [];
   if (!question) throw createNotFoundError('question', id);
   return question;
 }
 
-export async function listQuestions(context: MemberContext, query: QuestionFilter & PageQuery): Promise<Page<Question>> {
+export async function listQuestions(
+  context: MemberContext,
+  query: QuestionFilter & PageQuery,
+): Promise<Page<Question>> {
   const before = decodeCursor(query.cursor, cursorSchema);
   const rows = await context.transaction
     .select({ id: questions.id, updatedAt: questions.updatedAt })
     .from(questions)
-    .where(and(matchQuestionFilter(query), before && sql`(${questions.updatedAt}, ${questions.id}) < (${before[0]}, ${before[1]})`))
+    .where(
+      and(
+        matchQuestionFilter(query),
+        before && sql`(${questions.updatedAt}, ${questions.id}) < (${before[0]}, ${before[1]})`,
+      ),
+    )
     .orderBy(desc(questions.updatedAt), desc(questions.id))
     .limit(query.limit + 1);
   const { items, nextCursor } = createPage(rows, query.limit, (row) => [row.updatedAt, row.id]);
-  return { items: await loadQuestions(context, items.map((row) => row.id)), nextCursor };
+  return {
+    items: await loadQuestions(
+      context,
+      items.map((row) => row.id),
+    ),
+    nextCursor,
+  };
 }
 
 export async function sampleQuestions(context: MemberContext, sample: QuestionSample): Promise<Question[]> {
@@ -79,5 +98,8 @@ export async function sampleQuestions(context: MemberContext, sample: QuestionSa
     .where(and(matchQuestionFilter(sample), not(isAnyOf(questions.id, sample.excludedIds))))
     .orderBy(sql`random()`)
     .limit(sample.count);
-  return loadQuestions(context, rows.map((row) => row.id));
+  return loadQuestions(
+    context,
+    rows.map((row) => row.id),
+  );
 }

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createIdListSchema, idSchema, instantSchema, pageQuerySchema, searchSchema, versionSchema } from '../../http/schemas.js';
+import {
+  createIdListSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  searchSchema,
+  versionSchema,
+} from '../../http/schemas.js';
 import { contentAssetsSchema } from '../content/schemas.js';
 import { MAX_QUESTION_COUNT } from '../exams/schemas.js';
 import { QUESTION_TYPES } from './tables.js';
@@ -10,12 +17,23 @@ const MAX_OPTION_LENGTH = 5000;
 const MAX_ACCEPTED_ANSWER_LENGTH = 500;
 const MAX_ACCEPTED_ANSWER_COUNT = 100;
 
-const optionIndexSchema = z.int().min(0).max(MAX_OPTION_COUNT - 1);
-const acceptedAnswersSchema = z.array(z.string().trim().max(MAX_ACCEPTED_ANSWER_LENGTH)).max(MAX_ACCEPTED_ANSWER_COUNT);
+const optionIndexSchema = z
+  .int()
+  .min(0)
+  .max(MAX_OPTION_COUNT - 1);
+const acceptedAnswersSchema = z
+  .array(z.string().trim().max(MAX_ACCEPTED_ANSWER_LENGTH))
+  .max(MAX_ACCEPTED_ANSWER_COUNT);
 
 export const answerKeySchema = z
-  .union([optionIndexSchema, z.array(optionIndexSchema).max(MAX_OPTION_COUNT), z.array(acceptedAnswersSchema).max(MAX_OPTION_COUNT)])
-  .describe('single: option index; multi: option indexes; fill: accepted strings per blank; dragdrop: option index per blank.');
+  .union([
+    optionIndexSchema,
+    z.array(optionIndexSchema).max(MAX_OPTION_COUNT),
+    z.array(acceptedAnswersSchema).max(MAX_OPTION_COUNT),
+  ])
+  .describe(
+    'single: option index; multi: option indexes; fill: accepted strings per blank; dragdrop: option index per blank.',
+  );
 
 export const questionContentSchema = z.object({
   type: z.enum(QUESTION_TYPES),
@@ -24,11 +42,19 @@ export const questionContentSchema = z.object({
   correct: answerKeySchema,
   allowChipReuse: z.boolean().default(false),
   explanation: z.string().trim().max(MAX_TEXT_LENGTH),
-  flashCard: z.string().trim().max(MAX_TEXT_LENGTH).nullish().transform((text) => text || null),
+  flashCard: z
+    .string()
+    .trim()
+    .max(MAX_TEXT_LENGTH)
+    .nullish()
+    .transform((text) => text || null),
   marks: z.number().positive().max(1000).multipleOf(0.01),
 });
 
-export const questionInputSchema = questionContentSchema.extend({ version: versionSchema, topicId: idSchema });
+export const questionInputSchema = questionContentSchema.extend({
+  version: versionSchema,
+  topicId: idSchema,
+});
 
 export const questionSchema = z
   .object({

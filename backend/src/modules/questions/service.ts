@@ -16,7 +16,11 @@ function isRepeatedSave(current: Question, { version, ...content }: QuestionInpu
   return current.version === version + 1 && isDeepStrictEqual(current, { ...current, ...content });
 }
 
-async function buildDraft({ transaction }: MemberContext, id: string, input: QuestionInput): Promise<QuestionDraft> {
+async function buildDraft(
+  { transaction }: MemberContext,
+  id: string,
+  input: QuestionInput,
+): Promise<QuestionDraft> {
   const problem = findContentProblem(input);
   if (problem) throw createFieldError(problem.field, problem.code, problem.message);
   await requireTopic(transaction, input.topicId);
@@ -30,7 +34,11 @@ async function buildDraft({ transaction }: MemberContext, id: string, input: Que
 }
 
 /** Saving a question that another author deleted restores it, so that the text is not lost. */
-export async function saveQuestion(context: MemberContext, id: string, input: QuestionInput): Promise<Question> {
+export async function saveQuestion(
+  context: MemberContext,
+  id: string,
+  input: QuestionInput,
+): Promise<Question> {
   const draft = await buildDraft(context, id, input);
   await context.transaction.execute(lockKey(`question:${id}`));
   const [current] = await loadQuestions(context, [id]);
@@ -56,14 +64,23 @@ export async function moveQuestions(context: MemberContext, ids: string[], topic
     .innerJoin(questionVersions, eq(questionVersions.id, questions.currentVersionId))
     .where(and(isAnyOf(questions.id, ids), isNull(questions.deletedAt)));
 
-  const drafts = rows.filter(({ version }) => version.topicId !== topicId).map(({ version }) => ({ ...version, id: version.questionId, topicId }));
+  const drafts = rows
+    .filter(({ version }) => version.topicId !== topicId)
+    .map(({ version }) => ({ ...version, id: version.questionId, topicId }));
   await appendVersions(context, drafts);
 }
 
 /** Deletes the questions that no published exam uses, also from drafts, and returns the IDs of the others. */
-export async function deleteUnusedQuestions({ transaction, now }: MemberContext, ids: string[]): Promise<string[]> {
+export async function deleteUnusedQuestions(
+  { transaction, now }: MemberContext,
+  ids: string[],
+): Promise<string[]> {
   // Saving or publishing an exam holds a share lock on its questions, so neither can miss this deletion.
-  await transaction.select({ id: questions.id }).from(questions).where(isAnyOf(questions.id, ids)).for('no key update');
+  await transaction
+    .select({ id: questions.id })
+    .from(questions)
+    .where(isAnyOf(questions.id, ids))
+    .for('no key update');
   const usedRows = await transaction
     .selectDistinct({ id: examQuestions.questionId })
     .from(examQuestions)
@@ -79,5 +96,6 @@ export async function deleteUnusedQuestions({ transaction, now }: MemberContext,
 
 export async function deleteQuestion(context: MemberContext, id: string): Promise<void> {
   const keptIds = await deleteUnusedQuestions(context, [id]);
-  if (keptIds.length > 0) throw new ApiError(409, 'question_in_use', `question ${id} is used by a published exam`);
+  if (keptIds.length > 0)
+    throw new ApiError(409, 'question_in_use', `question ${id} is used by a published exam`);
 }

@@ -14,8 +14,20 @@ export type QuestionDraft = QuestionContent & {
   solutionAssets: StoredContentAssets;
 };
 
-function toVersionRow({ actor, now }: MemberContext, draft: QuestionDraft, version: number): QuestionVersionRow {
-  return { ...draft, id: randomUUID(), instituteId: actor.instituteId, questionId: draft.id, version, createdBy: actor.memberId, createdAt: now };
+function toVersionRow(
+  { actor, now }: MemberContext,
+  draft: QuestionDraft,
+  version: number,
+): QuestionVersionRow {
+  return {
+    ...draft,
+    id: randomUUID(),
+    instituteId: actor.instituteId,
+    questionId: draft.id,
+    version,
+    createdBy: actor.memberId,
+    createdAt: now,
+  };
 }
 
 function toQuestionRow(version: QuestionVersionRow): typeof questions.$inferSelect {
@@ -32,14 +44,20 @@ function toQuestionRow(version: QuestionVersionRow): typeof questions.$inferSele
   };
 }
 
-export async function insertQuestions(context: MemberContext, drafts: readonly QuestionDraft[]): Promise<void> {
+export async function insertQuestions(
+  context: MemberContext,
+  drafts: readonly QuestionDraft[],
+): Promise<void> {
   const versions = drafts.map((draft) => toVersionRow(context, draft, 1));
   await context.transaction.insert(questions).select(selectRows(questions, versions.map(toQuestionRow)));
   await context.transaction.insert(questionVersions).select(selectRows(questionVersions, versions));
 }
 
 /** Adds the version after `version` to each existing question and makes it current. Restores a deleted question. */
-export async function appendVersions(context: MemberContext, drafts: readonly (QuestionDraft & { version: number })[]): Promise<void> {
+export async function appendVersions(
+  context: MemberContext,
+  drafts: readonly (QuestionDraft & { version: number })[],
+): Promise<void> {
   const versions = drafts.map((draft) => toVersionRow(context, draft, draft.version + 1));
   await context.transaction.insert(questionVersions).select(selectRows(questionVersions, versions));
   await context.transaction

@@ -10,7 +10,10 @@ import type { Topic } from './schemas.js';
 import { topics } from './tables.js';
 
 function selectTopics(transaction: Transaction, condition: SQL | undefined, limit: number): Promise<Topic[]> {
-  const questionCount = transaction.$count(questions, and(eq(questions.topicId, topics.id), isNull(questions.deletedAt)));
+  const questionCount = transaction.$count(
+    questions,
+    and(eq(questions.topicId, topics.id), isNull(questions.deletedAt)),
+  );
   return transaction
     .select({ id: topics.id, name: topics.name, questionCount })
     .from(topics)
@@ -19,9 +22,16 @@ function selectTopics(transaction: Transaction, condition: SQL | undefined, limi
     .limit(limit);
 }
 
-export async function listTopics(transaction: Transaction, { cursor, limit }: PageQuery): Promise<Page<Topic>> {
+export async function listTopics(
+  transaction: Transaction,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Topic>> {
   const afterName = decodeCursor(cursor, z.string());
-  const rows = await selectTopics(transaction, afterName ? sql`${topics.name} > ${afterName}` : undefined, limit + 1);
+  const rows = await selectTopics(
+    transaction,
+    afterName ? sql`${topics.name} > ${afterName}` : undefined,
+    limit + 1,
+  );
   return createPage(rows, limit, (topic) => topic.name);
 }
 
@@ -31,10 +41,20 @@ export async function requireTopic(transaction: Transaction, topicId: string): P
   }
 }
 
-export async function saveTopic({ transaction, actor }: MemberContext, id: string, name: string): Promise<Topic> {
-  const hasSameName = and(sql`lower(${topics.name}) = lower(${name})`, isNull(topics.deletedAt), ne(topics.id, id));
+export async function saveTopic(
+  { transaction, actor }: MemberContext,
+  id: string,
+  name: string,
+): Promise<Topic> {
+  const hasSameName = and(
+    sql`lower(${topics.name}) = lower(${name})`,
+    isNull(topics.deletedAt),
+    ne(topics.id, id),
+  );
   if ((await transaction.$count(topics, hasSameName)) > 0) {
-    throw new ApiError(409, 'topic_exists', `another topic is named "${name}"`, { fields: { name: 'topic_exists' } });
+    throw new ApiError(409, 'topic_exists', `another topic is named "${name}"`, {
+      fields: { name: 'topic_exists' },
+    });
   }
 
   await transaction.insert(topics).values({ id, instituteId: actor.instituteId, name }).onConflictDoNothing();
