@@ -215,6 +215,30 @@ CREATE TABLE "institutes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lesson_imports" (
+	"institute_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"imported_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "lesson_imports_member_id_lesson_id_pk" PRIMARY KEY("member_id","lesson_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"title" text NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"sections" jsonb NOT NULL,
+	"assets" jsonb NOT NULL,
+	"section_count" integer NOT NULL,
+	"reading_time_min" integer NOT NULL,
+	"search_text" text NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "lessons_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -398,6 +422,10 @@ ALTER TABLE "exams" ADD CONSTRAINT "exams_updated_by_fk" FOREIGN KEY ("institute
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_fk" FOREIGN KEY ("institute_id","group_id") REFERENCES "public"."groups"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_imports" ADD CONSTRAINT "lesson_imports_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_imports" ADD CONSTRAINT "lesson_imports_lesson_fk" FOREIGN KEY ("institute_id","lesson_id") REFERENCES "public"."lessons"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_updated_by_fk" FOREIGN KEY ("institute_id","updated_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "papers" ADD CONSTRAINT "papers_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -435,6 +463,9 @@ CREATE INDEX "exam_questions_question_id_index" ON "exam_questions" USING btree 
 CREATE INDEX "exams_institute_id_closes_at_id_index" ON "exams" USING btree ("institute_id","closes_at","id");--> statement-breakpoint
 CREATE INDEX "group_members_member_id_index" ON "group_members" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "groups_name_unique" ON "groups" USING btree ("institute_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "lesson_imports_lesson_id_index" ON "lesson_imports" USING btree ("lesson_id");--> statement-breakpoint
+CREATE INDEX "lessons_institute_id_updated_at_id_index" ON "lessons" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "lessons_topic_id_updated_at_id_index" ON "lessons" USING btree ("topic_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "members_institute_id_display_name_id_index" ON "members" USING btree ("institute_id","display_name","id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_priority_send_at_index" ON "mail_outbox" USING btree ("priority","send_at");--> statement-breakpoint

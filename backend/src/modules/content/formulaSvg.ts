@@ -47,6 +47,8 @@ function selectAttributes(element: LiteElement): Attributes {
 
 function serializeNode(node: LiteElement | LiteText): string {
   if ('value' in node) return escapeXml(node.value);
+  // Without its colour, a background would cover the formula.
+  if ('data-bgcolor' in node.attributes) return '';
   const children = node.children.map(serializeNode).join('');
   const tagName = ALLOWED_ELEMENTS.has(node.kind) ? node.kind : 'g';
   const attributes = Object.entries(selectAttributes(node))
