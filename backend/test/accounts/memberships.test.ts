@@ -33,7 +33,10 @@ describe('invite', () => {
 
     const { body } = await candidate.get('/me');
 
-    expect(body.memberships).toMatchObject([{ memberId: candidate.id, isInvite: false }, { memberId: invite.id, isInvite: true }]);
+    expect(body.memberships).toMatchObject([
+      { memberId: candidate.id, isInvite: false },
+      { memberId: invite.id, isInvite: true },
+    ]);
   });
 
   it('gives a token for the new institute when accepted', async () => {
@@ -42,7 +45,9 @@ describe('invite', () => {
 
     const { token } = await requireBody(candidate.post(`/me/memberships/${invite.id}/select`));
 
-    expect((await createApiClient(server.baseUrl, token).get('/me')).body.institute.id).toBe(invite.instituteId);
+    expect((await createApiClient(server.baseUrl, token).get('/me')).body.institute.id).toBe(
+      invite.instituteId,
+    );
   });
 
   it('cannot be accepted by another user', async () => {
@@ -76,7 +81,10 @@ describe('account deletion', () => {
 
     await candidate.delete('/me');
 
-    expect((await admin.get(`/members/${candidate.id}`)).body).toMatchObject({ displayName: candidate.displayName, status: 'removed' });
+    expect((await admin.get(`/members/${candidate.id}`)).body).toMatchObject({
+      displayName: candidate.displayName,
+      status: 'removed',
+    });
   });
 
   it('is refused for the last administrator of an institute with other members', async () => {

@@ -21,7 +21,11 @@ describe('one-time code', () => {
   it('creates an account without a membership for a new email', async () => {
     const user = await signInByCode(server);
 
-    expect((await user.get('/me')).body).toMatchObject({ user: { email: user.email }, member: null, institute: null });
+    expect((await user.get('/me')).body).toMatchObject({
+      user: { email: user.email },
+      member: null,
+      institute: null,
+    });
   });
 
   it('works only once', async () => {
@@ -40,7 +44,10 @@ describe('one-time code', () => {
     expect((await verifyCode(email, code)).status).toBe(401);
   });
 
-  it.each([[4, 200], [5, 401]])('after %i wrong tries answers the right code with %i', async (wrongTryCount, expectedStatus) => {
+  it.each([
+    [4, 200],
+    [5, 401],
+  ])('after %i wrong tries answers the right code with %i', async (wrongTryCount, expectedStatus) => {
     const email = generateEmail();
     const code = await requestCode(server, email);
     await Promise.all(Array.from({ length: wrongTryCount }, () => verifyCode(email, getWrongCode(code))));
@@ -50,7 +57,9 @@ describe('one-time code', () => {
 
   it('refuses the sixth request for one email', async () => {
     const email = generateEmail();
-    await Promise.all(Array.from({ length: 5 }, () => server.anonymous.post('/auth/code/request', { email })));
+    await Promise.all(
+      Array.from({ length: 5 }, () => server.anonymous.post('/auth/code/request', { email })),
+    );
 
     expect((await server.anonymous.post('/auth/code/request', { email })).status).toBe(429);
   });
@@ -66,7 +75,10 @@ describe('password', () => {
   it('answers a wrong password and an unknown email alike', async () => {
     const { email } = await createUserWithPassword();
 
-    const [wrongPassword, unknownEmail] = await Promise.all([signIn(email, 'wrong'), signIn(generateEmail(), 'wrong')]);
+    const [wrongPassword, unknownEmail] = await Promise.all([
+      signIn(email, 'wrong'),
+      signIn(generateEmail(), 'wrong'),
+    ]);
 
     expect([wrongPassword.status, wrongPassword.body]).toEqual([401, unknownEmail.body]);
   });
@@ -91,7 +103,10 @@ describe('password', () => {
     const user = await createUserWithPassword();
     server.clock.advanceSeconds(3600);
 
-    const response = await user.put('/me/password', { password: 'another password', currentPassword: 'wrong' });
+    const response = await user.put('/me/password', {
+      password: 'another password',
+      currentPassword: 'wrong',
+    });
 
     expect(response.body.fields).toEqual({ currentPassword: 'wrong_password' });
   });
@@ -134,6 +149,8 @@ describe('session', () => {
   it('is stored without its token', async () => {
     const { token } = await signInByCode(server);
 
-    expect(JSON.stringify(await server.dependencies.database.owner.select().from(sessions))).not.toContain(token);
+    expect(JSON.stringify(await server.dependencies.database.owner.select().from(sessions))).not.toContain(
+      token,
+    );
   });
 });

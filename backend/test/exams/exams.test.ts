@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/apiClient.js';
-import { addMember, buildExamBody, createDraftExam, createGroup, createInstitute, createPublishedExam, createQuestion } from '../support/factories.js';
+import {
+  addMember,
+  buildExamBody,
+  createDraftExam,
+  createGroup,
+  createInstitute,
+  createPublishedExam,
+  createQuestion,
+} from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -14,18 +22,26 @@ beforeEach(async () => {
 
 const editExam = (exam, changes) => author.put(`/exams/${exam.id}`, { ...exam, ...changes });
 const countCandidates = async (exam) => (await requireBody(author.get(`/exams/${exam.id}`))).candidateCount;
-const startAttempt = (exam) => requireBody(candidate.post('/attempts', { id: randomUUID(), examId: exam.id, mode: 'exam' }));
+const startAttempt = (exam) =>
+  requireBody(candidate.post('/attempts', { id: randomUUID(), examId: exam.id, mode: 'exam' }));
 
 describe('saving', () => {
   it("keeps the questions' order and sums their marks", async () => {
     const questions = await Promise.all([2, 0.5, 1].map((marks) => createQuestion(institute, { marks })));
     const questionIds = questions.map(({ id }) => id);
 
-    expect(await createDraftExam(institute, { questionIds })).toMatchObject({ questionIds, totalMarks: 3.5, status: 'draft' });
+    expect(await createDraftExam(institute, { questionIds })).toMatchObject({
+      questionIds,
+      totalMarks: 3.5,
+      status: 'draft',
+    });
   });
 
   it('stores the same instants whatever offset the author sends across a daylight-saving change', async () => {
-    const exam = await createDraftExam(institute, { opensAt: '2030-03-31T01:30:00+01:00', closesAt: '2030-03-31T03:30:00+02:00' });
+    const exam = await createDraftExam(institute, {
+      opensAt: '2030-03-31T01:30:00+01:00',
+      closesAt: '2030-03-31T03:30:00+02:00',
+    });
 
     expect(exam).toMatchObject({ opensAt: '2030-03-31T00:30:00.000Z', closesAt: '2030-03-31T01:30:00.000Z' });
   });
@@ -41,25 +57,34 @@ describe('saving', () => {
     const exam = await createDraftExam(institute);
     await editExam(exam, { title: 'Theirs' });
 
-    expect((await editExam(exam, { title: 'Mine' })).body).toMatchObject({ code: 'version_conflict', current: { title: 'Theirs' } });
+    expect((await editExam(exam, { title: 'Mine' })).body).toMatchObject({
+      code: 'version_conflict',
+      current: { title: 'Theirs' },
+    });
   });
 
   it('refuses a window that closes before it opens', async () => {
     const exam = await createDraftExam(institute);
 
-    expect((await editExam(exam, { closesAt: exam.opensAt })).body.fields).toEqual({ closesAt: 'closes_before_opening' });
+    expect((await editExam(exam, { closesAt: exam.opensAt })).body.fields).toEqual({
+      closesAt: 'closes_before_opening',
+    });
   });
 
   it('refuses a staff member as candidate', async () => {
     const exam = await createDraftExam(institute);
 
-    expect((await editExam(exam, { candidateIds: [admin.id] })).body.fields).toEqual({ candidateIds: 'unknown_candidate' });
+    expect((await editExam(exam, { candidateIds: [admin.id] })).body.fields).toEqual({
+      candidateIds: 'unknown_candidate',
+    });
   });
 
   it('appends only the questions that the exam lacks', async () => {
     const [exam, added] = await Promise.all([createDraftExam(institute), createQuestion(institute)]);
 
-    const response = await author.post(`/exams/${exam.id}/questions`, { questionIds: [added.id, ...exam.questionIds] });
+    const response = await author.post(`/exams/${exam.id}/questions`, {
+      questionIds: [added.id, ...exam.questionIds],
+    });
 
     expect(response.body.questionIds).toEqual([...exam.questionIds, added.id]);
   });
@@ -84,13 +109,18 @@ describe('publishing', () => {
     await author.post(`/exams/${exam.id}/publish`);
     await server.runJobs();
 
-    expect(server.sentMail.filter(({ recipient }) => recipient === candidate.email)).toMatchObject([{ subject: 'New exam: Biology test' }]);
+    expect(server.sentMail.filter(({ recipient }) => recipient === candidate.email)).toMatchObject([
+      { subject: 'New exam: Biology test' },
+    ]);
   });
 
   it('sets closesAt to now when the exam is closed early', async () => {
     const exam = await createPublishedExam(institute);
 
-    expect((await author.post(`/exams/${exam.id}/close`)).body).toMatchObject({ status: 'closed', closesAt: server.clock.getInstant(0) });
+    expect((await author.post(`/exams/${exam.id}/close`)).body).toMatchObject({
+      status: 'closed',
+      closesAt: server.clock.getInstant(0),
+    });
   });
 });
 

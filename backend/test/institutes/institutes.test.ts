@@ -21,7 +21,10 @@ describe('institute setup', () => {
 
     await user.post('/institutes', { id: randomUUID(), name: 'Hillside' });
 
-    expect((await user.get('/me')).body).toMatchObject({ member: { role: 'admin' }, institute: { name: 'Hillside' } });
+    expect((await user.get('/me')).body).toMatchObject({
+      member: { role: 'admin' },
+      institute: { name: 'Hillside' },
+    });
   });
 
   it('succeeds when repeated', async () => {
@@ -42,7 +45,12 @@ describe('institute setup', () => {
 
 describe('logo', () => {
   it('is served without its metadata', async () => {
-    const { body } = await uploadLogo(await createImage().withExif({ IFD0: { Artist: 'Someone' } }).jpeg().toBuffer());
+    const { body } = await uploadLogo(
+      await createImage()
+        .withExif({ IFD0: { Artist: 'Someone' } })
+        .jpeg()
+        .toBuffer(),
+    );
 
     const metadata = await sharp(await requireBody(server.anonymous.get(body.logoUrl))).metadata();
 
@@ -50,7 +58,9 @@ describe('logo', () => {
   });
 
   it('is refused when its content is not an image', async () => {
-    expect((await uploadLogo(Buffer.from('<svg onload="alert(1)"/>'))).body.code).toBe('unsupported_file_type');
+    expect((await uploadLogo(Buffer.from('<svg onload="alert(1)"/>'))).body.code).toBe(
+      'unsupported_file_type',
+    );
   });
 
   it('is refused above 1 MB', async () => {

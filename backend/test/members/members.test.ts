@@ -20,7 +20,9 @@ describe('inviting', () => {
     await requireBody(admin.post('/members', invite));
     await server.runJobs();
 
-    expect(server.sentMail).toMatchObject([{ recipient: invite.email, subject: 'Northfield Academy invited you to Markwell' }]);
+    expect(server.sentMail).toMatchObject([
+      { recipient: invite.email, subject: 'Northfield Academy invited you to Markwell' },
+    ]);
   });
 
   it('refuses the email of an active member', async () => {
@@ -37,13 +39,18 @@ describe('inviting', () => {
   });
 
   it("refuses to change an active member's email", async () => {
-    expect((await admin.patch(`/members/${candidate.id}`, { email: generateEmail() })).body.code).toBe('email_locked');
+    expect((await admin.patch(`/members/${candidate.id}`, { email: generateEmail() })).body.code).toBe(
+      'email_locked',
+    );
   });
 });
 
 describe('listing', () => {
   it.each(['ÉLODIE', 'r-77', 'martin élo'])('finds a member by %s', async (search) => {
-    const member = await addMember(institute, 'candidate', { displayName: 'Élodie Martin', rollNumber: 'R-77' });
+    const member = await addMember(institute, 'candidate', {
+      displayName: 'Élodie Martin',
+      rollNumber: 'R-77',
+    });
 
     expect((await admin.get('/members').query({ search })).body.items).toMatchObject([{ id: member.id }]);
   });
@@ -53,7 +60,12 @@ describe('listing', () => {
 
     const secondPage = await requireBody(admin.get(`/members?limit=3&cursor=${firstPage.nextCursor}`));
 
-    expect([...firstPage.items, ...secondPage.items].map(({ role }) => role)).toEqual(['admin', 'author', 'candidate', 'examiner']);
+    expect([...firstPage.items, ...secondPage.items].map(({ role }) => role)).toEqual([
+      'admin',
+      'author',
+      'candidate',
+      'examiner',
+    ]);
   });
 
   it('shows an author the candidates only', async () => {

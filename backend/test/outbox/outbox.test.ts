@@ -12,7 +12,8 @@ const MESSAGE = { recipient: 'asha@example.org', subject: 'New exam', body: 'Ope
 
 beforeEach(() => server.dependencies.database.owner.delete(mailOutbox));
 
-const enqueue = (messages, priority) => enqueueMail(server.dependencies.database.owner, messages, server.clock.getTime(), priority);
+const enqueue = (messages, priority) =>
+  enqueueMail(server.dependencies.database.owner, messages, server.clock.getTime(), priority);
 
 async function deliverOverSmtp(message) {
   const received = [];
@@ -20,7 +21,10 @@ async function deliverOverSmtp(message) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData: async (stream, { envelope }, callback) => {
-      received.push({ recipients: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
+      received.push({
+        recipients: envelope.rcptTo.map(({ address }) => address),
+        source: await text(stream),
+      });
       callback();
     },
   });
@@ -29,14 +33,19 @@ async function deliverOverSmtp(message) {
   onTestFinished(() => void smtpServer.close());
 
   await enqueue([message], 'bulk');
-  const mailer = createSmtpMailer(`smtp://127.0.0.1:${listener.address().port}`, 'Markwell <exams@example.org>');
+  const mailer = createSmtpMailer(
+    `smtp://127.0.0.1:${listener.address().port}`,
+    'Markwell <exams@example.org>',
+  );
   await deliverDueMail({ ...server.dependencies, mailer }, 'bulk');
   return received;
 }
 
 describe('mail outbox', () => {
   it('delivers over SMTP', async () => {
-    expect(await deliverOverSmtp(MESSAGE)).toEqual([{ recipients: [MESSAGE.recipient], source: expect.stringContaining(MESSAGE.body) }]);
+    expect(await deliverOverSmtp(MESSAGE)).toEqual([
+      { recipients: [MESSAGE.recipient], source: expect.stringContaining(MESSAGE.body) },
+    ]);
   });
 
   it('does not turn a line break in the subject into a header', async () => {
@@ -47,7 +56,10 @@ describe('mail outbox', () => {
 
   it('sends a message again after a failure', async () => {
     await enqueue([MESSAGE], 'bulk');
-    await deliverDueMail({ ...server.dependencies, mailer: { send: () => Promise.reject(new Error('SMTP is down')) } }, 'bulk');
+    await deliverDueMail(
+      { ...server.dependencies, mailer: { send: () => Promise.reject(new Error('SMTP is down')) } },
+      'bulk',
+    );
     server.clock.advanceSeconds(5);
 
     await server.runJobs();

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/apiClient.js';
-import { buildQuestionBody, createDraftExam, createInstitute, createPublishedExam, createQuestion, createTopic } from '../support/factories.js';
+import {
+  buildQuestionBody,
+  createDraftExam,
+  createInstitute,
+  createPublishedExam,
+  createQuestion,
+  createTopic,
+} from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -12,8 +19,10 @@ beforeEach(async () => {
   ({ admin, author } = institute);
 });
 
-const saveQuestion = (member, id, overrides) => member.put(`/questions/${id}`, buildQuestionBody(institute, overrides));
-const listIds = async (query) => (await requireBody(author.get('/questions').query(query))).items.map(({ id }) => id);
+const saveQuestion = (member, id, overrides) =>
+  member.put(`/questions/${id}`, buildQuestionBody(institute, overrides));
+const listIds = async (query) =>
+  (await requireBody(author.get('/questions').query(query))).items.map(({ id }) => id);
 
 describe('saving', () => {
   it('bumps the version and names the last editor', async () => {
@@ -30,7 +39,10 @@ describe('saving', () => {
 
     const response = await saveQuestion(author, id, { version: 1, stem: 'Mine' });
 
-    expect(response.body).toMatchObject({ code: 'version_conflict', current: { version: 2, stem: 'Theirs' } });
+    expect(response.body).toMatchObject({
+      code: 'version_conflict',
+      current: { version: 2, stem: 'Theirs' },
+    });
   });
 
   it('stores one version for concurrent repeats of a request', async () => {
@@ -55,9 +67,21 @@ describe('saving', () => {
     ['one option', { options: ['Only'], correct: 0 }, { options: 'too_few_options' }],
     ['no correct option', { type: 'multi', correct: [] }, { correct: 'invalid_key' }],
     ['no blank', { type: 'fill', options: [], correct: [['a']] }, { stem: 'no_blanks' }],
-    ['a gap in the blank numbers', { type: 'fill', stem: '[[1]] [[3]]', options: [], correct: [['a'], ['b']] }, { stem: 'blank_numbering' }],
-    ['an empty accepted answer', { type: 'fill', stem: '[[1]]', options: [], correct: [[' ']] }, { correct: 'invalid_key' }],
-    ['a chip used twice without reuse', { type: 'dragdrop', stem: '[[1]] [[2]]', correct: [0, 0] }, { correct: 'chip_reused' }],
+    [
+      'a gap in the blank numbers',
+      { type: 'fill', stem: '[[1]] [[3]]', options: [], correct: [['a'], ['b']] },
+      { stem: 'blank_numbering' },
+    ],
+    [
+      'an empty accepted answer',
+      { type: 'fill', stem: '[[1]]', options: [], correct: [[' ']] },
+      { correct: 'invalid_key' },
+    ],
+    [
+      'a chip used twice without reuse',
+      { type: 'dragdrop', stem: '[[1]] [[2]]', correct: [0, 0] },
+      { correct: 'chip_reused' },
+    ],
     ['27 options', { options: Array(27).fill('a') }, { options: 'too_big' }],
     ['a stem of 20,001 characters', { stem: 'a'.repeat(20_001) }, { stem: 'too_big' }],
   ])('refuses a question with %s', async (_, overrides, expectedFields) => {
@@ -91,7 +115,11 @@ describe('searching', () => {
   it('samples only questions that are not excluded', async () => {
     const [excluded, remaining] = await Promise.all([createQuestion(institute), createQuestion(institute)]);
 
-    const response = await author.post('/questions/sample', { topicId: institute.topicId, count: 5, excludedIds: [excluded.id] });
+    const response = await author.post('/questions/sample', {
+      topicId: institute.topicId,
+      count: 5,
+      excludedIds: [excluded.id],
+    });
 
     expect(response.body.items).toMatchObject([{ id: remaining.id }]);
   });
@@ -133,11 +161,15 @@ describe('topics', () => {
   it('counts the questions of each topic', async () => {
     await Promise.all([createQuestion(institute), createTopic(author, 'Genetics')]);
 
-    expect((await author.get('/topics')).body.items.map(({ questionCount }) => questionCount)).toEqual([1, 0]);
+    expect((await author.get('/topics')).body.items.map(({ questionCount }) => questionCount)).toEqual([
+      1, 0,
+    ]);
   });
 
   it('refuses a name that differs only in letter case', async () => {
-    expect((await author.put(`/topics/${randomUUID()}`, { name: 'CELL BIOLOGY' })).body.code).toBe('topic_exists');
+    expect((await author.put(`/topics/${randomUUID()}`, { name: 'CELL BIOLOGY' })).body.code).toBe(
+      'topic_exists',
+    );
   });
 
   it('refuses to delete a topic that has questions', async () => {

@@ -9,7 +9,9 @@ const server = setUpTestServer();
 
 describe('server setup', () => {
   it('names each missing production setting', () => {
-    expect(() => parseConfig({ DATABASE_URL: 'postgres://localhost/markwell' })).toThrow(/SMTP_URL[^]*SIGNING_SECRET/);
+    expect(() => parseConfig({ DATABASE_URL: 'postgres://localhost/markwell' })).toThrow(
+      /SMTP_URL[^]*SIGNING_SECRET/,
+    );
   });
 
   it('keeps the data when two processes migrate a current database', async () => {
@@ -22,6 +24,8 @@ describe('server setup', () => {
   });
 
   it.each(['ECONNREFUSED', '28P01', '28000'])('says in one line what to do about %s', (code) => {
-    expect(describeSetupFailure({ code }, 'postgres://markwell@localhost:5432/markwell')).toMatch(/^.*DATABASE_URL.*$/);
+    expect(describeSetupFailure({ code }, 'postgres://markwell@localhost:5432/markwell')).toMatch(
+      /^.*DATABASE_URL.*$/,
+    );
   });
 });

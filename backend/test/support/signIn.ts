@@ -9,7 +9,9 @@ export function generateEmail() {
 export async function requestCode(server: TestServer, email: string) {
   await requireBody(server.anonymous.post('/auth/code/request', { email }));
   await server.runJobs();
-  const message = server.sentMail.findLast(({ recipient, subject }) => recipient === email.toLowerCase() && subject.includes('sign-in code'));
+  const message = server.sentMail.findLast(
+    ({ recipient, subject }) => recipient === email.toLowerCase() && subject.includes('sign-in code'),
+  );
   return message.subject.slice(0, 6);
 }
 

@@ -98,7 +98,7 @@ export async function getExam(context: MemberContext, id: string): Promise<Exam>
   return {
     ...exam,
     ...(await listPicks(transaction, id)),
-    ...(await getExamUsage(context, id)),
+    ...(await getExamUsage(context, exam)),
     questionIds: await listExamQuestionIds(transaction, id),
     publishBlockers: exam.status === 'draft' ? listPublishBlockers(exam, now) : [],
   };

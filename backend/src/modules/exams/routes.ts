@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoute, type Route } from '../../http/route.js';
+import { defineLongRunningRoute, defineRoute, type Route } from '../../http/route.js';
 import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
 import { AUTHOR_ROLES } from '../members/roles.js';
 import { loadQuestions } from '../questions/queries.js';
@@ -40,7 +40,7 @@ export const examRoutes: Route[] = [
     response: examSchema,
     handle: (context, { params, body }) => saveExam(context, params.id, body),
   }),
-  defineRoute({
+  defineLongRunningRoute({
     operationId: 'deleteExam',
     method: 'delete',
     path: '/exams/:id',

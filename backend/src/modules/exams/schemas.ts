@@ -95,7 +95,9 @@ export const examSchema = z
     publishBlockers: z.array(z.enum(PUBLISH_BLOCKERS)),
     isLocked: z
       .boolean()
-      .describe('An attempt has started, so the questions and scoring settings are fixed.'),
+      .describe(
+        'An attempt has started or a sheet is corrected, so the questions and scoring settings are fixed.',
+      ),
     hasReleasedAnswers: z.boolean(),
     updatedByName: z.string(),
     updatedAt: instantSchema,

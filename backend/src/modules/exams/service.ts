@@ -1,10 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
-import type { MemberContext } from '../../context.js';
+import type { LongRunningContext, MemberContext } from '../../context.js';
 import { lockKey } from '../../db/queryHelpers.js';
 import { ApiError, createFieldError, createNotFoundError, createVersionConflictError } from '../../errors.js';
 import { sendAssignmentMail } from './assignmentMail.js';
 import { listAssignments } from './assignments.js';
 import { isFieldChanged, isRepeatedSave, requireAllowedChanges } from './changeRules.js';
+import { hasParticipants } from './participation.js';
 import { replaceCandidates, replaceQuestions, requireQuestions } from './picks.js';
 import { getExam, listExamQuestionIds } from './queries.js';
 import { examSchema, MAX_QUESTION_COUNT, type Exam, type ExamInput } from './schemas.js';
@@ -48,16 +49,14 @@ export async function saveExam(context: MemberContext, id: string, input: ExamIn
   const current = await lockExam(context, id);
   if (!current) {
     if (version !== 0) throw createNotFoundError('exam', id);
-    await transaction
-      .insert(exams)
-      .values({
-        ...columns,
-        id,
-        instituteId: actor.instituteId,
-        version: 1,
-        updatedBy: actor.memberId,
-        updatedAt: now,
-      });
+    await transaction.insert(exams).values({
+      ...columns,
+      id,
+      instituteId: actor.instituteId,
+      version: 1,
+      updatedBy: actor.memberId,
+      updatedAt: now,
+    });
   } else if (current.version === version) {
     requireAllowedChanges(current, input);
     await updateExamRow(context, id, columns);
@@ -130,8 +129,12 @@ export async function closeExam(context: MemberContext, id: string): Promise<Exa
   return getExam(context, id);
 }
 
-export async function deleteExam(context: MemberContext, id: string): Promise<void> {
-  const exam = await lockExam(context, id);
-  if (exam?.isLocked) throw new ApiError(409, 'exam_locked', `exam ${id} has attempts or answer sheets`);
-  await context.transaction.delete(exams).where(eq(exams.id, id));
+export async function deleteExam(context: LongRunningContext, id: string): Promise<void> {
+  await context.runTransaction(async ({ transaction }) => {
+    if (await hasParticipants(transaction, id)) {
+      throw new ApiError(409, 'exam_in_use', `exam ${id} has attempts or answer sheets`);
+    }
+    await transaction.delete(exams).where(eq(exams.id, id));
+  });
+  await context.dependencies.fileStorage.remove(`${context.actor.instituteId}/papers/${id}`);
 }
