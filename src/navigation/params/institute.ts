@@ -1,11 +1,12 @@
-import type { Role } from '../../lib/apiTypes';
+import type { Member, Role } from '../../lib/apiTypes';
 
 export type InstituteParamList = {
   Members: { role?: Role } | undefined;
-  MemberInvite: undefined;
+  MemberInvite: { role?: Role } | undefined;
   MemberDetail: { memberId: string };
+  MemberEdit: { member: Member };
   Groups: undefined;
   GroupDetail: { groupId: string };
-  RosterImport: undefined;
+  RosterImport: { groupId?: string } | undefined;
   InstituteSettings: undefined;
 };

@@ -1,18 +1,18 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormPasswordField } from '../../components/auth/CredentialFields';
+import { FormErrorNotice } from '../../components/auth/FormErrorNotice';
 import {
   applyFieldErrors,
   Button,
-  ErrorNotice,
   ScreenLayout,
   useDiscardGuard,
   useSnackbar,
 } from '../../components/ui';
 import { useChangePassword } from '../../hooks/useAccount';
 import { useMe } from '../../hooks/useSession';
-import { isApiError } from '../../lib/apiError';
 import type { StackScreenProps } from '../../navigation/types';
 
 const MIN_PASSWORD_LENGTH = 8;
@@ -22,10 +22,12 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
   const { showMessage } = useSnackbar();
   const { user } = useMe();
   const form = useForm({ defaultValues: { currentPassword: '', password: '' } });
+  const [isCurrentPasswordRefused, setIsCurrentPasswordRefused] = useState(false);
   const changePassword = useChangePassword();
   const { leaveWithoutPrompt } = useDiscardGuard(form.formState.isDirty);
   const tooShortMessage = t('auth.passwordForm.tooShort', { count: MIN_PASSWORD_LENGTH });
-  const hasFieldError = isApiError(changePassword.error) && changePassword.error.fields !== undefined;
+  // The server's reset period can end while this screen is open. It then reports `currentPassword` as wrong.
+  const needsCurrentPassword = user.isCurrentPasswordRequired || isCurrentPasswordRefused;
 
   const submit = form.handleSubmit(({ currentPassword, password }) =>
     changePassword.mutate(
@@ -35,7 +37,9 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
           showMessage(t('auth.passwordForm.saved'));
           leaveWithoutPrompt(() => navigation.goBack());
         },
-        onError: (error) => applyFieldErrors(error, form),
+        onError(error) {
+ if (applyFieldErrors(error, form)) setIsCurrentPasswordRefused(true);
+},
       },
     ),
   );
@@ -53,11 +57,8 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
         />
       }
     >
-      {!hasFieldError && <ErrorNotice error={changePassword.error} />}
-      {/* The server's reset period can end while this screen is open; it then reports this field. */}
-      {(user.isCurrentPasswordRequired ||
-        form.formState.errors.currentPassword ||
-        form.formState.dirtyFields.currentPassword) && (
+      <FormErrorNotice error={changePassword.error} />
+      {needsCurrentPassword && (
         <FormPasswordField
           control={form.control}
           name="currentPassword"

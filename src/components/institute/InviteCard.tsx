@@ -1,0 +1,31 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ALL_ROLES } from '../../lib/roles';
+import { FormEmailField } from '../auth/CredentialFields';
+import { FormErrorNotice } from '../auth/FormErrorNotice';
+import { Button, Card, FilterChips, Text } from '../ui';
+import { useInviteForm } from './useInviteForm';
+
+export function InviteCard() {
+  const { t } = useTranslation();
+  const { form, submit, isPending, error } = useInviteForm();
+  const { field: roleField } = useController({ control: form.control, name: 'role' });
+
+  return (
+    <Card>
+      <FormEmailField control={form.control} name="email" label={t('institute.invite.byEmail')} returnKeyType="done" />
+      <FilterChips
+        label={t('institute.member.role')}
+        options={ALL_ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) }))}
+        value={roleField.value}
+        onChange={roleField.onChange}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t(`institute.roleDescriptions.${roleField.value}`)}
+      </Text>
+      <FormErrorNotice error={error} />
+      <Button compact variant="tonal" icon="send" label={t('institute.invite.action')} loading={isPending} onPress={submit} />
+    </Card>
+  );
+}

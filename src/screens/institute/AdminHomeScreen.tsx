@@ -1,0 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { MemberOverview } from '../../components/institute/MemberOverview';
+import { IconButton, ListRow, ScreenLayout, SectionHeading } from '../../components/ui';
+import type { TabScreenProps } from '../../navigation/types';
+
+export function AdminHomeScreen({ navigation }: TabScreenProps<'AdminHome'>) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  return (
+    <ScreenLayout
+      isTab
+      title={t('institute.home.title')}
+      headerRight={<IconButton icon="settings" label={t('institute.settings.title')} onPress={() => navigation.navigate('InstituteSettings')} />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <MemberOverview />
+
+      <SectionHeading title={t('institute.home.classes')} />
+      <ListRow icon="group" title={t('institute.groups.title')} subtitle={t('institute.home.groupsHint')} onPress={() => navigation.navigate('Groups')} />
+      <ListRow
+        icon="spreadsheet"
+        tone="success"
+        title={t('institute.roster.title')}
+        subtitle={t('institute.home.rosterHint')}
+        onPress={() => navigation.navigate('RosterImport')}
+      />
+    </ScreenLayout>
+  );
+}
