@@ -3,7 +3,12 @@ import { createEmail, createInstitute } from '../support/accounts';
 import { expect, restartApp, test } from '../support/fixtures';
 import { signInWithMailedCode, signInWithPassword } from '../support/signIn';
 
-test('an invited author signs in with a code and gets the author tabs', async ({ page, institute, openApp, openSecondPhone }) => {
+test('an invited author signs in with a code and gets the author tabs', async ({
+  page,
+  institute,
+  openApp,
+  openSecondPhone,
+}) => {
   const email = createEmail('Ravi Menon');
   await openApp(institute.admin);
   await page.getByLabel('Invite by email').fill(email);
@@ -34,7 +39,9 @@ test('a member sets a password and signs in with it', async ({ page, institute, 
 
 test('accepting a second invite switches institute', async ({ page, institute, openApp }) => {
   const otherInstitute = await createInstitute('Harbour School');
-  await otherInstitute.admin.api.post('/members', { body: { email: institute.admin.email, role: 'examiner' } });
+  await otherInstitute.admin.api.post('/members', {
+    body: { email: institute.admin.email, role: 'examiner' },
+  });
   await openApp(institute.admin, { screen: 'Profile' });
 
   await page.getByRole('button', { name: 'Accept' }).click();

@@ -7,15 +7,17 @@ export function logIn(apiClient: ApiClient, body: RequestBody<'signInWithPasswor
   return apiClient.post('/auth/login', { body });
 }
 
+/** Not retried, because each request replaces the previous code. */
 export function requestSignInCode(apiClient: ApiClient, email: string): Promise<void> {
-  return apiClient.post('/auth/code/request', { body: { email } });
+  return apiClient.post('/auth/code/request', { body: { email }, isRetryEnabled: false });
 }
 
+/** Not retried, because a code works once. */
 export function verifySignInCode(
   apiClient: ApiClient,
   body: RequestBody<'signInWithCode'>,
 ): Promise<Session> {
-  return apiClient.post('/auth/code/verify', { body });
+  return apiClient.post('/auth/code/verify', { body, isRetryEnabled: false });
 }
 
 export function logOut(apiClient: ApiClient): Promise<void> {

@@ -22,7 +22,7 @@ export type TabParamList = {
   CorrectedSheets: undefined;
   CorrectionQueue: undefined;
   ExamList: undefined;
-  LessonLibrary: undefined;
+  LessonLibrary: { view?: 'library' | 'saved' } | undefined;
   Profile: undefined;
   QuestionBank: undefined;
   ResultList: undefined;

@@ -35,10 +35,19 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label={t('common.selectAll')} loading={selectAll.isPending} onPress={() => selectAll.mutate()} />
+          <Button
+            variant="secondary"
+            label={t('common.selectAll')}
+            loading={selectAll.isPending}
+            onPress={() => selectAll.mutate()}
+          />
           <Button
             grow
-            label={selectedIds.length > 0 ? t('institute.groups.addCount', { count: selectedIds.length }) : t('common.add')}
+            label={
+              selectedIds.length > 0
+                ? t('institute.groups.addCount', { count: selectedIds.length })
+                : t('common.add')
+            }
             disabled={selectedIds.length === 0}
             loading={changeMembers.isPending}
             onPress={() => changeMembers.mutate({ addedMemberIds: selectedIds }, { onSuccess: onClose })}
@@ -47,16 +56,29 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
       }
     >
       <Stack gap="sm" style={styles.controls}>
-        <SearchField placeholder={t('institute.members.search')} onSearch={(text) => setSearch(text || undefined)} />
+        <SearchField
+          placeholder={t('institute.members.search')}
+          onSearch={(text) => setSearch(text || undefined)}
+        />
         <ErrorNotice error={changeMembers.error ?? selectAll.error} />
       </Stack>
       <QueryList
         query={candidatesQuery}
         extraData={selectedIds}
         renderItem={(member) => (
-          <MemberRow member={member} checked={selectedIds.includes(member.id)} onPress={() => setSelectedIds(toggleItem(selectedIds, member.id))} />
+          <MemberRow
+            member={member}
+            checked={selectedIds.includes(member.id)}
+            onPress={() => setSelectedIds(toggleItem(selectedIds, member.id))}
+          />
         )}
-        emptyState={<EmptyState icon="members" title={t('institute.groups.noCandidates')} message={t('institute.groups.noCandidatesHint')} />}
+        emptyState={
+          <EmptyState
+            icon="members"
+            title={t('institute.groups.noCandidates')}
+            message={t('institute.groups.noCandidatesHint')}
+          />
+        }
       />
     </BottomSheet>
   );

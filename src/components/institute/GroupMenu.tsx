@@ -32,7 +32,12 @@ export function GroupMenu({ group: { id, name }, onImport, onDeleted }: Props) {
         items={[
           { label: t('institute.groups.rename'), icon: 'edit', onPress: () => setIsRenaming(true) },
           { label: t('institute.groups.import'), icon: 'importFile', onPress: onImport },
-          { label: t('institute.groups.delete'), icon: 'delete', destructive: true, onPress: confirmDeletion },
+          {
+            label: t('institute.groups.delete'),
+            icon: 'delete',
+            destructive: true,
+            onPress: confirmDeletion,
+          },
         ]}
       />
       {isRenaming && (

@@ -14,7 +14,12 @@ export function InviteCard() {
 
   return (
     <Card>
-      <FormEmailField control={form.control} name="email" label={t('institute.invite.byEmail')} returnKeyType="done" />
+      <FormEmailField
+        control={form.control}
+        name="email"
+        label={t('institute.invite.byEmail')}
+        returnKeyType="done"
+      />
       <FilterChips
         label={t('institute.member.role')}
         options={ALL_ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) }))}
@@ -25,7 +30,14 @@ export function InviteCard() {
         {t(`institute.roleDescriptions.${roleField.value}`)}
       </Text>
       <FormErrorNotice error={error} />
-      <Button compact variant="tonal" icon="send" label={t('institute.invite.action')} loading={isPending} onPress={submit} />
+      <Button
+        compact
+        variant="tonal"
+        icon="send"
+        label={t('institute.invite.action')}
+        loading={isPending}
+        onPress={submit}
+      />
     </Card>
   );
 }

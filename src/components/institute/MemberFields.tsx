@@ -9,7 +9,12 @@ import { FormNameField } from '../auth/FormNameField';
 import { ChoiceCards, FormTextField } from '../ui';
 
 const MAX_ROLL_NUMBER_LENGTH = 50;
-const ROLE_ICONS: Record<Role, IconName> = { candidate: 'learn', author: 'question', examiner: 'correction', admin: 'institute' };
+const ROLE_ICONS: Record<Role, IconName> = {
+  candidate: 'learn',
+  author: 'question',
+  examiner: 'correction',
+  admin: 'institute',
+};
 
 export type MemberFormValues = { email: string; role: Role; displayName: string; rollNumber: string };
 
@@ -26,7 +31,14 @@ export function MemberFields({ control, isEmailEditable, isNameOptional }: Props
 
   return (
     <>
-      {isEmailEditable && <FormEmailField control={control} name="email" label={t('auth.email')} hint={t('institute.member.emailHint')} />}
+      {isEmailEditable && (
+        <FormEmailField
+          control={control}
+          name="email"
+          label={t('auth.email')}
+          hint={t('institute.member.emailHint')}
+        />
+      )}
       <FormNameField
         control={control}
         name="displayName"

@@ -23,7 +23,10 @@ export function MemberOverview() {
 
   return (
     <>
-      <SectionHeading title={t('institute.members.title')} action={{ label: t('institute.home.allMembers'), onPress: () => navigation.navigate('Members') }} />
+      <SectionHeading
+        title={t('institute.members.title')}
+        action={{ label: t('institute.home.allMembers'), onPress: () => navigation.navigate('Members') }}
+      />
       <Row>
         {COUNTED_ROLES.map(({ role, tone }) => (
           <StatTile
@@ -38,9 +41,15 @@ export function MemberOverview() {
       <InviteCard />
       <QueryView query={membersQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(members) =>
-          members.slice(0, PREVIEW_MEMBER_COUNT).map((member) => (
-            <MemberRow key={member.id} member={member} onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })} />
-          ))
+          members
+            .slice(0, PREVIEW_MEMBER_COUNT)
+            .map((member) => (
+              <MemberRow
+                key={member.id}
+                member={member}
+                onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
+              />
+            ))
         }
       </QueryView>
     </>

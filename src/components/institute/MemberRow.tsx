@@ -8,7 +8,12 @@ type Props = { member: Member } & Pick<ComponentProps<typeof ListRow>, 'onPress'
 
 export function MemberRow({ member, ...rowProps }: Props) {
   return (
-    <ListRow leading={<Avatar name={member.displayName} />} title={member.displayName} subtitle={member.email} {...rowProps}>
+    <ListRow
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      subtitle={member.email}
+      {...rowProps}
+    >
       <MemberPills member={member} />
     </ListRow>
   );

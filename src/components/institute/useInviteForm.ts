@@ -25,11 +25,16 @@ export function useInviteForm(initialRole: Role = 'candidate'): InviteForm {
 
   const submit = form.handleSubmit(({ email, role, displayName, rollNumber }) =>
     invite.mutate(
-      { email: email.trim(), role, displayName: displayName.trim() || undefined, rollNumber: rollNumber.trim() || undefined },
+      {
+        email: email.trim(),
+        role,
+        displayName: displayName.trim() || undefined,
+        rollNumber: rollNumber.trim() || undefined,
+      },
       {
         onSuccess(member) {
           Keyboard.dismiss();
-          showMessage(t(member.status === 'invited' ? 'institute.invite.sent' : 'institute.invite.alreadyMember', { email: member.email }));
+          showMessage(t('institute.invite.sent', { email: member.email }));
           form.reset({ ...EMPTY_VALUES, role });
         },
         onError: (error) => applyFieldErrors(error, form),

@@ -4,13 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormPasswordField } from '../../components/auth/CredentialFields';
 import { FormErrorNotice } from '../../components/auth/FormErrorNotice';
-import {
-  applyFieldErrors,
-  Button,
-  ScreenLayout,
-  useDiscardGuard,
-  useSnackbar,
-} from '../../components/ui';
+import { applyFieldErrors, Button, ScreenLayout, useDiscardGuard, useSnackbar } from '../../components/ui';
 import { useChangePassword } from '../../hooks/useAccount';
 import { useMe } from '../../hooks/useSession';
 import type { StackScreenProps } from '../../navigation/types';
@@ -38,8 +32,8 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
           leaveWithoutPrompt(() => navigation.goBack());
         },
         onError(error) {
- if (applyFieldErrors(error, form)) setIsCurrentPasswordRefused(true);
-},
+          if (applyFieldErrors(error, form)) setIsCurrentPasswordRefused(true);
+        },
       },
     ),
   );

@@ -13,13 +13,24 @@ export function AdminHomeScreen({ navigation }: TabScreenProps<'AdminHome'>) {
     <ScreenLayout
       isTab
       title={t('institute.home.title')}
-      headerRight={<IconButton icon="settings" label={t('institute.settings.title')} onPress={() => navigation.navigate('InstituteSettings')} />}
+      headerRight={
+        <IconButton
+          icon="settings"
+          label={t('institute.settings.title')}
+          onPress={() => navigation.navigate('InstituteSettings')}
+        />
+      }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <MemberOverview />
 
       <SectionHeading title={t('institute.home.classes')} />
-      <ListRow icon="group" title={t('institute.groups.title')} subtitle={t('institute.home.groupsHint')} onPress={() => navigation.navigate('Groups')} />
+      <ListRow
+        icon="group"
+        title={t('institute.groups.title')}
+        subtitle={t('institute.home.groupsHint')}
+        onPress={() => navigation.navigate('Groups')}
+      />
       <ListRow
         icon="spreadsheet"
         tone="success"

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { AddGroupMembersSheet } from '../../components/institute/AddGroupMembersSheet';
 import { GroupMenu } from '../../components/institute/GroupMenu';
 import { MemberRow } from '../../components/institute/MemberRow';
-import { Button, EmptyState, IconButton, QueryList, ScreenLayout, useConfirm, useSnackbar } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryList,
+  ScreenLayout,
+  useConfirm,
+  useSnackbar,
+} from '../../components/ui';
 import { useChangeGroupMembers, useGroup } from '../../hooks/useGroups';
 import { useMembers } from '../../hooks/useMembers';
 import type { Member } from '../../lib/apiTypes';
@@ -36,8 +44,23 @@ export function GroupDetailScreen({ navigation, route }: StackScreenProps<'Group
       headerTitle={t('institute.groups.group')}
       title={group?.name}
       subtitle={group && t('common.candidates', { count: group.memberCount })}
-      headerRight={group && <GroupMenu group={group} onImport={() => navigation.navigate('RosterImport', { groupId })} onDeleted={() => navigation.goBack()} />}
-      footer={<Button grow icon="invite" label={t('institute.groups.addMembers')} onPress={() => setIsAdding(true)} />}
+      headerRight={
+        group && (
+          <GroupMenu
+            group={group}
+            onImport={() => navigation.navigate('RosterImport', { groupId })}
+            onDeleted={() => navigation.goBack()}
+          />
+        )
+      }
+      footer={
+        <Button
+          grow
+          icon="invite"
+          label={t('institute.groups.addMembers')}
+          onPress={() => setIsAdding(true)}
+        />
+      }
     >
       <QueryList
         query={membersQuery}
@@ -55,7 +78,13 @@ export function GroupDetailScreen({ navigation, route }: StackScreenProps<'Group
             }
           />
         )}
-        emptyState={<EmptyState icon="members" title={t('institute.groups.noMembers')} message={t('institute.groups.noMembersHint')} />}
+        emptyState={
+          <EmptyState
+            icon="members"
+            title={t('institute.groups.noMembers')}
+            message={t('institute.groups.noMembersHint')}
+          />
+        }
       />
       {isAdding && <AddGroupMembersSheet groupId={groupId} onClose={() => setIsAdding(false)} />}
     </ScreenLayout>

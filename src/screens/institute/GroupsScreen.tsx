@@ -24,7 +24,14 @@ export function GroupsScreen({ navigation }: StackScreenProps<'Groups'>) {
     <ScreenLayout
       scroll={false}
       headerTitle={t('institute.groups.title')}
-      footer={<Button grow icon="add" label={t('institute.groups.create')} onPress={() => setNewGroupId(createUuid())} />}
+      footer={
+        <Button
+          grow
+          icon="add"
+          label={t('institute.groups.create')}
+          onPress={() => setNewGroupId(createUuid())}
+        />
+      }
     >
       <QueryList
         query={groupsQuery}
@@ -36,7 +43,13 @@ export function GroupsScreen({ navigation }: StackScreenProps<'Groups'>) {
             onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
           />
         )}
-        emptyState={<EmptyState icon="group" title={t('institute.groups.empty')} message={t('institute.groups.emptyHint')} />}
+        emptyState={
+          <EmptyState
+            icon="group"
+            title={t('institute.groups.empty')}
+            message={t('institute.groups.emptyHint')}
+          />
+        }
       />
       {newGroupId && (
         <NameSheet

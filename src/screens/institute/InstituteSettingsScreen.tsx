@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { FormErrorNotice } from '../../components/auth/FormErrorNotice';
 import { FormNameField } from '../../components/auth/FormNameField';
 import { LogoField } from '../../components/institute/LogoField';
-import { applyFieldErrors, Button, FormNumberField, ScreenLayout, SectionHeading, useConfirm, useDiscardGuard, useSnackbar } from '../../components/ui';
+import {
+  applyFieldErrors,
+  Button,
+  FormNumberField,
+  ScreenLayout,
+  SectionHeading,
+  useConfirm,
+  useDiscardGuard,
+  useSnackbar,
+} from '../../components/ui';
 import type { LocalFile } from '../../device/types';
 import { useApiClient } from '../../hooks/useAppServices';
 import { useUpdateInstitute } from '../../hooks/useInstituteSettings';

@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { MemberCard } from '../../components/institute/MemberCard';
-import { Button, DetailSkeleton, ErrorNotice, ListRow, Notice, QueryView, ScreenLayout, useConfirm } from '../../components/ui';
+import {
+  Button,
+  DetailSkeleton,
+  ErrorNotice,
+  ListRow,
+  Notice,
+  QueryView,
+  ScreenLayout,
+  useConfirm,
+} from '../../components/ui';
 import { useMemberDetail, useRemoveMember, useRestoreMember } from '../../hooks/useMembers';
 import type { Member } from '../../lib/apiTypes';
 import type { StackScreenProps } from '../../navigation/types';
@@ -17,12 +26,18 @@ export function MemberDetailScreen({ navigation, route }: StackScreenProps<'Memb
         {(member) => (
           <>
             <MemberCard member={member} />
-            {member.status === 'invited' && <Notice icon="mail" message={t('institute.member.invitedNotice')} />}
+            {member.status === 'invited' && (
+              <Notice icon="mail" message={t('institute.member.invitedNotice')} />
+            )}
             {member.status !== 'removed' && (
               <ListRow
                 icon="edit"
                 title={t('institute.member.edit')}
-                subtitle={t(member.status === 'invited' ? 'institute.member.editInviteHint' : 'institute.member.editHint')}
+                subtitle={t(
+                  member.status === 'invited'
+                    ? 'institute.member.editInviteHint'
+                    : 'institute.member.editHint',
+                )}
                 onPress={() => navigation.navigate('MemberEdit', { member })}
               />
             )}
@@ -35,7 +50,11 @@ export function MemberDetailScreen({ navigation, route }: StackScreenProps<'Memb
                 onPress={() => navigation.navigate('MemberResults', { memberId })}
               />
             )}
-            {member.status === 'removed' ? <RestoreControls member={member} /> : <RemoveControls member={member} />}
+            {member.status === 'removed' ? (
+              <RestoreControls member={member} />
+            ) : (
+              <RemoveControls member={member} />
+            )}
           </>
         )}
       </QueryView>
@@ -61,7 +80,13 @@ function RemoveControls({ member }: { member: Member }) {
   return (
     <>
       <ErrorNotice error={removeMember.error} />
-      <Button variant="secondary" icon="removeMember" label={t('institute.member.remove')} loading={removeMember.isPending} onPress={confirmRemoval} />
+      <Button
+        variant="secondary"
+        icon="removeMember"
+        label={t('institute.member.remove')}
+        loading={removeMember.isPending}
+        onPress={confirmRemoval}
+      />
     </>
   );
 }
@@ -74,7 +99,12 @@ function RestoreControls({ member }: { member: Member }) {
     <>
       <Notice tone="warning" message={t('institute.member.removedNotice', { name: member.displayName })} />
       <ErrorNotice error={restoreMember.error} />
-      <Button icon="undo" label={t('institute.member.restore')} loading={restoreMember.isPending} onPress={() => restoreMember.mutate(member.id)} />
+      <Button
+        icon="undo"
+        label={t('institute.member.restore')}
+        loading={restoreMember.isPending}
+        onPress={() => restoreMember.mutate(member.id)}
+      />
     </>
   );
 }

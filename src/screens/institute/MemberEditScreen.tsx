@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FormErrorNotice } from '../../components/auth/FormErrorNotice';
 import { MemberFields, type MemberFormValues } from '../../components/institute/MemberFields';
-import { applyFieldErrors, Button, ScreenLayout, useConfirm, useDiscardGuard, useSnackbar } from '../../components/ui';
+import {
+  applyFieldErrors,
+  Button,
+  ScreenLayout,
+  useConfirm,
+  useDiscardGuard,
+  useSnackbar,
+} from '../../components/ui';
 import { useUpdateMember } from '../../hooks/useMembers';
 import type { StackScreenProps } from '../../navigation/types';
 
@@ -13,13 +20,18 @@ export function MemberEditScreen({ navigation, route }: StackScreenProps<'Member
   const confirm = useConfirm();
   const { showMessage } = useSnackbar();
   const { email, role, displayName, rollNumber } = member;
-  const form = useForm<MemberFormValues>({ defaultValues: { email, role, displayName, rollNumber: rollNumber ?? '' } });
+  const form = useForm<MemberFormValues>({
+    defaultValues: { email, role, displayName, rollNumber: rollNumber ?? '' },
+  });
   const updateMember = useUpdateMember(member.id);
   const { leaveWithoutPrompt } = useDiscardGuard(form.formState.isDirty);
 
   function confirmRole(values: MemberFormValues): Promise<boolean> {
     return confirm({
-      title: t('institute.member.changeRoleTitle', { name: values.displayName, role: t(`common.roles.${values.role}`) }),
+      title: t('institute.member.changeRoleTitle', {
+        name: values.displayName,
+        role: t(`common.roles.${values.role}`),
+      }),
       message: t(`institute.roleDescriptions.${values.role}`),
       confirmLabel: t('institute.member.changeRole'),
     });

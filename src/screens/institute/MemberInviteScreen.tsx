@@ -15,7 +15,9 @@ export function MemberInviteScreen({ route }: StackScreenProps<'MemberInvite'>) 
     <ScreenLayout
       headerTitle={t('institute.invite.title')}
       belowHeader={error && <FormErrorNotice error={error} />}
-      footer={<Button grow icon="send" label={t('institute.invite.action')} loading={isPending} onPress={submit} />}
+      footer={
+        <Button grow icon="send" label={t('institute.invite.action')} loading={isPending} onPress={submit} />
+      }
     >
       <MemberFields control={form.control} isEmailEditable isNameOptional />
     </ScreenLayout>

@@ -2,7 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from '../../components/institute/MemberRow';
-import { Button, EmptyState, FilterChips, IconButton, QueryList, ScreenLayout, SearchField } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  FilterChips,
+  IconButton,
+  QueryList,
+  ScreenLayout,
+  SearchField,
+} from '../../components/ui';
 import { useMembers } from '../../hooks/useMembers';
 import type { Role } from '../../lib/apiTypes';
 import type { MemberFilter } from '../../lib/membersApi';
@@ -35,23 +43,54 @@ export function MembersScreen({ navigation, route }: StackScreenProps<'Members'>
     <ScreenLayout
       scroll={false}
       headerTitle={t('institute.members.title')}
-      headerRight={<IconButton icon="importFile" label={t('institute.roster.title')} onPress={() => navigation.navigate('RosterImport')} />}
+      headerRight={
+        <IconButton
+          icon="importFile"
+          label={t('institute.roster.title')}
+          onPress={() => navigation.navigate('RosterImport')}
+        />
+      }
       belowHeader={
         <>
           <SearchField placeholder={t('institute.members.search')} onSearch={setSearch} />
-          <FilterChips label={t('institute.members.filter')} options={chipOptions} value={chip} onChange={setChip} />
+          <FilterChips
+            label={t('institute.members.filter')}
+            options={chipOptions}
+            value={chip}
+            onChange={setChip}
+          />
         </>
       }
-      footer={<Button grow icon="invite" label={t('institute.invite.title')} onPress={() => navigation.navigate('MemberInvite', { role: filter.role })} />}
+      footer={
+        <Button
+          grow
+          icon="invite"
+          label={t('institute.invite.title')}
+          onPress={() => navigation.navigate('MemberInvite', { role: filter.role })}
+        />
+      }
     >
       <QueryList
         query={membersQuery}
-        renderItem={(member) => <MemberRow member={member} onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })} />}
+        renderItem={(member) => (
+          <MemberRow
+            member={member}
+            onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
+          />
+        )}
         emptyState={
           search ? (
-            <EmptyState icon="search" title={t('institute.members.noMatch')} message={t('institute.members.noMatchHint')} />
+            <EmptyState
+              icon="search"
+              title={t('institute.members.noMatch')}
+              message={t('institute.members.noMatchHint')}
+            />
           ) : (
-            <EmptyState icon="members" title={t('institute.members.empty')} message={t('institute.members.emptyHint')} />
+            <EmptyState
+              icon="members"
+              title={t('institute.members.empty')}
+              message={t('institute.members.emptyHint')}
+            />
           )
         }
       />
