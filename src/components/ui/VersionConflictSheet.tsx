@@ -8,7 +8,14 @@ import { ChoiceCards } from './ChoiceCards';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
-export type ConflictField<Name extends string> = { name: Name; label: string; mine: string; theirs: string };
+export type ConflictField<Name extends string> = {
+  name: Name;
+  label: string;
+  mine: string;
+  theirs: string;
+  /** The text before either edit. A field that only the other author changed defaults to their text. */
+  original?: string;
+};
 
 type Props<Name extends string> = {
   visible: boolean;
@@ -25,14 +32,9 @@ export function VersionConflictSheet<Name extends string>({ visible, ...props }:
   return visible ? <ConflictChoices {...props} /> : null;
 }
 
-function ConflictChoices<Name extends string>({
-  editorName,
-  fields,
-  onResolve,
-  onClose,
-}: Omit<Props<Name>, 'visible'>) {
+function ConflictChoices<Name extends string>({ editorName, fields, onResolve, onClose }: Omit<Props<Name>, 'visible'>) {
   const { t } = useTranslation();
-  const [theirFieldNames, setTheirFieldNames] = useState<Name[]>([]);
+  const [theirFieldNames, setTheirFieldNames] = useState(() => fields.filter((field) => field.mine === field.original).map((field) => field.name));
 
   function chooseVersion(name: Name, isTheirs: boolean) {
     if (isTheirs !== theirFieldNames.includes(name)) setTheirFieldNames(toggleItem(theirFieldNames, name));
@@ -56,16 +58,8 @@ function ConflictChoices<Name extends string>({
               value={theirFieldNames.includes(field.name)}
               onChange={(isTheirs) => chooseVersion(field.name, isTheirs)}
               options={[
-                {
-                  value: false,
-                  label: t('common.conflict.mine'),
-                  description: field.mine || t('common.conflict.empty'),
-                },
-                {
-                  value: true,
-                  label: t('common.conflict.theirs', { name: editorName }),
-                  description: field.theirs || t('common.conflict.empty'),
-                },
+                { value: false, label: t('common.conflict.mine'), description: field.mine || t('common.conflict.empty') },
+                { value: true, label: t('common.conflict.theirs', { name: editorName }), description: field.theirs || t('common.conflict.empty') },
               ]}
             />
           </Stack>

@@ -12,6 +12,7 @@ export * from './Fact';
 export * from './FieldFrame';
 export * from './FieldMessage';
 export * from './FilterChips';
+export * from './FormConflictSheet';
 export * from './FormFields';
 export * from './HeroCard';
 export * from './Icon';
