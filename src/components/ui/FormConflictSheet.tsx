@@ -3,7 +3,11 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { VersionConflictSheet } from './VersionConflictSheet';
 
 /** Form fields that are only consistent together, so one author's version of all of them is kept. */
-export type ConflictSection<Values> = { label: string; keys: (keyof Values)[]; describe: (values: Values) => string };
+export type ConflictSection<Values> = {
+  label: string;
+  keys: (keyof Values)[];
+  describe: (values: Values) => string;
+};
 
 type Props<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
@@ -16,7 +20,15 @@ type Props<Values extends FieldValues> = {
 };
 
 /** Merges another author's saved values into `form`, section by section as the user chooses. */
-export function FormConflictSheet<Values extends FieldValues>({ form, sections, originalValues, theirValues, editorName, onMerged, onClose }: Props<Values>) {
+export function FormConflictSheet<Values extends FieldValues>({
+  form,
+  sections,
+  originalValues,
+  theirValues,
+  editorName,
+  onMerged,
+  onClose,
+}: Props<Values>) {
   const myValues = form.getValues();
   const fields = sections.map(({ label, describe }) => ({
     name: label,
@@ -27,7 +39,9 @@ export function FormConflictSheet<Values extends FieldValues>({ form, sections, 
   }));
 
   function mergeValues(theirLabels: string[]) {
-    const theirKeys = sections.filter((section) => theirLabels.includes(section.label)).flatMap((section) => section.keys);
+    const theirKeys = sections
+      .filter((section) => theirLabels.includes(section.label))
+      .flatMap((section) => section.keys);
     const mergedValues = { ...myValues };
     for (const key of theirKeys) mergedValues[key] = theirValues[key];
 
@@ -35,5 +49,13 @@ export function FormConflictSheet<Values extends FieldValues>({ form, sections, 
     onMerged();
   }
 
-  return <VersionConflictSheet visible editorName={editorName} fields={fields} onResolve={mergeValues} onClose={onClose} />;
+  return (
+    <VersionConflictSheet
+      visible
+      editorName={editorName}
+      fields={fields}
+      onResolve={mergeValues}
+      onClose={onClose}
+    />
+  );
 }

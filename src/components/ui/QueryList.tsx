@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { spacing } from '../../theme';
-import { ErrorState } from './ErrorState';
 import { Stack } from './Layout';
 import { Notice } from './Notice';
+import { QueryPlaceholder } from './QueryView';
 import { ListSkeleton } from './Skeleton';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -44,13 +44,6 @@ export function QueryList<Item extends object>({
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh(query.refetch);
 
-  function renderPlaceholder() {
-    if (query.data) return emptyState;
-    if (query.isError && !query.isFetching)
-      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-    return skeleton;
-  }
-
   function renderFooter() {
     if (query.isFetchingNextPage) return <ListSkeleton rowCount={1} />;
     if (!query.isFetchNextPageError) return null;
@@ -76,7 +69,11 @@ export function QueryList<Item extends object>({
       renderItem={({ item, index }) => renderItem(item, index)}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-      ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          {query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
+        </View>
+      }
       ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
       onEndReached={handleEndReached}
       refreshControl={refreshControl}

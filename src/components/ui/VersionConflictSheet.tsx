@@ -32,9 +32,16 @@ export function VersionConflictSheet<Name extends string>({ visible, ...props }:
   return visible ? <ConflictChoices {...props} /> : null;
 }
 
-function ConflictChoices<Name extends string>({ editorName, fields, onResolve, onClose }: Omit<Props<Name>, 'visible'>) {
+function ConflictChoices<Name extends string>({
+  editorName,
+  fields,
+  onResolve,
+  onClose,
+}: Omit<Props<Name>, 'visible'>) {
   const { t } = useTranslation();
-  const [theirFieldNames, setTheirFieldNames] = useState(() => fields.filter((field) => field.mine === field.original).map((field) => field.name));
+  const [theirFieldNames, setTheirFieldNames] = useState(() =>
+    fields.filter((field) => field.mine === field.original).map((field) => field.name),
+  );
 
   function chooseVersion(name: Name, isTheirs: boolean) {
     if (isTheirs !== theirFieldNames.includes(name)) setTheirFieldNames(toggleItem(theirFieldNames, name));
@@ -58,8 +65,16 @@ function ConflictChoices<Name extends string>({ editorName, fields, onResolve, o
               value={theirFieldNames.includes(field.name)}
               onChange={(isTheirs) => chooseVersion(field.name, isTheirs)}
               options={[
-                { value: false, label: t('common.conflict.mine'), description: field.mine || t('common.conflict.empty') },
-                { value: true, label: t('common.conflict.theirs', { name: editorName }), description: field.theirs || t('common.conflict.empty') },
+                {
+                  value: false,
+                  label: t('common.conflict.mine'),
+                  description: field.mine || t('common.conflict.empty'),
+                },
+                {
+                  value: true,
+                  label: t('common.conflict.theirs', { name: editorName }),
+                  description: field.theirs || t('common.conflict.empty'),
+                },
               ]}
             />
           </Stack>

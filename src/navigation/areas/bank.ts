@@ -1,5 +1,16 @@
-import type { AreaScreens } from '../screenDefinitions';
+import { QuestionBankScreen } from '../../screens/bank/QuestionBankScreen';
+import { QuestionEditorScreen } from '../../screens/bank/QuestionEditorScreen';
+import { TopicsScreen } from '../../screens/bank/TopicsScreen';
+import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 export const bankArea: AreaScreens = {
-  stackScreens: [],
+  tabScreens: { QuestionBank: QuestionBankScreen },
+  stackScreens: [
+    defineStackScreen({
+      name: 'QuestionEditor',
+      component: QuestionEditorScreen,
+      roles: ['admin', 'author'],
+    }),
+    defineStackScreen({ name: 'Topics', component: TopicsScreen, roles: ['admin', 'author'] }),
+  ],
 };

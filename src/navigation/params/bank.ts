@@ -1,4 +1,5 @@
 export type BankParamList = {
-  QuestionEditor: { questionId?: string } | undefined;
+  /** With `isCopy`, starts a new question from the content of `questionId`. */
+  QuestionEditor: { questionId?: string; isCopy?: boolean } | undefined;
   Topics: undefined;
 };

@@ -1,4 +1,5 @@
 export type ExamsParamList = {
   ExamDetail: { examId: string };
-  ExamBuilder: { examId?: string } | undefined;
+  /** With `isCopy`, starts a new exam from the settings of `examId`. */
+  ExamBuilder: { examId?: string; isCopy?: boolean } | undefined;
 };

@@ -1,0 +1,38 @@
+import type { Exam } from '../../../src/lib/examsApi';
+
+export function buildExam(overrides: Partial<Exam> = {}): Exam {
+  return {
+    id: 'exam-1',
+    version: 1,
+    kind: 'online',
+    title: 'Biology midterm',
+    status: 'draft',
+    isOpen: false,
+    opensAt: '2030-03-04T09:00:00.000Z',
+    closesAt: '2030-03-04T16:00:00.000Z',
+    durationMin: 45,
+    proctored: false,
+    questionCount: 1,
+    candidateCount: 1,
+    totalMarks: 1,
+    questionIds: ['question-1'],
+    candidateIds: ['member'],
+    groupIds: [],
+    allowPause: false,
+    allowBookmark: true,
+    answerRelease: 'afterClose',
+    learnModeAvailability: 'afterRelease',
+    maxAttempts: 1,
+    shuffleQuestions: false,
+    shuffleOptions: false,
+    passPercent: null,
+    negativeMarkPercent: 0,
+    paperPageCount: 0,
+    publishBlockers: [],
+    isLocked: false,
+    hasReleasedAnswers: false,
+    updatedByName: 'Mei Tanaka',
+    updatedAt: '2026-09-02T09:00:00.000Z',
+    ...overrides,
+  };
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Question } from '../../lib/questionsApi';
+import { summarizeRichText } from '../../lib/richText/summarizeRichText';
+import { formatRelativeTime } from '../../utils/dates';
+import { ListRow, Text } from '../ui';
+import { QUESTION_TYPE_ICONS } from './questionTypes';
+
+type Props = { question: Question; checked?: boolean; onPress: () => void; onLongPress?: () => void };
+
+export function QuestionRow({ question, ...rowProps }: Props) {
+  const { t } = useTranslation();
+  const details = [
+    question.topicName,
+    t(`common.questionTypes.${question.type}`),
+    t('common.marks', { count: question.marks }),
+  ];
+
+  return (
+    <ListRow
+      {...rowProps}
+      icon={QUESTION_TYPE_ICONS[question.type]}
+      title={summarizeRichText(question.stem)}
+      subtitle={details.join(' · ')}
+    >
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        {t('common.lastEditedBy', {
+          name: question.updatedByName,
+          time: formatRelativeTime(question.updatedAt),
+        })}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useApiClient, useDevice } from '../../hooks/useAppServices';
+import { useSaveExam } from '../../hooks/useExams';
+import { isApiError } from '../../lib/apiError';
+import { getExamWithQuestions, type Exam, type ExamWithQuestions } from '../../lib/examsApi';
+import type { StackNavigation } from '../../navigation/types';
+import {
+  applyFieldErrors,
+  Button,
+  ErrorNotice,
+  FormConflictSheet,
+  ScreenLayout,
+  useConfirm,
+  useDiscardGuard,
+  useSnackbar,
+} from '../ui';
+import { listExamConflictSections } from './examConflictSections';
+import { ExamFields } from './ExamFields';
+import { buildExamInput, convertToExamValues, isExtendedAfterRelease, type ExamFormValues } from './examForm';
+import { PublishSheet } from './PublishSheet';
+
+type Props = { initialValues: ExamFormValues; exam?: Exam };
+
+export function ExamBuilder({ initialValues, exam }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackNavigation>();
+  const apiClient = useApiClient();
+  const device = useDevice();
+  const confirm = useConfirm();
+  const { showMessage, showError } = useSnackbar();
+  const saveExam = useSaveExam();
+
+  const [examId] = useState(() => exam?.id ?? device.createUuid());
+  // The server's version that the form's edits apply to; `exam` is undefined until a new exam is saved.
+  const [base, setBase] = useState({ exam, values: initialValues });
+  const [conflict, setConflict] = useState<ExamWithQuestions | null>(null);
+  const [examToPublish, setExamToPublish] = useState<Exam | null>(null);
+  const form = useForm({ defaultValues: initialValues });
+  const { leaveWithoutPrompt } = useDiscardGuard(form.formState.isDirty);
+  const isDraft = !base.exam || base.exam.status === 'draft';
+
+  function openExamDetail() {
+    setExamToPublish(null);
+    leaveWithoutPrompt(() => navigation.popTo('ExamDetail', { examId }));
+  }
+
+  function handleSaveError(error: Error) {
+    // The 409 body has the other author's question IDs only, and the comparison shows their stems.
+    if (isApiError(error, 'version_conflict'))
+      getExamWithQuestions(apiClient, examId).then(setConflict, showError);
+    else applyFieldErrors(error, form);
+  }
+
+  async function save(values: ExamFormValues, onSaved: (savedExam: Exam) => void) {
+    Keyboard.dismiss();
+    if (isExtendedAfterRelease(base.exam, values)) {
+      const isConfirmed = await confirm({
+        title: t('exams.extension.title'),
+        message: t('exams.extension.message'),
+        confirmLabel: t('exams.extension.confirm'),
+      });
+      if (!isConfirmed) return;
+    }
+    saveExam.mutate(
+      { id: examId, input: buildExamInput(values, base.exam?.version ?? 0) },
+      {
+        onSuccess: (savedExam) => {
+          setBase({ exam: savedExam, values });
+          form.reset(values, { keepValues: true });
+          onSaved(savedExam);
+        },
+        onError: handleSaveError,
+      },
+    );
+  }
+
+  function submitForm(onSaved: (savedExam: Exam) => void) {
+    void form.handleSubmit(
+      (values) => save(values, onSaved),
+      () => showMessage(t('common.validation.checkFields')),
+    )();
+  }
+
+  function finishEditing() {
+    showMessage(t(isDraft ? 'exams.builder.draftSaved' : 'exams.builder.changesSaved'));
+    openExamDetail();
+  }
+
+  function adoptAsBase(merged: ExamWithQuestions) {
+    setBase({ exam: merged.exam, values: convertToExamValues(merged) });
+    setConflict(null);
+    saveExam.reset();
+  }
+
+  const footer = isDraft ? (
+    <>
+      <Button
+        grow
+        variant="secondary"
+        label={t('exams.builder.saveDraft')}
+        disabled={saveExam.isPending}
+        onPress={() => submitForm(finishEditing)}
+      />
+      <Button
+        grow
+        label={t('exams.publish.action')}
+        loading={saveExam.isPending}
+        onPress={() => submitForm(setExamToPublish)}
+      />
+    </>
+  ) : (
+    <Button
+      grow
+      label={t('exams.builder.saveChanges')}
+      loading={saveExam.isPending}
+      onPress={() => submitForm(finishEditing)}
+    />
+  );
+
+  return (
+    <ScreenLayout
+      headerTitle={t(exam ? 'exams.builder.editTitle' : 'exams.builder.newTitle')}
+      belowHeader={saveExam.isError && <ErrorNotice error={saveExam.error} />}
+      footer={footer}
+    >
+      <ExamFields control={form.control} examId={examId} savedExam={base.exam} />
+      {examToPublish && (
+        <PublishSheet
+          exam={examToPublish}
+          onPublished={openExamDetail}
+          onClose={() => setExamToPublish(null)}
+        />
+      )}
+      {conflict && (
+        <FormConflictSheet
+          form={form}
+          sections={listExamConflictSections()}
+          originalValues={base.values}
+          theirValues={convertToExamValues(conflict)}
+          editorName={conflict.exam.updatedByName}
+          onMerged={() => adoptAsBase(conflict)}
+          onClose={() => setConflict(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePublishExam } from '../../hooks/useExams';
+import type { Exam } from '../../lib/examsApi';
+import { formatDateTimeWithZone } from '../../utils/dates';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { BottomSheet, Button, ErrorNotice, Notice, useSnackbar } from '../ui';
+import { PublishChecklist } from './PublishChecklist';
+
+type Props = { exam: Exam; onPublished: () => void; onClose: () => void };
+
+/** Lists what blocks publishing a saved draft, or asks for the final confirmation. */
+export function PublishSheet({ exam, onPublished, onClose }: Props) {
+  const { t } = useTranslation();
+  const { showMessage } = useSnackbar();
+  const publishExam = usePublishExam();
+  const isReady = exam.publishBlockers.length === 0;
+
+  function handlePublished() {
+    playSuccessHaptic();
+    showMessage(t('exams.publish.published'));
+    onPublished();
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={t(isReady ? 'exams.publish.readyTitle' : 'exams.publish.blockedTitle')}
+      onClose={onClose}
+      footer={
+        isReady ? (
+          <Button
+            grow
+            icon="send"
+            label={t('exams.publish.confirm')}
+            loading={publishExam.isPending}
+            onPress={() => publishExam.mutate(exam.id, { onSuccess: handlePublished })}
+          />
+        ) : (
+          <Button grow variant="secondary" label={t('common.discardChanges.keepEditing')} onPress={onClose} />
+        )
+      }
+    >
+      <PublishChecklist exam={exam} />
+      {isReady ? (
+        <Notice
+          icon="mail"
+          message={t('exams.publish.summary', {
+            count: exam.candidateCount,
+            opensAt: formatDateTimeWithZone(exam.opensAt),
+            closesAt: formatDateTimeWithZone(exam.closesAt),
+          })}
+        />
+      ) : (
+        <Notice tone="neutral" icon="saved" message={t('exams.publish.draftKept')} />
+      )}
+      <ErrorNotice error={publishExam.error} />
+    </BottomSheet>
+  );
+}

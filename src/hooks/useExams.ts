@@ -1,0 +1,65 @@
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import * as examsApi from '../lib/examsApi';
+import type { Exam, ExamFilters, ExamInput, ExamSummary, ExamWithQuestions } from '../lib/examsApi';
+import { listCandidateIds } from '../lib/membersApi';
+import { useApiClient } from './useAppServices';
+import { useAuthoringMutation, type AuthoringMutation } from './useAuthoringMutation';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export function useExams(filters: ExamFilters): PagedQuery<ExamSummary> {
+  const apiClient = useApiClient();
+  return usePagedQuery({
+    queryKey: ['exams', 'list', filters],
+    fetchPage: (cursor, signal) => examsApi.listExams(apiClient, { ...filters, cursor }, signal),
+    keepPreviousItems: true,
+  });
+}
+
+export function useExam(examId: string, enabled = true): UseQueryResult<Exam> {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: ['exams', 'detail', examId],
+    queryFn: ({ signal }) => examsApi.getExam(apiClient, examId, signal),
+    enabled,
+  });
+}
+
+/** Never served from the cache, because a builder that starts from a stale version ends in a conflict. */
+export function useExamForEditing(examId: string): UseQueryResult<ExamWithQuestions> {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: ['examForEditing', examId],
+    queryFn: ({ signal }) => examsApi.getExamWithQuestions(apiClient, examId, signal),
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+}
+
+export function useSaveExam(): AuthoringMutation<Exam, { id: string; input: ExamInput }> {
+  return useAuthoringMutation((apiClient, { id, input }) => examsApi.saveExam(apiClient, id, input));
+}
+
+export function useAddExamQuestions(): AuthoringMutation<Exam, { id: string; questionIds: string[] }> {
+  return useAuthoringMutation((apiClient, { id, questionIds }) =>
+    examsApi.addExamQuestions(apiClient, id, questionIds),
+  );
+}
+
+export function usePublishExam(): AuthoringMutation<Exam, string> {
+  return useAuthoringMutation(examsApi.publishExam);
+}
+
+export function useCloseExam(): AuthoringMutation<Exam, string> {
+  return useAuthoringMutation(examsApi.closeExam);
+}
+
+export function useDeleteExam(): AuthoringMutation<void, string> {
+  return useAuthoringMutation(examsApi.deleteExam);
+}
+
+/** Fetches on demand the IDs of every candidate who matches a search, not only of the loaded pages. */
+export function useCandidateIdLookup(): UseMutationResult<string[], Error, string | undefined> {
+  const apiClient = useApiClient();
+  return useMutation({ mutationFn: (search) => listCandidateIds(apiClient, { search }) });
+}
