@@ -1,0 +1,113 @@
+import { normalizeHeader } from '../files/sheet.js';
+import type { ColumnRole } from './columnMapping.js';
+
+const OPTION = 'options?|opt|choices?|alternatives?|alternativa|opcion|opcao|opzione|choix|proposition|pilihan|选项|вариант|विकल्प';
+const ANSWER = 'answers?|ans|response|reponses?|respuestas?|resposta|risposta|antwort|jawaban|答案|ответ|उत्तर';
+const CORRECT = 'correct[aeo]?s?|right|correta|corretta|richtige?|bonnes?|正确|правильныи|सही';
+const WRONG = '(?:incorrect|wrong|false)(?: (?:answer|option|choice))?|distractor|distracter';
+const LABEL = '(\\d{1,2}|[a-z])';
+
+function matchWhole(pattern: string): RegExp {
+  return new RegExp(`^(?:${pattern})$`, 'u');
+}
+
+const DISTRACTOR_PATTERN = matchWhole(`(?:${WRONG}) ?${LABEL}?`);
+const LABELLED_OPTION_PATTERN = matchWhole(`(?:(?:(?:${ANSWER}) )?(?:${OPTION}|${ANSWER}) ?)?${LABEL}`);
+
+/** Patterns for normalized headers. The first match wins. */
+const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
+  ['type', matchWhole('(?:question |item |q )?type|qtype|tipo|typ|题型')],
+  [
+    'stem',
+    matchWhole(
+      'questions? ?(?:text|stem|title|statement)?|(?:item )?stem|prompt|pregunta|pergunta|questao|enunciado|enonce|' +
+        'frage|domanda|vraag|soal|pertanyaan|题干|题目|問題|问题|вопрос|प्रश्न',
+    ),
+  ],
+  [
+    'key',
+    matchWhole(
+      `(?:${CORRECT}) ?(?:${ANSWER}|${OPTION})?(?: (?:letter|index|number|no|key|text))?|` +
+        `(?:${ANSWER}|${OPTION}) (?:${CORRECT})|(?:${ANSWER})(?: (?:key|letter|index|number|text))?|key|gabarito|losung`,
+    ),
+  ],
+  ['blankAnswer', matchWhole('(?:blank|gap) \\d{1,2}(?: answers?)?')],
+  ['option', DISTRACTOR_PATTERN],
+  ['option', LABELLED_OPTION_PATTERN],
+  [
+    'explanation',
+    matchWhole(
+      '(?:answer )?explanation|(?:general )?feedback|rationale|solution|explicacion|explicacao|explication|erklarung|解析',
+    ),
+  ],
+  ['flashCard', matchWhole('flash ?card|hint')],
+  ['topic', matchWhole('topic|category|subject|chapter|unit|section|tema|theme|thema|categori[ae]|bloque|知识点|章节')],
+  ['marks', matchWhole('marks?|points?|score|default ?(?:mark|grade)|puntos|pontos|punkte|分值|分数')],
+  ['image', matchWhole('(?:question )?(?:image[mn]?|img|figur[ae]|picture|bild|图片(?:名称)?)(?: (?:url|link|file|\\d+))?')],
+  ['chipReuse', matchWhole('reuse chips')],
+  ['textFormat', matchWhole('text format')],
+];
+
+const REPEATABLE_ROLES: ColumnRole[] = ['option', 'blankAnswer', 'image', 'key'];
+
+function recognizeHeader(header: string): ColumnRole {
+  const words = normalizeHeader(header);
+  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'ignore';
+}
+
+function getOptionLabel(header: string): string | undefined {
+  // "Option (A)" has its label in the part that normalizeHeader takes for a remark.
+  const words = normalizeHeader(header.replace(/\((\w)\)\s*$/, ' $1'));
+  return DISTRACTOR_PATTERN.test(words) ? undefined : LABELLED_OPTION_PATTERN.exec(words)?.[1];
+}
+
+/** Keeps option columns whose labels count up from A, 0 or 1, so that a lone "Q" or "N" column is no option. */
+function findOptionColumns(headers: string[]): { indexes: number[]; isInLabelOrder: boolean } {
+  const columns = headers.flatMap((header, index) => {
+    const label = getOptionLabel(header);
+    return label ? [{ index, rank: /\d/.test(label) ? Number(label) : label.charCodeAt(0) - 96 }] : [];
+  });
+  const ranks = new Set(columns.map(({ rank }) => rank));
+  let lastRank = 0;
+  while (ranks.has(lastRank + 1)) lastRank++;
+  const options = columns.filter(({ rank }) => rank <= lastRank);
+  return {
+    indexes: options.map(({ index }) => index),
+    isInLabelOrder: options.every(({ rank }, index) => index === 0 || rank > (options[index - 1]?.rank ?? 0)),
+  };
+}
+
+export function hasOptionsInLabelOrder(headers: string[]): boolean {
+  return findOptionColumns(headers).isInLabelOrder;
+}
+
+export function hasDistractorHeaders(headers: string[]): boolean {
+  return headers.some((header) => DISTRACTOR_PATTERN.test(normalizeHeader(header)));
+}
+
+/** Kahoot's template numbers its answers from 1. */
+export function isKahootHeader(headers: string[]): boolean {
+  return ['answer 1', 'time limit', 'correct answer'].every((name) => headers.map(normalizeHeader).includes(name));
+}
+
+/** Returns a role for each header. Several columns may be proposed as the key. */
+export function recognizeHeaders(headers: string[]): ColumnRole[] {
+  const optionIndexes = findOptionColumns(headers).indexes;
+  const roles = headers.map((header, index) => {
+    if (optionIndexes.includes(index)) return 'option';
+    return getOptionLabel(header) ? 'ignore' : recognizeHeader(header);
+  });
+  return roles.map((role, index) =>
+    REPEATABLE_ROLES.includes(role) || roles.indexOf(role) === index ? role : 'ignore',
+  );
+}
+
+/** A question row can hold "A" or "2" too, so a header needs a named stem, a named key or named options. */
+export function scoreQuestionHeader(cells: string[]): number {
+  const roles = recognizeHeaders(cells);
+  const namedCount = roles.filter((role, index) => role !== 'ignore' && (cells[index]?.length ?? 0) > 1).length;
+  const knownCount = roles.filter((role) => role !== 'ignore').length;
+  const hasLetterHeaders = cells.join().toUpperCase().includes('A,B,C');
+  const isHeader = cells.length > 1 && (roles.includes('stem') || namedCount > 1 || hasLetterHeaders);
+  return isHeader ? knownCount + (roles.includes('stem') ? 2 : 0) : 0;
+}
