@@ -19,7 +19,6 @@ export const expectedStatisticsSchema = z.object({
       column: z.string(),
       maxMark: z.number(),
       mean: figureSchema,
-      facility: figureSchema,
       sd: figureSchema,
       itemRestCorrelation: figureSchema,
     }),
@@ -46,7 +45,6 @@ export function compareStatistics(csv: string, expected: z.infer<typeof expected
       const question = analysis.questions[index];
       return [
         [`${item.column} mean`, question?.meanMarks, item.mean],
-        [`${item.column} facility`, question?.facilityIndex, item.facility],
         [`${item.column} sd`, question?.standardDeviation, item.sd],
         [`${item.column} itemRestCorrelation`, question?.discriminationIndex, item.itemRestCorrelation],
       ];

@@ -1,0 +1,62 @@
+import { strToU8, zipSync } from 'fflate';
+import { isQuestionEntry, type ParsedEntry, type PortableQuestion } from '../../src/modules/imports/parsedQuestion.js';
+import { parseQuestionFile, type ParsedFile } from '../../src/modules/imports/parseQuestionFile.js';
+import type { MappingChoices } from '../../src/modules/imports/spreadsheet/columnMapping.js';
+
+export const PIXEL_PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export function parseText(name: string, text: string, choices?: MappingChoices): Promise<ParsedFile> {
+  return parseQuestionFile({ name, bytes: Buffer.from(text) }, choices);
+}
+
+export function listQuestions({ entries }: { entries: ParsedEntry[] }): PortableQuestion[] {
+  return entries.filter(isQuestionEntry).map(({ question }) => question);
+}
+
+export function listWarningCodes({ entries }: ParsedFile): string[] {
+  return entries.filter(isQuestionEntry).flatMap(({ warnings }) => warnings.map(({ code }) => code));
+}
+
+export function listSkipped({ entries }: ParsedFile): { line: number; code: string }[] {
+  return entries.flatMap((entry) => (isQuestionEntry(entry) ? [] : [{ line: entry.line, code: entry.reason.code }]));
+}
+
+export function listCorrectTexts(question: PortableQuestion | undefined): (string | undefined)[] {
+  if (!question || question.type === 'fill') return question?.correct.flat() ?? [];
+  return [question.correct].flat().map((index) => question.options[index]);
+}
+
+type WorkbookCell = string | number | boolean | null;
+
+function formatCell(value: WorkbookCell, reference: string): string {
+  if (value === null) return '';
+  if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`;
+  if (typeof value === 'boolean') return `<c r="${reference}" t="b"><v>${Number(value)}</v></c>`;
+  return `<c r="${reference}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</t></is></c>`;
+}
+
+function formatSheet(rows: WorkbookCell[][]): string {
+  const rowElements = rows.map((cells, rowIndex) => {
+    const cellElements = cells.map((cell, index) => formatCell(cell, `${String.fromCharCode(65 + index)}${rowIndex + 1}`));
+    return `<row r="${rowIndex + 1}">${cellElements.join('')}</row>`;
+  });
+  return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
+}
+
+/** Builds a minimal XLSX file with up to 26 columns per sheet. */
+export function createWorkbook(rowsBySheetName: Record<string, WorkbookCell[][]>): Buffer {
+  const sheets = Object.entries(rowsBySheetName);
+  const relationshipNamespace = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const sheetElements = sheets.map(([name], index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`);
+  const relationships = sheets.map(
+    (_sheet, index) =>
+      `<Relationship Id="r${index}" Type="${relationshipNamespace}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
+  );
+  const files = [
+    ['xl/workbook.xml', `<workbook xmlns:r="${relationshipNamespace}"><sheets>${sheetElements.join('')}</sheets></workbook>`],
+    ['xl/_rels/workbook.xml.rels', `<Relationships>${relationships.join('')}</Relationships>`],
+    ...sheets.map(([, rows], index) => [`xl/worksheets/sheet${index}.xml`, formatSheet(rows)]),
+  ];
+  return Buffer.from(zipSync(Object.fromEntries(files.map(([path, xml = '']) => [path, strToU8(xml)]))));
+}
