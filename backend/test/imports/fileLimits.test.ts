@@ -1,14 +1,17 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
+import { Zip, type ZipInputFile } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { parseQuestionFile } from '../../src/modules/imports/parseQuestionFile.js';
 
+/** Repeats one deflated megabyte. The entry declares no size, as in an archive written as a stream. */
 function createArchiveOfZeros(megabyteCount: number): Buffer {
+  const megabyte = deflateRawSync(Buffer.alloc(1024 * 1024), { finishFlush: constants.Z_FULL_FLUSH });
+  const blocks = [...Array<Buffer>(megabyteCount).fill(megabyte), deflateRawSync('')];
   const chunks: Uint8Array[] = [];
   const archive = new Zip((_error, chunk) => chunks.push(chunk));
-  const entry = new ZipDeflate('xl/worksheets/sheet1.xml', { level: 1 });
+  const entry: ZipInputFile = { filename: 'xl/worksheets/sheet1.xml', compression: 8, size: 0, crc: 0 };
   archive.add(entry);
-  const megabyte = new Uint8Array(1024 * 1024);
-  for (let count = 1; count <= megabyteCount; count++) entry.push(megabyte, count === megabyteCount);
+  entry.ondata?.(null, Buffer.concat(blocks), true);
   archive.end();
   return Buffer.concat(chunks);
 }
