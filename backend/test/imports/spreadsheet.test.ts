@@ -99,8 +99,14 @@ describe('the key column', () => {
     expect(layout?.problem).toBe('conflictingKeys');
   });
 
-  it('asks when the option columns are out of order', async () => {
-    const { layout } = await parseText('bank.csv', 'Question,B,A,Answer\nOne?,north,south,A');
+  it('follows the labels when the option columns are out of order', async () => {
+    const parsedFile = await parseText('bank.csv', 'Question,B,A,Answer\nOne?,north,south,A');
+
+    expect(listCorrectTexts(listQuestions(parsedFile)[0])).toEqual(['south']);
+  });
+
+  it('asks when an option label is left out', async () => {
+    const { layout } = await parseText('bank.csv', 'Question,A,B,D,Answer\nOne?,north,south,east,A');
 
     expect(layout?.problem).toBe('unknownColumns');
   });

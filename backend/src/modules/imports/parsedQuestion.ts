@@ -1,3 +1,5 @@
+import { findContentProblem } from '../questions/content.js';
+import { questionContentSchema } from '../questions/schemas.js';
 import { SkippedQuestionError, truncateText, type Notice, type SkipCode, type WarningCode } from './notices.js';
 
 export const IMPORT_FORMATS = ['csv', 'xlsx', 'aiken', 'gift', 'moodleXml'] as const;
@@ -40,6 +42,16 @@ export function isQuestionEntry(entry: ParsedEntry): entry is QuestionEntry {
 
 const DEFAULT_FIELDS = { allowChipReuse: false, explanation: '', flashCard: null, topicName: null, marks: 1 };
 
+/** Applies the rules that a question saved in the editor must meet. */
+function assertValidQuestion(question: PortableQuestion): void {
+  if (question.stem === '') throw new SkippedQuestionError('missingStem');
+  const [issue] = questionContentSchema.safeParse(question).error?.issues ?? [];
+  if (issue?.path[0] === 'marks') throw new SkippedQuestionError('invalidMarks', String(question.marks));
+  if (issue) throw new SkippedQuestionError(issue.code === 'too_small' ? 'invalidQuestion' : 'tooLong');
+  const problem = findContentProblem(question);
+  if (problem) throw new SkippedQuestionError(problem.field === 'stem' ? 'blankCountMismatch' : 'invalidQuestion');
+}
+
 /** Runs `convertQuestion`, and turns a SkippedQuestionError into a skipped entry. */
 export function createEntry(
   origin: EntryOrigin,
@@ -51,7 +63,7 @@ export function createEntry(
   const context: ConversionContext = { images, warnings: [] };
   try {
     const question = { ...DEFAULT_FIELDS, ...convertQuestion(context) };
-    if (question.stem === '') throw new SkippedQuestionError('missingStem');
+    assertValidQuestion(question);
     const warnings = new Map(context.warnings.map((warning) => [`${warning.code} ${warning.detail}`, warning]));
     return { line, excerpt, question, warnings: [...warnings.values()] };
   } catch (error) {
@@ -81,8 +93,9 @@ export function createTrueFalseBody(stem: string, isTrue: boolean): QuestionBody
 /** Reads `2`, `1.5` or `1,5`. An empty value is one mark. */
 export function parseMarks(text: string): number {
   if (text === '') return 1;
-  const marks = /^\d*[.,]?\d+$/.test(text.slice(0, 30)) ? Number(text.replace(',', '.')) : NaN;
-  if (!(marks >= 0.01)) throw new SkippedQuestionError('invalidMarks', text);
+  // "1,000" could be one mark or a thousand.
+  const marks = Number(text.normalize('NFKC').replace(/,(?!\d{3}$)/, '.'));
+  if (!(marks >= 0.01 && Number.isFinite(marks))) throw new SkippedQuestionError('invalidMarks', text);
   return Math.round(marks * 100) / 100;
 }
 

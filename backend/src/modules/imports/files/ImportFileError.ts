@@ -8,11 +8,10 @@ export type ImportFileErrorCode =
   | 'import_xml_invalid'
   | 'import_quote_invalid'
   | 'import_mapping_invalid'
-  | 'import_email_column_missing'
+  | 'import_header_missing'
   | 'import_too_many_rows'
   | 'import_too_many_columns'
-  | 'import_unpacked_too_large'
-  | 'import_too_complex';
+  | 'import_unpacked_too_large';
 
 /** A fault that prevents reading the whole file. `line` is the 1-based line or spreadsheet row. */
 export class ImportFileError extends Error {

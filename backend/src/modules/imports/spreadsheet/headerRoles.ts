@@ -61,24 +61,30 @@ function getOptionLabel(header: string): string | undefined {
   return DISTRACTOR_PATTERN.test(words) ? undefined : LABELLED_OPTION_PATTERN.exec(words)?.[1];
 }
 
-/** Keeps option columns whose labels count up from A, 0 or 1, so that a lone "Q" or "N" column is no option. */
-function findOptionColumns(headers: string[]): { indexes: number[]; isInLabelOrder: boolean } {
-  const columns = headers.flatMap((header, index) => {
+function listLabelledColumns(headers: string[]): { index: number; rank: number }[] {
+  return headers.flatMap((header, index) => {
     const label = getOptionLabel(header);
-    return label ? [{ index, rank: /\d/.test(label) ? Number(label) : label.charCodeAt(0) - 96 }] : [];
+    return label ? [{ index, rank: /\d/.test(label) ? Number(label) : parseInt(label, 36) - 9 }] : [];
   });
+}
+
+/**
+ * Returns the indexes of the option columns in label order. Labels must count up from A, 0 or 1,
+ * so that a lone "Q" or "N" column is no option.
+ */
+export function findOptionColumns(headers: string[]): number[] {
+  const columns = listLabelledColumns(headers).sort((left, right) => left.rank - right.rank);
   const ranks = new Set(columns.map(({ rank }) => rank));
   let lastRank = 0;
   while (ranks.has(lastRank + 1)) lastRank++;
-  const options = columns.filter(({ rank }) => rank <= lastRank);
-  return {
-    indexes: options.map(({ index }) => index),
-    isInLabelOrder: options.every(({ rank }, index) => index === 0 || rank > (options[index - 1]?.rank ?? 0)),
-  };
+  return columns.filter(({ rank }) => rank <= lastRank).map(({ index }) => index);
 }
 
-export function hasOptionsInLabelOrder(headers: string[]): boolean {
-  return findOptionColumns(headers).isInLabelOrder;
+/** True when a label repeats or one is left out (A, B, D), so that a key's letter has no certain column. */
+export function hasIrregularOptionLabels(headers: string[]): boolean {
+  const ranks = listLabelledColumns(headers).map(({ rank }) => rank);
+  const optionCount = findOptionColumns(headers).length;
+  return new Set(ranks).size < ranks.length || ranks.includes(optionCount + 2);
 }
 
 export function hasDistractorHeaders(headers: string[]): boolean {
@@ -92,7 +98,7 @@ export function isKahootHeader(headers: string[]): boolean {
 
 /** Returns a role for each header. Several columns may be proposed as the key. */
 export function recognizeHeaders(headers: string[]): ColumnRole[] {
-  const optionIndexes = findOptionColumns(headers).indexes;
+  const optionIndexes = findOptionColumns(headers);
   const roles = headers.map((header, index) => {
     if (optionIndexes.includes(index)) return 'option';
     return getOptionLabel(header) ? 'ignore' : recognizeHeader(header);

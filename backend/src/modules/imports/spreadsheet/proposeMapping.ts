@@ -12,8 +12,9 @@ import {
 } from './columnMapping.js';
 import { BLANK_PATTERN } from './convertRow.js';
 import {
+  findOptionColumns,
   hasDistractorHeaders,
-  hasOptionsInLabelOrder,
+  hasIrregularOptionLabels,
   isKahootHeader,
   recognizeHeaders,
   scoreQuestionHeader,
@@ -27,6 +28,22 @@ export type MappingProblem = (typeof MAPPING_PROBLEMS)[number];
 export type MappingProposal = { sheet: Sheet; mapping: ColumnMapping; problem: MappingProblem | null };
 
 type KeyProposal = { keyIndex: number; keyConvention: KeyConvention | null; problem: MappingProblem | null };
+
+/** Keys count option columns from the left, so columns headed "B, A" are swapped before anything is read. */
+function sortOptionColumns(sheet: Sheet, headerRowNumber: number): Sheet {
+  const headers = getHeaderCells(sheet, headerRowNumber);
+  const sourceIndexes = findOptionColumns(headers);
+  const targetIndexes = sourceIndexes.toSorted((left, right) => left - right);
+  if (hasIrregularOptionLabels(headers) || sourceIndexes.join() === targetIndexes.join()) return sheet;
+  const rows = sheet.rows.map(({ number, cells }) => ({
+    number,
+    cells: Array.from(
+      { length: Math.max(cells.length, headers.length) },
+      (_, index) => cells[sourceIndexes[targetIndexes.indexOf(index)] ?? index] ?? '',
+    ),
+  }));
+  return { ...sheet, rows };
+}
 
 function findLongestTextColumn(rows: SheetRow[], roles: ColumnRole[]): number {
   const lengths = roles.map((role, index) =>
@@ -55,7 +72,7 @@ function proposeRoles(headers: string[], rows: SheetRow[]): { roles: ColumnRole[
   if (areOptionsBlankAnswers(rows, roles)) {
     return { roles: roles.map((role) => (role === 'option' ? 'blankAnswer' : role)), isGuess: false };
   }
-  return { roles, isGuess: !hasOptionsInLabelOrder(headers) || hasUnmappedOptions(rows, roles) };
+  return { roles, isGuess: hasIrregularOptionLabels(headers) || hasUnmappedOptions(rows, roles) };
 }
 
 /** Keys such as "B" or "2" with no option column mean that the options' headers were not recognized. */
@@ -91,12 +108,13 @@ function proposeKey(headers: string[], rows: SheetRow[], roles: ColumnRole[]): K
 /** Completes the author's `choices` from the file. What the author chose is never questioned. */
 export function proposeMapping(sheets: Sheet[], choices: MappingChoices = {}): MappingProposal {
   const sheetIndex = choices.sheetIndex ?? findBestSheetIndex(sheets, scoreQuestionHeader);
-  const sheet = sheets[sheetIndex];
-  if (!sheet) {
+  const sourceSheet = sheets[sheetIndex];
+  if (!sourceSheet) {
     const message = `columnMapping.sheetIndex is ${sheetIndex}, but the file has ${sheets.length} sheets`;
     throw new ImportFileError('import_mapping_invalid', message);
   }
-  const headerRowNumber = choices.headerRowNumber ?? findBestHeaderRow(sheet.rows, scoreQuestionHeader).row?.number ?? 0;
+  const headerRowNumber = choices.headerRowNumber ?? findBestHeaderRow(sourceSheet.rows, scoreQuestionHeader).row?.number ?? 0;
+  const sheet = sortOptionColumns(sourceSheet, headerRowNumber);
   const headers = getHeaderCells(sheet, headerRowNumber);
   const rows = listDataRows(sheet, headerRowNumber);
 

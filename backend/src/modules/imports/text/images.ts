@@ -12,9 +12,6 @@ export const MOODLE_FILE_PREFIX = '@@PLUGINFILE@@/';
 
 const DATA_URI_PATTERN = /data:image\/[\w.+-]+;base64,([A-Za-z0-9+/=\s]+)/g;
 
-// Our export names each file after its ID, so that the institute's own images are recognized.
-const EXPORTED_FILE_NAME_PATTERN = /^([0-9a-f]{32})\.\w+$/;
-
 function hashContent(content: Uint8Array | string): string {
   return createHash('sha256').update(content).digest('hex');
 }
@@ -29,12 +26,12 @@ export function getFileName(source: string): string {
 }
 
 /**
- * Returns the text that stands in for an image. It holds a hash of `source`, because the name itself
+ * Returns the text that stands in for an image. It holds a hash of `identity`, because the name itself
  * ("battery.png") can give the answer away, and questions that differ only by image must stay distinct.
  */
-export function reportMissingImage(source: string, { warnings }: Pick<ConversionContext, 'warnings'>): string {
+export function reportMissingImage(source: string, { warnings }: Pick<ConversionContext, 'warnings'>, identity = source): string {
   warnings.push(createNotice('missingImage', source.replace(MOODLE_FILE_PREFIX, '')));
-  return `(Missing image ${hashContent(source).slice(0, 6)})`;
+  return `(Missing image ${hashContent(identity).slice(0, 6)})`;
 }
 
 /** Returns a reference to the attached file that `source` names, or the text for a missing image. */
@@ -48,7 +45,7 @@ export function convertImage(
   const base64 = files.get(name);
   if (base64 === undefined) return reportMissingImage(source, context);
   const bytes = Buffer.from(base64, 'base64');
-  const imageId = EXPORTED_FILE_NAME_PATTERN.exec(name)?.[1] ?? hashContent(bytes).slice(0, 32);
+  const imageId = hashContent(bytes).slice(0, 32);
   context.images.set(imageId, { name, bytes });
   return formatImageReference(imageId, altText);
 }

@@ -1,0 +1,8 @@
+// Each batch is one query, and small enough that serializing it does not hold up other requests.
+const BATCH_SIZE = 250;
+
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}

@@ -1,0 +1,4 @@
+import { serveFileTasks } from '../imports/files/fileTasks.js';
+import { parseRoster } from './parseRoster.js';
+
+serveFileTasks(parseRoster);
