@@ -207,6 +207,29 @@ CREATE TABLE "groups" (
 	CONSTRAINT "groups_institute_id_id_unique" UNIQUE("institute_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "question_import_items" (
+	"institute_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"line" integer NOT NULL,
+	"excerpt" text NOT NULL,
+	"status" text NOT NULL,
+	"question" jsonb,
+	"reason" jsonb,
+	"warnings" jsonb NOT NULL,
+	CONSTRAINT "question_import_items_import_id_position_pk" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "question_imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"mapping_problem" text,
+	"result" jsonb,
+	CONSTRAINT "question_imports_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "institutes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -337,6 +360,30 @@ CREATE TABLE "score_changes" (
 	"changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "roster_import_rows" (
+	"institute_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"line" integer NOT NULL,
+	"status" text NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text,
+	"roll_number" text,
+	"role" text NOT NULL,
+	"group_names" jsonb NOT NULL,
+	"error_code" text,
+	CONSTRAINT "roster_import_rows_import_id_position_pk" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "roster_imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"result" jsonb,
+	CONSTRAINT "roster_imports_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "answer_sheets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -422,6 +469,8 @@ ALTER TABLE "exams" ADD CONSTRAINT "exams_updated_by_fk" FOREIGN KEY ("institute
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_fk" FOREIGN KEY ("institute_id","group_id") REFERENCES "public"."groups"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_import_items" ADD CONSTRAINT "question_import_items_import_fk" FOREIGN KEY ("institute_id","import_id") REFERENCES "public"."question_imports"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_imports" ADD CONSTRAINT "question_imports_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_imports" ADD CONSTRAINT "lesson_imports_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_imports" ADD CONSTRAINT "lesson_imports_lesson_fk" FOREIGN KEY ("institute_id","lesson_id") REFERENCES "public"."lessons"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -441,6 +490,8 @@ ALTER TABLE "corrections" ADD CONSTRAINT "corrections_created_by_fk" FOREIGN KEY
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_correction_id_corrections_id_fk" FOREIGN KEY ("correction_id") REFERENCES "public"."corrections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_attempt_fk" FOREIGN KEY ("member_id","institute_id","attempt_id") REFERENCES "public"."attempts"("member_id","institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_changed_by_fk" FOREIGN KEY ("institute_id","changed_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_import_rows" ADD CONSTRAINT "roster_import_rows_import_fk" FOREIGN KEY ("institute_id","import_id") REFERENCES "public"."roster_imports"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_imports" ADD CONSTRAINT "roster_imports_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_assignment_fk" FOREIGN KEY ("institute_id","exam_id","member_id") REFERENCES "public"."exam_assignments"("institute_id","exam_id","member_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_uploaded_by_fk" FOREIGN KEY ("institute_id","uploaded_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_claimed_by_fk" FOREIGN KEY ("institute_id","claimed_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -463,6 +514,7 @@ CREATE INDEX "exam_questions_question_id_index" ON "exam_questions" USING btree 
 CREATE INDEX "exams_institute_id_closes_at_id_index" ON "exams" USING btree ("institute_id","closes_at","id");--> statement-breakpoint
 CREATE INDEX "group_members_member_id_index" ON "group_members" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "groups_name_unique" ON "groups" USING btree ("institute_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "question_imports_created_at_index" ON "question_imports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "lesson_imports_lesson_id_index" ON "lesson_imports" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "lessons_institute_id_updated_at_id_index" ON "lessons" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "lessons_topic_id_updated_at_id_index" ON "lessons" USING btree ("topic_id","updated_at","id");--> statement-breakpoint
@@ -474,6 +526,7 @@ CREATE INDEX "questions_topic_id_updated_at_id_index" ON "questions" USING btree
 CREATE INDEX "questions_institute_id_content_hash_index" ON "questions" USING btree ("institute_id","content_hash");--> statement-breakpoint
 CREATE INDEX "corrections_exam_id_sequence_number_index" ON "corrections" USING btree ("exam_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "score_changes_attempt_id_index" ON "score_changes" USING btree ("attempt_id");--> statement-breakpoint
+CREATE INDEX "roster_imports_created_at_index" ON "roster_imports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "answer_sheets_institute_id_state_uploaded_at_id_index" ON "answer_sheets" USING btree ("institute_id","state","uploaded_at","id");--> statement-breakpoint
 CREATE INDEX "answer_sheets_member_id_index" ON "answer_sheets" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sheet_results_exam_id_index" ON "sheet_results" USING btree ("exam_id");--> statement-breakpoint

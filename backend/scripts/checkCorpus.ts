@@ -25,7 +25,9 @@ async function checkCorpus(directory: string): Promise<boolean> {
     outcomes.push(printComparison(name, await compareQuestionFile(file, expectedFile)));
   }
   for (const [name, expectedFigures] of Object.entries(expected.statistics)) {
-    outcomes.push(printComparison(name, compareStatistics(String(await readCorpusFile(name)), expectedFigures)));
+    outcomes.push(
+      printComparison(name, compareStatistics(String(await readCorpusFile(name)), expectedFigures)),
+    );
   }
   console.log(`${outcomes.filter(Boolean).length} of ${outcomes.length} files match expected.json`);
   return outcomes.every(Boolean);

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { scanContent } from '../../src/modules/content/contentTokens.js';
 import { ImportFileError } from '../../src/modules/imports/files/ImportFileError.js';
 import type { SourceFile } from '../../src/modules/imports/files/sourceFile.js';
-import { isQuestionEntry, type ParsedEntry, type PortableQuestion } from '../../src/modules/imports/parsedQuestion.js';
+import {
+  isQuestionEntry,
+  type ParsedEntry,
+  type PortableQuestion,
+} from '../../src/modules/imports/parsedQuestion.js';
 import { parseQuestionFile, type ParsedFile } from '../../src/modules/imports/parseQuestionFile.js';
 import type { KeyConvention } from '../../src/modules/imports/spreadsheet/columnMapping.js';
 import type { Comparison } from './comparison.js';
@@ -46,22 +50,32 @@ function listCorrectAnswers(question: PortableQuestion): string[] {
   return [question.correct].flat().map((index) => question.options[index] ?? '');
 }
 
-function compareSample(sample: ExpectedQuestionFile['samples'][number], entry: ParsedEntry | undefined): string[] {
+function compareSample(
+  sample: ExpectedQuestionFile['samples'][number],
+  entry: ParsedEntry | undefined,
+): string[] {
   const label = `question ${sample.questionIndex}`;
   if (!entry) return [`${label} is missing`];
   if (!isQuestionEntry(entry)) return [`${label} was skipped: ${entry.reason.code}`];
   const { type, stem } = entry.question;
   const answers = listCorrectAnswers(entry.question);
-  const hasExpectedKey = answers.map(toComparableText).join('|') === sample.correctAnswers.map(toComparableText).join('|');
+  const hasExpectedKey =
+    answers.map(toComparableText).join('|') === sample.correctAnswers.map(toComparableText).join('|');
   return [
     ...(type === sample.type ? [] : [`${label} has type ${type}, expected ${sample.type}`]),
-    ...(toComparableText(stem).includes(toComparableText(sample.stemContains)) ? [] : [`${label} has stem "${stem}"`]),
-    ...(hasExpectedKey ? [] : [`${label} has key ${JSON.stringify(answers)}, expected ${JSON.stringify(sample.correctAnswers)}`]),
+    ...(toComparableText(stem).includes(toComparableText(sample.stemContains))
+      ? []
+      : [`${label} has stem "${stem}"`]),
+    ...(hasExpectedKey
+      ? []
+      : [`${label} has key ${JSON.stringify(answers)}, expected ${JSON.stringify(sample.correctAnswers)}`]),
   ];
 }
 
 function compareEntries(allEntries: ParsedEntry[], expected: ExpectedQuestionFile): string[] {
-  const entries = allEntries.filter((entry) => isQuestionEntry(entry) || entry.reason.code !== 'notAQuestion');
+  const entries = allEntries.filter(
+    (entry) => isQuestionEntry(entry) || entry.reason.code !== 'notAQuestion',
+  );
   const types = entries.filter(isQuestionEntry).map(({ question }) => question.type);
   const counts: [string, number, number][] = [
     ['questionCount', entries.length, expected.questionCount],
@@ -73,21 +87,30 @@ function compareEntries(allEntries: ParsedEntry[], expected: ExpectedQuestionFil
     ]),
   ];
   return [
-    ...counts.flatMap(([name, actual, count]) => (actual === count ? [] : [`${name} is ${actual}, expected ${count}`])),
+    ...counts.flatMap(([name, actual, count]) =>
+      actual === count ? [] : [`${name} is ${actual}, expected ${count}`],
+    ),
     ...expected.samples.flatMap((sample) => compareSample(sample, entries[sample.questionIndex])),
   ];
 }
 
 /** Where the importer asks how the key is given, answers with the file's documented convention. */
-async function parseAsAuthor(file: SourceFile, answerConvention: string): Promise<ParsedFile & { note: string }> {
+async function parseAsAuthor(
+  file: SourceFile,
+  answerConvention: string,
+): Promise<ParsedFile & { note: string }> {
   const parsedFile = await parseQuestionFile(file);
   if (!parsedFile.layout?.problem) return { ...parsedFile, note: '' };
-  const keyConvention = CONVENTION_PATTERNS.find(([, pattern]) => pattern.test(answerConvention))?.[0] ?? null;
+  const keyConvention =
+    CONVENTION_PATTERNS.find(([, pattern]) => pattern.test(answerConvention))?.[0] ?? null;
   const confirmedFile = await parseQuestionFile(file, { ...parsedFile.layout.mapping, keyConvention });
   return { ...confirmedFile, note: `; asked (${parsedFile.layout.problem}), answered ${keyConvention}` };
 }
 
-export async function compareQuestionFile(file: SourceFile, expected: ExpectedQuestionFile): Promise<Comparison> {
+export async function compareQuestionFile(
+  file: SourceFile,
+  expected: ExpectedQuestionFile,
+): Promise<Comparison> {
   try {
     const { entries, note } = await parseAsAuthor(file, expected.answerConvention);
     const questionCount = entries.filter(isQuestionEntry).length;

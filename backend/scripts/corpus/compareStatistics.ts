@@ -28,7 +28,10 @@ export const expectedStatisticsSchema = z.object({
 type Figure = [name: string, actual: number | null | undefined, expected: number | null | undefined];
 
 /** Compares the question analysis of a CSV with one row per candidate against published figures. */
-export function compareStatistics(csv: string, expected: z.infer<typeof expectedStatisticsSchema>): Comparison {
+export function compareStatistics(
+  csv: string,
+  expected: z.infer<typeof expectedStatisticsSchema>,
+): Comparison {
   const { overall, items, tolerance } = expected;
   const rows = Papa.parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data;
   const analysis = analyzeMarks(
@@ -52,7 +55,10 @@ export function compareStatistics(csv: string, expected: z.infer<typeof expected
   ];
   const figures = allFigures.filter(([, , figure]) => figure !== undefined);
   const differences = figures
-    .filter(([, actual, figure]) => actual !== figure && !(Math.abs((actual ?? NaN) - (figure ?? NaN)) <= tolerance))
+    .filter(
+      ([, actual, figure]) =>
+        actual !== figure && !(Math.abs((actual ?? NaN) - (figure ?? NaN)) <= tolerance),
+    )
     .map(([name, actual, figure]) => `${name} is ${actual}, expected ${figure}`);
   return { summary: `${figures.length} figures for ${rows.length} candidates`, differences };
 }

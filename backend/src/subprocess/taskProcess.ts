@@ -79,7 +79,8 @@ export function serveTasks<Input, Output>(runTask: (input: Input) => Promise<Out
   process.on('message', (input: Input) => {
     runTask(input).then(
       (output) => process.send?.({ output }),
-      (error: unknown) => process.send?.({ errorStack: error instanceof Error ? error.stack : String(error) }),
+      (error: unknown) =>
+        process.send?.({ errorStack: error instanceof Error ? error.stack : String(error) }),
     );
   });
 }

@@ -36,13 +36,26 @@ describe('Aiken and pasted questions', () => {
   it('keeps a stem that starts like an option', async () => {
     const parsedFile = await parsePasted('A. Lincoln was a?', 'A. President', 'B. Painter', 'ANSWER: A');
 
-    expect(listQuestions(parsedFile)).toMatchObject([{ stem: 'A. Lincoln was a?', options: ['President', 'Painter'] }]);
+    expect(listQuestions(parsedFile)).toMatchObject([
+      { stem: 'A. Lincoln was a?', options: ['President', 'Painter'] },
+    ]);
   });
 
   it("never gives a question without a key the next question's key", async () => {
-    const parsedFile = await parsePasted('First?', 'A. x', 'B. y', 'Capital of Peru?', 'A. Quito', 'B. Lima', 'ANSWER: B');
+    const parsedFile = await parsePasted(
+      'First?',
+      'A. x',
+      'B. y',
+      'Capital of Peru?',
+      'A. Quito',
+      'B. Lima',
+      'ANSWER: B',
+    );
 
-    expect(parsedFile.entries).toMatchObject([{ line: 1, reason: { code: 'missingKey' } }, { question: PERU }]);
+    expect(parsedFile.entries).toMatchObject([
+      { line: 1, reason: { code: 'missingKey' } },
+      { question: PERU },
+    ]);
   });
 
   it('skips a question with a missing letter', async () => {
@@ -52,8 +65,18 @@ describe('Aiken and pasted questions', () => {
   });
 
   it('reports a title instead of adding it to the first stem', async () => {
-    const parsedFile = await parsePasted('Geography quiz', '', 'Capital of Peru?', 'A. Quito', 'B. Lima', 'ANSWER: B');
+    const parsedFile = await parsePasted(
+      'Geography quiz',
+      '',
+      'Capital of Peru?',
+      'A. Quito',
+      'B. Lima',
+      'ANSWER: B',
+    );
 
-    expect(parsedFile.entries).toMatchObject([{ reason: { code: 'notAQuestion' } }, { line: 3, question: PERU }]);
+    expect(parsedFile.entries).toMatchObject([
+      { reason: { code: 'notAQuestion' } },
+      { line: 3, question: PERU },
+    ]);
   });
 });

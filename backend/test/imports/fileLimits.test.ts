@@ -24,9 +24,19 @@ describe('an unreadable file', () => {
     ['an old Excel file', 'bank.xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'import_format_unsupported'],
     ['prose', 'notes.txt', Buffer.from('Dear parents,\nterm starts soon.'), 'import_format_unsupported'],
     ['an archive that is no workbook', 'bank.xlsx', createArchiveOfZeros(1), 'import_workbook_invalid'],
-    ['too many rows', 'bank.csv', Buffer.from(`Question,Answer\n${'Why?,Because\n'.repeat(20_100)}`), 'import_too_many_rows'],
+    [
+      'too many rows',
+      'bank.csv',
+      Buffer.from(`Question,Answer\n${'Why?,Because\n'.repeat(20_100)}`),
+      'import_too_many_rows',
+    ],
     ['too many columns', 'bank.csv', Buffer.from('x,'.repeat(300)), 'import_too_many_columns'],
-    ['deeply nested XML', 'bank.xml', Buffer.from(`<quiz>${'<a>'.repeat(500)}${'</a>'.repeat(500)}</quiz>`), 'import_xml_invalid'],
+    [
+      'deeply nested XML',
+      'bank.xml',
+      Buffer.from(`<quiz>${'<a>'.repeat(500)}${'</a>'.repeat(500)}</quiz>`),
+      'import_xml_invalid',
+    ],
   ])('is refused when it is %s', async (_name, name, bytes, code) => {
     await expect(parseQuestionFile({ name, bytes })).rejects.toMatchObject({ code });
   });

@@ -10,7 +10,11 @@ describe('GIFT', () => {
     ['true or false', 'Ice sinks.{false}', { type: 'single', options: ['True', 'False'], correct: 1 }],
     ['a short answer', 'Two is {=two =2}.', { type: 'fill', stem: 'Two is [[1]].', correct: [['two', '2']] }],
     ['a missing word', 'Ice {=floats ~sinks} here.', { type: 'single', stem: 'Ice _____ here.' }],
-    ['unescaped control characters in a stem', 'Solve: x = 2 #1{=2:1 ~3}', { stem: 'Solve: x = 2 #1', options: ['2:1', '3'] }],
+    [
+      'unescaped control characters in a stem',
+      'Solve: x = 2 #1{=2:1 ~3}',
+      { stem: 'Solve: x = 2 #1', options: ['2:1', '3'] },
+    ],
     ['an empty line between answers', 'Pick.{\n~x\n\n=y\n}', { options: ['x', 'y'], correct: 1 }],
     ['a LaTeX command that starts with n', 'Is \\(a \\neq b\\)?{T}', { stem: 'Is \\(a \\neq b\\)?' }],
     ['HTML', '[html]<p>H<sub>2</sub>O is <b>wet</b></p>{T}', { stem: 'H<sub>2</sub>O is **wet**' }],

@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/apiClient.js';
 import { parseRoster } from '../../src/modules/roster/parseRoster.js';
-import { createGroup, createInstitute, createPublishedExam, queryAsMember, type TestInstitute } from '../support/factories.js';
+import {
+  addMember,
+  createGroup,
+  createInstitute,
+  createPublishedExam,
+  queryAsMember,
+  type TestInstitute,
+} from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createWorkbook } from './support.js';
 
@@ -38,7 +45,9 @@ describe('parseRoster', () => {
 
   it('reads a workbook with roll numbers, roles and groups', async () => {
     const header = ['Student name', 'Email', 'Roll no.', 'Role', 'Class', 'Section'];
-    const bytes = createWorkbook({ Roster: [header, ['Asha Rao', 'asha@example.org', 17, 'Student', 7, 'B']] });
+    const bytes = createWorkbook({
+      Roster: [header, ['Asha Rao', 'asha@example.org', 17, 'Student', 7, 'B']],
+    });
 
     const { entries } = await parseRoster({ name: 'roster.xlsx', bytes });
 
@@ -58,7 +67,9 @@ describe('parseRoster', () => {
   });
 
   it('asks for a header instead of guessing what further cells mean', async () => {
-    await expect(parseText('asha@example.org,Asha Rao,17,7B')).rejects.toMatchObject({ code: 'import_header_missing' });
+    await expect(parseText('asha@example.org,Asha Rao,17,7B')).rejects.toMatchObject({
+      code: 'import_header_missing',
+    });
   });
 });
 
@@ -66,9 +77,18 @@ describe('roster import', () => {
   it('counts new, existing and faulty rows in the preview', async () => {
     const institute = await createInstitute(server);
 
-    const preview = await stageRoster(institute, `Email,Group,Phone\nnew@example.org,7B\n${institute.candidate.email}\nnobody`);
+    const preview = await stageRoster(
+      institute,
+      `Email,Group,Phone\nnew@example.org,7B\n${institute.candidate.email}\nnobody`,
+    );
 
-    expect(preview).toMatchObject({ newCount: 1, existingCount: 1, errorCount: 1, newGroupNames: ['7B'], ignoredColumns: ['Phone'] });
+    expect(preview).toMatchObject({
+      newCount: 1,
+      existingCount: 1,
+      errorCount: 1,
+      newGroupNames: ['7B'],
+      ignoredColumns: ['Phone'],
+    });
   });
 
   it('lists the rows with errors', async () => {
@@ -112,12 +132,14 @@ describe('roster import', () => {
 
   it("gives a candidate the group's open exam", async () => {
     const institute = await createInstitute(server);
-    const group = await createGroup(institute);
+    const group = await createGroup(institute, [(await addMember(institute)).id]);
     const exam = await createPublishedExam(institute, { candidateIds: [], groupIds: [group.id] });
 
     await importRoster(institute, institute.candidate.email, { groupId: group.id });
 
-    expect(await queryAsMember(server, institute.candidate, 'SELECT id FROM exams')).toEqual([{ id: exam.id }]);
+    expect(await queryAsMember(server, institute.candidate, 'SELECT id FROM exams')).toEqual([
+      { id: exam.id },
+    ]);
   });
 
   it('returns 403 to an author', async () => {
@@ -131,7 +153,9 @@ describe('roster import', () => {
     await stageRoster(institute, 'new@example.org');
     const statement = 'SELECT id FROM roster_imports UNION ALL SELECT import_id FROM roster_import_rows';
 
-    const results = await Promise.all([institute.author, other.admin].map((member) => queryAsMember(server, member, statement)));
+    const results = await Promise.all(
+      [institute.author, other.admin].map((member) => queryAsMember(server, member, statement)),
+    );
 
     expect(results).toEqual([[], []]);
   });

@@ -62,7 +62,11 @@ describe('the preview', () => {
   });
 
   it('skips a question with an invalid formula', async () => {
-    const response = await stageFile(await createInstitute(server), 'bank.gift', 'Is \\(\\unknown\\) one?{T}');
+    const response = await stageFile(
+      await createInstitute(server),
+      'bank.gift',
+      'Is \\(\\unknown\\) one?{T}',
+    );
 
     expect(response.body.skippedQuestions).toMatchObject([{ reason: { code: 'invalidFormula' } }]);
   });
@@ -76,11 +80,16 @@ describe('the preview', () => {
   it('returns 400 with the row for an unreadable file', async () => {
     const response = await stageFile(await createInstitute(server), 'bank.csv', 'Question,Answer\n"Why?,x');
 
-    expect([response.status, response.body]).toMatchObject([400, { code: 'import_quote_invalid', fields: { line: '2' } }]);
+    expect([response.status, response.body]).toMatchObject([
+      400,
+      { code: 'import_quote_invalid', fields: { line: '2' } },
+    ]);
   });
 
   it('returns 400 for a columnMapping that is not JSON', async () => {
-    const response = await stageFile(await createInstitute(server), 'bank.csv', AMBIGUOUS_CSV, { columnMapping: '{' });
+    const response = await stageFile(await createInstitute(server), 'bank.csv', AMBIGUOUS_CSV, {
+      columnMapping: '{',
+    });
 
     expect(response.status).toBe(400);
   });
@@ -135,7 +144,11 @@ describe('the commit', () => {
   it('keeps questions that differ only by image or options', async () => {
     const rows = ['What?,x,y,A,1.png', 'What?,x,y,A,2.png', 'What?,x,z,A,2.png', 'What?,x,z,A,2.png'];
 
-    const result = await importFile(await createInstitute(server), 'bank.csv', ['Question,A,B,Answer,Image', ...rows].join('\n'));
+    const result = await importFile(
+      await createInstitute(server),
+      'bank.csv',
+      ['Question,A,B,Answer,Image', ...rows].join('\n'),
+    );
 
     expect(result).toEqual({ createdCount: 3, duplicateCount: 1 });
   });
@@ -162,9 +175,14 @@ describe('the commit', () => {
   it("uses the author's column mapping", async () => {
     const columnMapping = JSON.stringify({ keyConvention: 'zeroBased' });
 
-    const response = await stageFile(await createInstitute(server), 'bank.csv', AMBIGUOUS_CSV, { columnMapping });
+    const response = await stageFile(await createInstitute(server), 'bank.csv', AMBIGUOUS_CSV, {
+      columnMapping,
+    });
 
-    expect(response.body).toMatchObject({ isColumnMappingRequired: false, preview: [{ question: { correct: 1 } }] });
+    expect(response.body).toMatchObject({
+      isColumnMappingRequired: false,
+      preview: [{ question: { correct: 1 } }],
+    });
   });
 });
 
@@ -225,6 +243,10 @@ describe('access', () => {
     const statement = 'SELECT id FROM question_imports UNION ALL SELECT import_id FROM question_import_items';
     const members = [institute.candidate, institute.examiner, other.admin];
 
-    expect(await Promise.all(members.map((member) => queryAsMember(server, member, statement)))).toEqual([[], [], []]);
+    expect(await Promise.all(members.map((member) => queryAsMember(server, member, statement)))).toEqual([
+      [],
+      [],
+      [],
+    ]);
   });
 });

@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { parseQuestionFile } from '../../src/modules/imports/parseQuestionFile.js';
-import { createWorkbook, listCorrectTexts, listQuestions, listSkipped, listWarningCodes, parseText } from './support.js';
+import {
+  createWorkbook,
+  listCorrectTexts,
+  listQuestions,
+  listSkipped,
+  listWarningCodes,
+  parseText,
+} from './support.js';
 
 const HEADER = 'Question,Option A,Option B,Option C,Answer';
 const CLEAN_CSV = `${HEADER}\nCapital of Peru?,Quito,Lima,Bogotá,B\nLargest ocean?,Pacific,Arctic,Indian,A\n`;
@@ -31,7 +38,10 @@ describe('a CSV file as people save it', () => {
   });
 
   it('refuses an unclosed quote and names its row', async () => {
-    await expect(parseRows('One?,a,b,c,A', '"Two?,a,b,c,A')).rejects.toMatchObject({ code: 'import_quote_invalid', line: 3 });
+    await expect(parseRows('One?,a,b,c,A', '"Two?,a,b,c,A')).rejects.toMatchObject({
+      code: 'import_quote_invalid',
+      line: 3,
+    });
   });
 
   it('skips a row whose cells an unquoted comma shifted', async () => {
@@ -128,7 +138,8 @@ describe('the key column', () => {
 describe('a file with no key column', () => {
   const rows = Array.from({ length: 12 }, (_, index) => `Question number ${index}?,right,wrong,other`);
   const text = ['question,choice1,choice2,choice3', ...rows].join('\n');
-  const parseAsFirstOption = async () => listQuestions(await parseText('bank.csv', text, { keyConvention: 'firstOption' }));
+  const parseAsFirstOption = async () =>
+    listQuestions(await parseText('bank.csv', text, { keyConvention: 'firstOption' }));
 
   it('asks how the key is given', async () => {
     expect((await parseText('bank.csv', text)).layout?.problem).toBe('noKeyColumn');
@@ -153,7 +164,9 @@ describe('a file with no key column', () => {
 
 describe('a row', () => {
   it('is true or false when it has such a key and no options', async () => {
-    expect(listQuestions(await parseRows('Ice floats.,,,,FALSE'))).toMatchObject([{ options: ['True', 'False'], correct: 1 }]);
+    expect(listQuestions(await parseRows('Ice floats.,,,,FALSE'))).toMatchObject([
+      { options: ['True', 'False'], correct: 1 },
+    ]);
   });
 
   it.each([
@@ -161,7 +174,9 @@ describe('a row', () => {
     ['|x|', ['|x|']],
     ['P(A|B)', ['P(A|B)']],
   ])('with no options accepts %s', async (key, expected) => {
-    expect(listQuestions(await parseRows(`Write it.,,,,${key}`))).toMatchObject([{ type: 'fill', correct: [expected] }]);
+    expect(listQuestions(await parseRows(`Write it.,,,,${key}`))).toMatchObject([
+      { type: 'fill', correct: [expected] },
+    ]);
   });
 
   it('keeps Markdown characters literal and LaTeX as a formula', async () => {
@@ -195,13 +210,18 @@ describe('a workbook', () => {
   const header = ['No.', 'Question', 'Answer 1', 'Answer 2', 'Answer 3', 'Time limit', 'Correct answer(s)'];
 
   it('finds the header below instructions and ignores rows with only a serial number', async () => {
-    const parsedFile = await parseWorkbook({ Quiz: [['My quiz'], [], header, [1, 'One?', 'x', 'y', 'z', 20, 2], [2]] });
+    const parsedFile = await parseWorkbook({
+      Quiz: [['My quiz'], [], header, [1, 'One?', 'x', 'y', 'z', 20, 2], [2]],
+    });
 
     expect(parsedFile.entries).toMatchObject([{ line: 4, question: { correct: 1 } }]);
   });
 
   it('chooses the sheet with questions and lists the others', async () => {
-    const { layout } = await parseWorkbook({ Notes: [['Read me']], Quiz: [header, [1, 'One?', 'x', 'y', 'z', 20, 2]] });
+    const { layout } = await parseWorkbook({
+      Notes: [['Read me']],
+      Quiz: [header, [1, 'One?', 'x', 'y', 'z', 20, 2]],
+    });
 
     expect(layout).toMatchObject({ sheetNames: ['Notes', 'Quiz'], mapping: { sheetIndex: 1 } });
   });

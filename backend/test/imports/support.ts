@@ -1,5 +1,9 @@
 import { strToU8, zipSync } from 'fflate';
-import { isQuestionEntry, type ParsedEntry, type PortableQuestion } from '../../src/modules/imports/parsedQuestion.js';
+import {
+  isQuestionEntry,
+  type ParsedEntry,
+  type PortableQuestion,
+} from '../../src/modules/imports/parsedQuestion.js';
 import { parseQuestionFile, type ParsedFile } from '../../src/modules/imports/parseQuestionFile.js';
 import type { MappingChoices } from '../../src/modules/imports/spreadsheet/columnMapping.js';
 
@@ -19,7 +23,9 @@ export function listWarningCodes({ entries }: ParsedFile): string[] {
 }
 
 export function listSkipped({ entries }: ParsedFile): { line: number; code: string }[] {
-  return entries.flatMap((entry) => (isQuestionEntry(entry) ? [] : [{ line: entry.line, code: entry.reason.code }]));
+  return entries.flatMap((entry) =>
+    isQuestionEntry(entry) ? [] : [{ line: entry.line, code: entry.reason.code }],
+  );
 }
 
 export function listCorrectTexts(question: PortableQuestion | undefined): (string | undefined)[] {
@@ -38,7 +44,9 @@ function formatCell(value: WorkbookCell, reference: string): string {
 
 function formatSheet(rows: WorkbookCell[][]): string {
   const rowElements = rows.map((cells, rowIndex) => {
-    const cellElements = cells.map((cell, index) => formatCell(cell, `${String.fromCharCode(65 + index)}${rowIndex + 1}`));
+    const cellElements = cells.map((cell, index) =>
+      formatCell(cell, `${String.fromCharCode(65 + index)}${rowIndex + 1}`),
+    );
     return `<row r="${rowIndex + 1}">${cellElements.join('')}</row>`;
   });
   return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
@@ -48,13 +56,18 @@ function formatSheet(rows: WorkbookCell[][]): string {
 export function createWorkbook(rowsBySheetName: Record<string, WorkbookCell[][]>): Buffer {
   const sheets = Object.entries(rowsBySheetName);
   const relationshipNamespace = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  const sheetElements = sheets.map(([name], index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`);
+  const sheetElements = sheets.map(
+    ([name], index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`,
+  );
   const relationships = sheets.map(
     (_sheet, index) =>
       `<Relationship Id="r${index}" Type="${relationshipNamespace}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
   );
   const files = [
-    ['xl/workbook.xml', `<workbook xmlns:r="${relationshipNamespace}"><sheets>${sheetElements.join('')}</sheets></workbook>`],
+    [
+      'xl/workbook.xml',
+      `<workbook xmlns:r="${relationshipNamespace}"><sheets>${sheetElements.join('')}</sheets></workbook>`,
+    ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${relationships.join('')}</Relationships>`],
     ...sheets.map(([, rows], index) => [`xl/worksheets/sheet${index}.xml`, formatSheet(rows)]),
   ];

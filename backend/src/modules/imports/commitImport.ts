@@ -23,7 +23,11 @@ async function listQuestionPositions(transaction: Transaction, importId: string)
   return rows.map(({ position }) => position);
 }
 
-async function loadQuestions(transaction: Transaction, importId: string, positions: number[]): Promise<StagedQuestion[]> {
+async function loadQuestions(
+  transaction: Transaction,
+  importId: string,
+  positions: number[],
+): Promise<StagedQuestion[]> {
   const isInBatch = between(questionImportItems.position, Math.min(...positions), Math.max(...positions));
   const rows = await transaction
     .select({ question: questionImportItems.question })
@@ -35,7 +39,10 @@ async function loadQuestions(transaction: Transaction, importId: string, positio
 
 /** A long category path is cut at its start, because its end is the specific part. */
 function getTopicName({ topicName }: StagedQuestion): string {
-  return [...(topicName ?? DEFAULT_TOPIC_NAME).replace(/\s+/g, ' ')].slice(-MAX_TOPIC_NAME_LENGTH).join('').trim();
+  return [...(topicName ?? DEFAULT_TOPIC_NAME).replace(/\s+/g, ' ')]
+    .slice(-MAX_TOPIC_NAME_LENGTH)
+    .join('')
+    .trim();
 }
 
 async function insertBatch(
@@ -43,8 +50,12 @@ async function insertBatch(
   questions: StagedQuestion[],
   { unusedIds, defaultTopicId }: { unusedIds: string[]; defaultTopicId: string | undefined },
 ): Promise<void> {
-  const getChosenTopicId = ({ topicName }: StagedQuestion) => (topicName === null ? defaultTopicId : undefined);
-  const topicIds = await ensureTopics(context, questions.filter((question) => !getChosenTopicId(question)).map(getTopicName));
+  const getChosenTopicId = ({ topicName }: StagedQuestion) =>
+    topicName === null ? defaultTopicId : undefined;
+  const topicIds = await ensureTopics(
+    context,
+    questions.filter((question) => !getChosenTopicId(question)).map(getTopicName),
+  );
   const drafts = questions.map((question) => ({
     ...questionContentSchema.parse(question),
     id: unusedIds.pop() ?? randomUUID(),
@@ -77,7 +88,11 @@ export async function commitImport(
   const unusedIds = positions.map(() => randomUUID()).sort();
   let createdCount = 0;
   for (const batch of splitIntoBatches(positions)) {
-    const questions = await filterNewQuestions(transaction, await loadQuestions(transaction, importId, batch), new Set());
+    const questions = await filterNewQuestions(
+      transaction,
+      await loadQuestions(transaction, importId, batch),
+      new Set(),
+    );
     await insertBatch(context, questions, { unusedIds, defaultTopicId });
     createdCount += questions.length;
   }

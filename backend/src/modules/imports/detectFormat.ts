@@ -5,7 +5,8 @@ import { KEY_LINE_PATTERN, OPTION_LINE_PATTERN } from './parsers/aikenBlocks.js'
 import { scoreQuestionHeader } from './spreadsheet/headerRoles.js';
 
 const SAMPLE_LENGTH = 256 * 1024;
-const GIFT_PATTERN = /^[ \t]*(?:\$CATEGORY:|::)|(?<!\\)\{\s{0,200}(?:[=~#]|(?:true|false|t|f)\s{0,200}[#}])/gim;
+const GIFT_PATTERN =
+  /^[ \t]*(?:\$CATEGORY:|::)|(?<!\\)\{\s{0,200}(?:[=~#]|(?:true|false|t|f)\s{0,200}[#}])/gim;
 
 function hasSpreadsheetHeader(lines: string[]): boolean {
   return lines

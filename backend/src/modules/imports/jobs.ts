@@ -13,4 +13,6 @@ async function deleteExpiredImports({ database, clock }: Dependencies): Promise<
   await database.owner.delete(rosterImports).where(lt(rosterImports.createdAt, cutoff));
 }
 
-export const importJobs: Job[] = [{ name: 'deleteExpiredImports', intervalMs: HOUR_MS, run: deleteExpiredImports }];
+export const importJobs: Job[] = [
+  { name: 'deleteExpiredImports', intervalMs: HOUR_MS, run: deleteExpiredImports },
+];

@@ -36,7 +36,12 @@ export type Notice<Code> = { code: Code; detail: string | null };
 const MAX_DETAIL_LENGTH = 160;
 
 export function truncateText(text: string): string {
-  const characters = [...text.slice(0, MAX_DETAIL_LENGTH * 4).replace(/\s+/g, ' ').trim()];
+  const characters = [
+    ...text
+      .slice(0, MAX_DETAIL_LENGTH * 4)
+      .replace(/\s+/g, ' ')
+      .trim(),
+  ];
   const suffix = characters.length > MAX_DETAIL_LENGTH ? '…' : '';
   return characters.slice(0, MAX_DETAIL_LENGTH).join('') + suffix;
 }

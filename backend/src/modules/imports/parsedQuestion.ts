@@ -1,6 +1,12 @@
 import { findContentProblem } from '../questions/content.js';
 import { questionContentSchema } from '../questions/schemas.js';
-import { SkippedQuestionError, truncateText, type Notice, type SkipCode, type WarningCode } from './notices.js';
+import {
+  SkippedQuestionError,
+  truncateText,
+  type Notice,
+  type SkipCode,
+  type WarningCode,
+} from './notices.js';
 
 export const IMPORT_FORMATS = ['csv', 'xlsx', 'aiken', 'gift', 'moodleXml'] as const;
 export type ImportFormat = (typeof IMPORT_FORMATS)[number];
@@ -49,7 +55,8 @@ function assertValidQuestion(question: PortableQuestion): void {
   if (issue?.path[0] === 'marks') throw new SkippedQuestionError('invalidMarks', String(question.marks));
   if (issue) throw new SkippedQuestionError(issue.code === 'too_small' ? 'invalidQuestion' : 'tooLong');
   const problem = findContentProblem(question);
-  if (problem) throw new SkippedQuestionError(problem.field === 'stem' ? 'blankCountMismatch' : 'invalidQuestion');
+  if (problem)
+    throw new SkippedQuestionError(problem.field === 'stem' ? 'blankCountMismatch' : 'invalidQuestion');
 }
 
 /** Runs `convertQuestion`, and turns a SkippedQuestionError into a skipped entry. */
@@ -64,7 +71,9 @@ export function createEntry(
   try {
     const question = { ...DEFAULT_FIELDS, ...convertQuestion(context) };
     assertValidQuestion(question);
-    const warnings = new Map(context.warnings.map((warning) => [`${warning.code} ${warning.detail}`, warning]));
+    const warnings = new Map(
+      context.warnings.map((warning) => [`${warning.code} ${warning.detail}`, warning]),
+    );
     return { line, excerpt, question, warnings: [...warnings.values()] };
   } catch (error) {
     if (error instanceof SkippedQuestionError) return { line, excerpt, reason: error.notice };
@@ -99,7 +108,10 @@ export function parseMarks(text: string): number {
   return Math.round(marks * 100) / 100;
 }
 
-export function mapQuestionTexts(question: PortableQuestion, mapText: (text: string) => string): PortableQuestion {
+export function mapQuestionTexts(
+  question: PortableQuestion,
+  mapText: (text: string) => string,
+): PortableQuestion {
   return {
     ...question,
     stem: mapText(question.stem),

@@ -12,7 +12,10 @@ import type { PortableQuestion } from './parsedQuestion.js';
 import type { ImportItem, ImportItemQuery } from './schemas.js';
 import { questionImportItems, questionImports, type ImportItemRow } from './tables.js';
 
-export async function findImport(transaction: Transaction, id: string): Promise<typeof questionImports.$inferSelect> {
+export async function findImport(
+  transaction: Transaction,
+  id: string,
+): Promise<typeof questionImports.$inferSelect> {
   const [questionImport] = await transaction.select().from(questionImports).where(eq(questionImports.id, id));
   if (!questionImport) throw createNotFoundError('question import', id);
   return questionImport;
@@ -43,7 +46,10 @@ function matchItemFilter(filter: ImportItemQuery['filter']): SQL | undefined {
   return and(eq(questionImportItems.status, 'ready'), sql`${questionImportItems.warnings} <> '[]'`);
 }
 
-function toImportItem({ signFileUrl }: MemberContext, { position, question, ...row }: ImportItemRow): ImportItem {
+function toImportItem(
+  { signFileUrl }: MemberContext,
+  { position, question, ...row }: ImportItemRow,
+): ImportItem {
   const assets = question && signContentAssets([question.promptAssets, question.solutionAssets], signFileUrl);
   return { ...row, id: position, question: question && assets && { ...question, assets } };
 }
@@ -59,7 +65,11 @@ export async function listImportItems(
     .select()
     .from(questionImportItems)
     .where(
-      and(eq(questionImportItems.importId, importId), gt(questionImportItems.position, afterPosition), matchItemFilter(filter)),
+      and(
+        eq(questionImportItems.importId, importId),
+        gt(questionImportItems.position, afterPosition),
+        matchItemFilter(filter),
+      ),
     )
     .orderBy(questionImportItems.position)
     .limit(limit + 1);

@@ -62,7 +62,11 @@ export const importRoutes: Route[] = [
     summary: 'Download a CSV template with one example of each question type',
     roles: AUTHOR_ROLES,
     response: downloadSchema,
-    handle: async () => ({ fileName: 'question-template.csv', contentType: CSV_CONTENT_TYPE, data: formatTemplateCsv() }),
+    handle: async () => ({
+      fileName: 'question-template.csv',
+      contentType: CSV_CONTENT_TYPE,
+      data: formatTemplateCsv(),
+    }),
   }),
   defineRoute({
     operationId: 'getQuestionExportSummary',

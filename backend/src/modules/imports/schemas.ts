@@ -88,7 +88,9 @@ export const importItemQuerySchema = pageQuerySchema.extend({
 });
 
 export const commitInputSchema = z.object({
-  topicId: idSchema.optional().describe('For questions with no topic in the file. The default is "Imported".'),
+  topicId: idSchema
+    .optional()
+    .describe('For questions with no topic in the file. The default is "Imported".'),
 });
 
 export const commitResultSchema = z

@@ -18,10 +18,14 @@ type ItemContent = Pick<ImportItemRow, 'question' | 'reason' | 'warnings'>;
 const PREVIEW_COUNT = 20;
 const MAX_LISTED_SKIPPED_COUNT = 200;
 
-const parseInSubprocess = createFileTaskRunner<ParseTask, ParsedFile>(new URL('./parseProcess.js', import.meta.url));
+const parseInSubprocess = createFileTaskRunner<ParseTask, ParsedFile>(
+  new URL('./parseProcess.js', import.meta.url),
+);
 
 function attachAssets({ question, warnings }: QuestionEntry, results: ContentAssetsResult[]): ItemContent {
-  const [promptAssets, solutionAssets] = results.flatMap((result) => ('assets' in result ? [result.assets] : []));
+  const [promptAssets, solutionAssets] = results.flatMap((result) =>
+    'assets' in result ? [result.assets] : [],
+  );
   if (promptAssets && solutionAssets) {
     return { question: { ...question, promptAssets, solutionAssets }, reason: null, warnings };
   }
@@ -30,7 +34,10 @@ function attachAssets({ question, warnings }: QuestionEntry, results: ContentAss
   return { question: null, reason: createNotice(code, problem?.fields?.formula), warnings: [] };
 }
 
-async function buildItemContents({ transaction }: MemberContext, entries: ParsedEntry[]): Promise<ItemContent[]> {
+async function buildItemContents(
+  { transaction }: MemberContext,
+  entries: ParsedEntry[],
+): Promise<ItemContent[]> {
   const textGroups = entries.flatMap((entry) => {
     if (!isQuestionEntry(entry)) return [[], []];
     const { stem, options, explanation, flashCard } = entry.question;
@@ -50,7 +57,11 @@ async function buildItemContents({ transaction }: MemberContext, entries: Parsed
 async function stageBatch(
   context: MemberContext,
   entries: ParsedEntry[],
-  { importId, firstPosition, seenHashes }: { importId: string; firstPosition: number; seenHashes: Set<string> },
+  {
+    importId,
+    firstPosition,
+    seenHashes,
+  }: { importId: string; firstPosition: number; seenHashes: Set<string> },
 ): Promise<ImportItemRow[]> {
   const contents = await buildItemContents(context, entries);
   const questions = contents.flatMap(({ question }) => question ?? []);
@@ -73,7 +84,13 @@ export async function stageImport(context: LongRunningContext, task: ParseTask):
   await context.runTransaction(async ({ transaction, actor, now }) => {
     await transaction
       .insert(questionImports)
-      .values({ id: importId, instituteId: actor.instituteId, createdBy: actor.memberId, createdAt: now, mappingProblem });
+      .values({
+        id: importId,
+        instituteId: actor.instituteId,
+        createdBy: actor.memberId,
+        createdAt: now,
+        mappingProblem,
+      });
   });
 
   const rows: ImportItemRow[] = [];
@@ -97,6 +114,8 @@ export async function stageImport(context: LongRunningContext, task: ParseTask):
     isColumnMappingRequired: mappingProblem !== null,
     layout,
     preview: (await listImportItems(member, importId, { filter: 'ready', limit: PREVIEW_COUNT })).items,
-    skippedQuestions: (await listImportItems(member, importId, { filter: 'skipped', limit: MAX_LISTED_SKIPPED_COUNT })).items,
+    skippedQuestions: (
+      await listImportItems(member, importId, { filter: 'skipped', limit: MAX_LISTED_SKIPPED_COUNT })
+    ).items,
   }));
 }

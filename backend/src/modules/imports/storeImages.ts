@@ -63,7 +63,9 @@ export async function storeImages(
   const imageIds = [...new Set(entries.flatMap(listImageIds))];
   if (imageIds.length === 0) return entries;
 
-  const knownImages = await context.runTransaction(({ transaction }) => findContentImages(transaction, imageIds));
+  const knownImages = await context.runTransaction(({ transaction }) =>
+    findContentImages(transaction, imageIds),
+  );
   const storedIds: StoredImageIds = new Map(knownImages.map(({ id }) => [id, id]));
   const limitConcurrency = pLimit(MAX_CONCURRENT_IMAGE_COUNT);
   const storeIfNew = async (imageId: string): Promise<void> => {

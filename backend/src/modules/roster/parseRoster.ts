@@ -2,7 +2,13 @@ import { emailSchema, nameSchema } from '../../http/schemas.js';
 import { assertRowCount, ImportFileError } from '../imports/files/ImportFileError.js';
 import { readCsv } from '../imports/files/readCsv.js';
 import { readWorkbook } from '../imports/files/readWorkbook.js';
-import { findBestHeaderRow, findBestSheetIndex, normalizeHeader, type Sheet, type SheetRow } from '../imports/files/sheet.js';
+import {
+  findBestHeaderRow,
+  findBestSheetIndex,
+  normalizeHeader,
+  type Sheet,
+  type SheetRow,
+} from '../imports/files/sheet.js';
 import { isZipFile, readText, type SourceFile } from '../imports/files/sourceFile.js';
 import { HEADER_SEARCH_ROW_COUNT } from '../imports/limits.js';
 import { truncateText } from '../imports/notices.js';
@@ -25,7 +31,14 @@ export type RosterEntry = {
 
 export type ParsedRoster = { entries: RosterEntry[]; ignoredColumns: string[] };
 
-type RawEntry = { line: number; email: string; name: string; rollNumber?: string; role?: string; groupNames?: string[] };
+type RawEntry = {
+  line: number;
+  email: string;
+  name: string;
+  rollNumber?: string;
+  role?: string;
+  groupNames?: string[];
+};
 
 const ROLE_PATTERNS: [Role, RegExp][] = [
   ['candidate', /^(?:candidate|student|pupil|learner)s?$/],
@@ -44,13 +57,17 @@ function findErrorCode(raw: RawEntry, email: string | undefined, role: Role | nu
   if (raw.role && !role) return 'unknownRole';
   const names = [raw.name, ...(raw.groupNames ?? [])].filter(Boolean);
   const isValid =
-    names.every((name) => nameSchema.safeParse(name).success) && rollNumberSchema.safeParse(raw.rollNumber ?? null).success;
+    names.every((name) => nameSchema.safeParse(name).success) &&
+    rollNumberSchema.safeParse(raw.rollNumber ?? null).success;
   return isValid ? null : 'valueTooLong';
 }
 
 function createEntry(raw: RawEntry): RosterEntry {
-  const email = emailSchema.safeParse(raw.email.normalize('NFKC').replace(/^mailto:|[\u200b-\u200f]|\.$/gi, '')).data;
-  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(normalizeHeader(raw.role ?? '')))?.[0] ?? null;
+  const email = emailSchema.safeParse(
+    raw.email.normalize('NFKC').replace(/^mailto:|[\u200b-\u200f]|\.$/gi, ''),
+  ).data;
+  const role =
+    ROLE_PATTERNS.find(([, pattern]) => pattern.test(normalizeHeader(raw.role ?? '')))?.[0] ?? null;
   const errorCode = findErrorCode(raw, email, role);
   const formatValue = errorCode ? truncateText : normalizeSpaces;
   return {
@@ -76,7 +93,9 @@ function convertRow({ number, cells }: SheetRow, fields: (RosterField | undefine
       : readCell('name') || readCell('lastName'),
     rollNumber: readCell('rollNumber'),
     role: readCell('role'),
-    groupNames: [`${className} ${readCell('section')}`, ...otherNames].map((name) => name.trim()).filter(Boolean),
+    groupNames: [`${className} ${readCell('section')}`, ...otherNames]
+      .map((name) => name.trim())
+      .filter(Boolean),
   });
 }
 
@@ -92,7 +111,8 @@ function parseAddressLines(lines: { number: number; text: string }[]): ParsedRos
 
 function parseSheet({ rows }: Sheet, isDelimited: boolean): ParsedRoster {
   const header = findBestHeaderRow(rows, scoreRosterHeader).row;
-  if (!header) return parseAddressLines(rows.map(({ number, cells }) => ({ number, text: cells.join('\t') })));
+  if (!header)
+    return parseAddressLines(rows.map(({ number, cells }) => ({ number, text: cells.join('\t') })));
   const fields = recognizeRosterHeaders(header.cells);
   const entries = rows
     .filter(({ number, cells }) => number > header.number && scoreRosterHeader(cells) === 0)
@@ -101,7 +121,9 @@ function parseSheet({ rows }: Sheet, isDelimited: boolean): ParsedRoster {
       const isShifted = isDelimited && row.cells.slice(fields.length).some(Boolean);
       return { ...convertRow(row, fields), ...(isShifted && { errorCode: 'tooManyCells' }) };
     });
-  const ignoredColumns = header.cells.filter((cell, index) => cell !== '' && !fields[index]).map(truncateText);
+  const ignoredColumns = header.cells
+    .filter((cell, index) => cell !== '' && !fields[index])
+    .map(truncateText);
   return { entries, ignoredColumns };
 }
 
@@ -111,7 +133,9 @@ async function readRoster(file: SourceFile): Promise<ParsedRoster> {
     return parseSheet(sheets[findBestSheetIndex(sheets, scoreRosterHeader)] ?? { name: '', rows: [] }, false);
   }
   const text = readText(file);
-  const lines = text.split('\n').flatMap((line, index) => (line.trim() === '' ? [] : [{ number: index + 1, text: line }]));
+  const lines = text
+    .split('\n')
+    .flatMap((line, index) => (line.trim() === '' ? [] : [{ number: index + 1, text: line }]));
   const hasHeader = lines
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .some((line) => scoreRosterHeader(line.text.split(/[\t,;|]/, 100)) > 0);

@@ -1,12 +1,16 @@
 import { normalizeHeader } from '../imports/files/sheet.js';
 
-export type RosterField = 'email' | 'name' | 'firstName' | 'lastName' | 'rollNumber' | 'role' | 'group' | 'section';
+export type RosterField =
+  'email' | 'name' | 'firstName' | 'lastName' | 'rollNumber' | 'role' | 'group' | 'section';
 
 const PERSON = '(?:(?:student|candidate|pupil|learner|member|user)(?: s)? )?';
 
 // "Parent email" and "Father's name" match nothing, so they are reported as ignored.
 const FIELD_PATTERNS: [RosterField, RegExp][] = [
-  ['email', new RegExp(`^${PERSON}(?:e ?mail(?: address| id)?|mail(?: id)?|correo(?: electronico)?|courriel|邮箱)$`)],
+  [
+    'email',
+    new RegExp(`^${PERSON}(?:e ?mail(?: address| id)?|mail(?: id)?|correo(?: electronico)?|courriel|邮箱)$`),
+  ],
   ['firstName', /^(?:(?:first|given) ?name|forename|prenom|vorname)$/],
   ['lastName', /^(?:(?:last|family) ?name|surname|nachname|apellidos?)$/],
   ['name', new RegExp(`^(?:${PERSON}(?:full ?|display ?)?name|student|candidate|nom|nome|nombre|姓名)$`)],
@@ -20,8 +24,12 @@ const FIELD_PATTERNS: [RosterField, RegExp][] = [
 ];
 
 export function recognizeRosterHeaders(headers: string[]): (RosterField | undefined)[] {
-  const fields = headers.map((header) => FIELD_PATTERNS.find(([, pattern]) => pattern.test(normalizeHeader(header)))?.[0]);
-  return fields.map((field, index) => (field === 'group' || fields.indexOf(field) === index ? field : undefined));
+  const fields = headers.map(
+    (header) => FIELD_PATTERNS.find(([, pattern]) => pattern.test(normalizeHeader(header)))?.[0],
+  );
+  return fields.map((field, index) =>
+    field === 'group' || fields.indexOf(field) === index ? field : undefined,
+  );
 }
 
 export function scoreRosterHeader(cells: string[]): number {

@@ -2,7 +2,13 @@ import { defineLongRunningRoute, defineRoute, type Route } from '../../http/rout
 import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
 import { readSourceFile, SOURCE_UPLOAD } from '../imports/files/fileTasks.js';
 import { ADMIN_ROLES } from '../members/roles.js';
-import { rosterImportSchema, rosterInputSchema, rosterResultSchema, rosterRowQuerySchema, rosterRowSchema } from './schemas.js';
+import {
+  rosterImportSchema,
+  rosterInputSchema,
+  rosterResultSchema,
+  rosterRowQuerySchema,
+  rosterRowSchema,
+} from './schemas.js';
 import { commitRoster, listRosterRows, stageRoster } from './service.js';
 
 export const rosterRoutes: Route[] = [
@@ -15,7 +21,8 @@ export const rosterRoutes: Route[] = [
     upload: SOURCE_UPLOAD,
     body: rosterInputSchema,
     response: rosterImportSchema,
-    handle: async (context, { files, body }) => stageRoster(context, await readSourceFile(files, body.text), body),
+    handle: async (context, { files, body }) =>
+      stageRoster(context, await readSourceFile(files, body.text), body),
   }),
   defineRoute({
     operationId: 'listRosterImportRows',

@@ -36,7 +36,9 @@ export const rosterRowSchema = z
   })
   .meta({ id: 'RosterRow' });
 
-export const rosterRowQuerySchema = pageQuerySchema.extend({ status: z.enum(ROSTER_ROW_STATUSES).optional() });
+export const rosterRowQuerySchema = pageQuerySchema.extend({
+  status: z.enum(ROSTER_ROW_STATUSES).optional(),
+});
 
 export const rosterResultSchema = z
   .object({ invitedCount: z.int(), existingCount: z.int(), errorCount: z.int() })

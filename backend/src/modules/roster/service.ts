@@ -23,28 +23,47 @@ type RowDefaults = { role: Role; groupNames: string[] };
 
 const MAX_LISTED_GROUP_COUNT = 20;
 
-const parseInSubprocess = createFileTaskRunner<SourceFile, ParsedRoster>(new URL('./parseProcess.js', import.meta.url));
+const parseInSubprocess = createFileTaskRunner<SourceFile, ParsedRoster>(
+  new URL('./parseProcess.js', import.meta.url),
+);
 
-async function findMembersByEmail(transaction: Transaction, rows: { email: string }[]): Promise<Map<string, Member>> {
+async function findMembersByEmail(
+  transaction: Transaction,
+  rows: { email: string }[],
+): Promise<Map<string, Member>> {
   const emails = rows.map(({ email }) => email);
   const foundMembers = await transaction.select().from(members).where(isAnyOf(members.email, emails));
   return new Map(foundMembers.map((member) => [member.email, member]));
 }
 
-async function findRosterImport(transaction: Transaction, id: string): Promise<typeof rosterImports.$inferSelect> {
+async function findRosterImport(
+  transaction: Transaction,
+  id: string,
+): Promise<typeof rosterImports.$inferSelect> {
   const [rosterImport] = await transaction.select().from(rosterImports).where(eq(rosterImports.id, id));
   if (!rosterImport) throw createNotFoundError('roster import', id);
   return rosterImport;
 }
 
 /** An existing member keeps their name and role. Only candidates join groups. */
-function classifyEntry(entry: RosterEntry, member: Member | undefined, defaults: RowDefaults): Omit<RosterRow, 'id'> {
+function classifyEntry(
+  entry: RosterEntry,
+  member: Member | undefined,
+  defaults: RowDefaults,
+): Omit<RosterRow, 'id'> {
   const errorCode = entry.errorCode ?? (member?.status === 'removed' ? 'removedMember' : null);
   const role = member?.role ?? entry.role ?? defaults.role;
   if (errorCode) return { ...entry, role, errorCode, status: 'error', groupNames: [] };
   const groupNames = role === 'candidate' ? [...new Set([...entry.groupNames, ...defaults.groupNames])] : [];
   if (!member) return { ...entry, role, groupNames, status: 'new' };
-  return { ...entry, role, groupNames, status: 'existing', displayName: member.displayName, rollNumber: member.rollNumber };
+  return {
+    ...entry,
+    role,
+    groupNames,
+    status: 'existing',
+    displayName: member.displayName,
+    rollNumber: member.rollNumber,
+  };
 }
 
 async function listNewGroupNames(transaction: Transaction, rows: RosterImportRow[]): Promise<string[]> {
@@ -61,7 +80,11 @@ function countRows(rows: RosterImportRow[], status: RosterImportRow['status']): 
 }
 
 /** Parses a roster and stores its rows for the preview. Nobody is invited before the commit. */
-export async function stageRoster(context: LongRunningContext, file: SourceFile, input: RosterInput): Promise<RosterImport> {
+export async function stageRoster(
+  context: LongRunningContext,
+  file: SourceFile,
+  input: RosterInput,
+): Promise<RosterImport> {
   const { entries, ignoredColumns } = await parseInSubprocess(file);
   return context.runTransaction(async ({ transaction, actor: { instituteId, memberId }, now }) => {
     const defaults = {
@@ -69,7 +92,9 @@ export async function stageRoster(context: LongRunningContext, file: SourceFile,
       groupNames: input.groupId ? [(await findGroup(transaction, input.groupId)).name] : [],
     };
     const importId = randomUUID();
-    await transaction.insert(rosterImports).values({ id: importId, instituteId, createdBy: memberId, createdAt: now });
+    await transaction
+      .insert(rosterImports)
+      .values({ id: importId, instituteId, createdBy: memberId, createdAt: now });
 
     const rows: RosterImportRow[] = [];
     for (const batch of splitIntoBatches(entries)) {
@@ -127,15 +152,25 @@ export async function listRosterRows(
 async function commitBatch(context: MemberContext, rows: RosterImportRow[]): Promise<number> {
   const invites = rows
     .filter(({ status }) => status === 'new')
-    .map(({ email, role, displayName, rollNumber }) => ({ email, role, rollNumber, displayName: displayName ?? undefined }));
+    .map(({ email, role, displayName, rollNumber }) => ({
+      email,
+      role,
+      rollNumber,
+      displayName: displayName ?? undefined,
+    }));
   const invitedMembers = await inviteMembers(context, invites);
 
   const membersByEmail = await findMembersByEmail(context.transaction, rows);
-  const groupIds = await ensureGroups(context, rows.flatMap(({ groupNames }) => groupNames));
+  const groupIds = await ensureGroups(
+    context,
+    rows.flatMap(({ groupNames }) => groupNames),
+  );
   const memberships = rows.flatMap(({ email, groupNames }) => {
     const member = membersByEmail.get(email);
     if (member?.role !== 'candidate' || member.status === 'removed') return [];
-    return groupNames.flatMap((name) => groupIds.get(name) ?? []).map((groupId) => ({ groupId, memberId: member.id }));
+    return groupNames
+      .flatMap((name) => groupIds.get(name) ?? [])
+      .map((groupId) => ({ groupId, memberId: member.id }));
   });
   if (memberships.length > 0) await addGroupMembers(context, memberships);
   return invitedMembers.length;
@@ -148,12 +183,19 @@ export async function commitRoster(context: MemberContext, importId: string): Pr
   const { result: earlierResult } = await findRosterImport(transaction, importId);
   if (earlierResult) return earlierResult;
 
-  const rows = await transaction.select().from(rosterImportRows).where(eq(rosterImportRows.importId, importId));
+  const rows = await transaction
+    .select()
+    .from(rosterImportRows)
+    .where(eq(rosterImportRows.importId, importId));
   const validRows = rows.filter(({ status }) => status !== 'error');
   let invitedCount = 0;
   for (const batch of splitIntoBatches(validRows)) invitedCount += await commitBatch(context, batch);
 
-  const result = { invitedCount, existingCount: validRows.length - invitedCount, errorCount: countRows(rows, 'error') };
+  const result = {
+    invitedCount,
+    existingCount: validRows.length - invitedCount,
+    errorCount: countRows(rows, 'error'),
+  };
   await transaction.update(rosterImports).set({ result }).where(eq(rosterImports.id, importId));
   return result;
 }

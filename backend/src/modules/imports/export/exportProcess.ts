@@ -7,5 +7,7 @@ import { formatQuestionsCsv } from './formatQuestionsCsv.js';
 export type ExportTask = { format: ExportFormat; questions: PortableQuestion[]; images: ExportedImages };
 
 serveFileTasks(({ format, questions, images }: ExportTask) =>
-  Buffer.from(format === 'csv' ? formatQuestionsCsv(questions, 'Markdown') : formatMoodleXml(questions, images)),
+  Buffer.from(
+    format === 'csv' ? formatQuestionsCsv(questions, 'Markdown') : formatMoodleXml(questions, images),
+  ),
 );

@@ -25,7 +25,9 @@ const FILE_TYPES = {
   moodleXml: { fileName: 'questions.xml', contentType: 'application/xml; charset=utf-8' },
 };
 
-const formatInSubprocess = createFileTaskRunner<ExportTask, Buffer>(new URL('./exportProcess.js', import.meta.url));
+const formatInSubprocess = createFileTaskRunner<ExportTask, Buffer>(
+  new URL('./exportProcess.js', import.meta.url),
+);
 
 /** An export stays within the import's limits, so that it can always be imported again. */
 function createTooLargeError(): ApiError {
@@ -33,11 +35,20 @@ function createTooLargeError(): ApiError {
   return new ApiError(413, 'export_too_large', message);
 }
 
-export async function summarizeExport({ transaction }: MemberContext, filter: QuestionFilter): Promise<ExportSummary> {
-  return { questionCount: await transaction.$count(questions, matchQuestionFilter(filter)), maxQuestionCount: MAX_ROW_COUNT };
+export async function summarizeExport(
+  { transaction }: MemberContext,
+  filter: QuestionFilter,
+): Promise<ExportSummary> {
+  return {
+    questionCount: await transaction.$count(questions, matchQuestionFilter(filter)),
+    maxQuestionCount: MAX_ROW_COUNT,
+  };
 }
 
-async function loadQuestions({ transaction }: MemberContext, filter: QuestionFilter): Promise<ExportedQuestion[]> {
+async function loadQuestions(
+  { transaction }: MemberContext,
+  filter: QuestionFilter,
+): Promise<ExportedQuestion[]> {
   const bankRows = await transaction
     .select({ versionId: questions.currentVersionId, topicName: topics.name })
     .from(questions)
@@ -49,7 +60,10 @@ async function loadQuestions({ transaction }: MemberContext, filter: QuestionFil
 
   const exportedQuestions: ExportedQuestion[] = [];
   for (const batch of splitIntoBatches(bankRows)) {
-    const isInBatch = isAnyOf(questionVersions.id, batch.map(({ versionId }) => versionId));
+    const isInBatch = isAnyOf(
+      questionVersions.id,
+      batch.map(({ versionId }) => versionId),
+    );
     const versions = await transaction.select().from(questionVersions).where(isInBatch);
     const versionsById = new Map(versions.map((version) => [version.id, version]));
     for (const { versionId, topicName } of batch) {
@@ -57,14 +71,30 @@ async function loadQuestions({ transaction }: MemberContext, filter: QuestionFil
       if (!version) continue;
       const { type, stem, options, correct, allowChipReuse, explanation, flashCard, marks } = version;
       // A stored key was checked against its type when it was saved.
-      const question = { type, stem, options, correct, allowChipReuse, explanation, flashCard, marks, topicName } as PortableQuestion;
-      exportedQuestions.push({ question, images: [...version.promptAssets.images, ...version.solutionAssets.images] });
+      const question = {
+        type,
+        stem,
+        options,
+        correct,
+        allowChipReuse,
+        explanation,
+        flashCard,
+        marks,
+        topicName,
+      } as PortableQuestion;
+      exportedQuestions.push({
+        question,
+        images: [...version.promptAssets.images, ...version.solutionAssets.images],
+      });
     }
   }
   return exportedQuestions;
 }
 
-async function readImages({ dependencies }: LongRunningContext, usedImages: StoredContentImage[]): Promise<ExportedImages> {
+async function readImages(
+  { dependencies }: LongRunningContext,
+  usedImages: StoredContentImage[],
+): Promise<ExportedImages> {
   const images = new Map<string, { extension: string; base64: string }>();
   let totalLength = 0;
   for (const { id, storageKey } of usedImages) {
@@ -79,7 +109,10 @@ async function readImages({ dependencies }: LongRunningContext, usedImages: Stor
   return images;
 }
 
-export async function exportQuestions(context: LongRunningContext, { format, ...filter }: ExportQuery): Promise<Download> {
+export async function exportQuestions(
+  context: LongRunningContext,
+  { format, ...filter }: ExportQuery,
+): Promise<Download> {
   const exportedQuestions = await context.runTransaction((member) => loadQuestions(member, filter));
   const usedImages = format === 'csv' ? [] : exportedQuestions.flatMap(({ images }) => images);
   const data = await formatInSubprocess({

@@ -36,7 +36,11 @@ function formatContent(tagName: string, content: string, images: ExportedImages,
   return `<${tagName}${attributes} format="markdown">${formatText(text)}${[...fileElements].join('')}</${tagName}>`;
 }
 
-function formatChoice(question: PortableQuestion, correctIndexes: number[], images: ExportedImages): QuestionElements {
+function formatChoice(
+  question: PortableQuestion,
+  correctIndexes: number[],
+  images: ExportedImages,
+): QuestionElements {
   const isSingle = question.type === 'single';
   const correctPercent = Number((100 / correctIndexes.length).toFixed(5));
   // Moodle has no all-or-nothing rule; -100 at least gives no marks once a wrong option is chosen.
@@ -63,7 +67,11 @@ function formatFill(stem: string, correct: string[][]): QuestionElements {
   return { type: 'shortanswer', stem: shortAnswerStem, elements: ['<usecase>0</usecase>', ...answers] };
 }
 
-function formatDragDrop(question: PortableQuestion, correct: number[], images: ExportedImages): QuestionElements {
+function formatDragDrop(
+  question: PortableQuestion,
+  correct: number[],
+  images: ExportedImages,
+): QuestionElements {
   const settings = `<group>1</group>${question.allowChipReuse ? '<infinite/>' : ''}`;
   const chips = question.options.map((option) =>
     formatContent('dragbox', option, images).replace(/<\/dragbox>$/, `${settings}$&`),

@@ -24,7 +24,10 @@ function createCells(count: number, getCell: (index: number) => string | undefin
 /** `textFormat` tells the importer whether to read the texts as Markdown or literally. */
 export function formatQuestionsCsv(questions: PortableQuestion[], textFormat: 'Markdown' | 'Plain'): string {
   const optionCount = questions.reduce((count, { options }) => Math.max(count, options.length), 4);
-  const blankCount = questions.reduce((count, question) => Math.max(count, listBlankAnswers(question).length), 1);
+  const blankCount = questions.reduce(
+    (count, question) => Math.max(count, listBlankAnswers(question).length),
+    1,
+  );
   const header = [
     'Type',
     'Question',

@@ -26,6 +26,9 @@ export class ImportFileError extends Error {
 
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
-    throw new ImportFileError('import_too_many_rows', `file has more than ${MAX_ROW_COUNT} rows or questions`);
+    throw new ImportFileError(
+      'import_too_many_rows',
+      `file has more than ${MAX_ROW_COUNT} rows or questions`,
+    );
   }
 }

@@ -27,7 +27,8 @@ export const SOURCE_UPLOAD: UploadLimits = {
 
 export async function readSourceFile([file]: UploadedFile[], text: string | undefined): Promise<SourceFile> {
   if (file) return { name: file.originalName, bytes: await readFile(file.path) };
-  if (text === undefined) throw new ApiError(400, 'file_required', 'request has neither a file nor a text field');
+  if (text === undefined)
+    throw new ApiError(400, 'file_required', 'request has neither a file nor a text field');
   return { name: '', bytes: Buffer.from(text) };
 }
 
@@ -44,13 +45,19 @@ export function serveFileTasks<Input, Result>(runTask: (input: Input) => Promise
 }
 
 /** Runs file work outside the server process, where it cannot delay an answer save. Faults become ApiErrors. */
-export function createFileTaskRunner<Input extends object, Result>(entryUrl: URL): (input: Input) => Promise<Result> {
+export function createFileTaskRunner<Input extends object, Result>(
+  entryUrl: URL,
+): (input: Input) => Promise<Result> {
   const runTask = createTaskRunner<Input, FileTaskOutput<Result>>(entryUrl, TASK_LIMITS);
   return async (input) => {
     const output = await runTask(input).catch((error: unknown) => {
       if (!(error instanceof TaskAbortedError)) throw error;
       const { timeoutMs, maxHeapMegabytes } = TASK_LIMITS;
-      throw new ApiError(413, 'import_too_complex', `file needs more than ${timeoutMs} ms or ${maxHeapMegabytes} MB`);
+      throw new ApiError(
+        413,
+        'import_too_complex',
+        `file needs more than ${timeoutMs} ms or ${maxHeapMegabytes} MB`,
+      );
     });
     if ('result' in output) return output.result;
     const { code, message, line } = output.fileError;

@@ -24,7 +24,8 @@ function rateDelimiter(sample: string, delimiter: string, scoreHeader: HeaderSco
 function chooseDelimiter(text: string, scoreHeader: HeaderScorer): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const [best] = DELIMITERS.map((delimiter) => rateDelimiter(sample, delimiter, scoreHeader)).sort(
-    (left, right) => right.headerScore - left.headerScore || right.equalWidthRowCount - left.equalWidthRowCount,
+    (left, right) =>
+      right.headerScore - left.headerScore || right.equalWidthRowCount - left.equalWidthRowCount,
   );
   return best?.delimiter ?? ',';
 }

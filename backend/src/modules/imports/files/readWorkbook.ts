@@ -49,10 +49,14 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
         return { name: sheet, rows };
       })
       .filter(({ rows }) => rows.length > 0);
-    if (sheets.length === 0) throw new ImportFileError('import_file_empty', 'workbook has no cell with content');
+    if (sheets.length === 0)
+      throw new ImportFileError('import_file_empty', 'workbook has no cell with content');
     return sheets;
   } catch (error) {
     if (error instanceof ImportFileError) throw error;
-    throw new ImportFileError('import_workbook_invalid', 'file is not a readable XLSX workbook; save it as .xlsx');
+    throw new ImportFileError(
+      'import_workbook_invalid',
+      'file is not a readable XLSX workbook; save it as .xlsx',
+    );
   }
 }

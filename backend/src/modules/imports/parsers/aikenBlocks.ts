@@ -81,7 +81,9 @@ class AikenBlockReader {
   }
 
   private isExplanationContinuation(line: TextLine): boolean {
-    return this.pendingLines.length === 0 && !line.followsEmptyLine && !QUESTION_NUMBER_PATTERN.test(line.text);
+    return (
+      this.pendingLines.length === 0 && !line.followsEmptyLine && !QUESTION_NUMBER_PATTERN.test(line.text)
+    );
   }
 
   private readOption(line: TextLine, option: AikenOption): void {

@@ -33,7 +33,9 @@ export function splitGiftBlocks(text: string): GiftBlock[] {
       continue;
     }
     const isCategory = CATEGORY_PATTERN.test(line);
-    const continuesAnswers = isInsideAnswers ? /^[=~#}]/.test(line) : !hasAnswers && /^\{\s*(?:[=~]|$)/.test(line);
+    const continuesAnswers = isInsideAnswers
+      ? /^[=~#}]/.test(line)
+      : !hasAnswers && /^\{\s*(?:[=~]|$)/.test(line);
     const startsNextQuestion = hasAnswers && !isInsideAnswers && line.startsWith('::');
     const block = blocks.at(-1);
     if (!block || isCategory || startsNextQuestion || (isAtBoundary && !continuesAnswers)) {

@@ -35,7 +35,10 @@ export function convertAcceptedAnswers(answers: WeightedAnswer[], { warnings }: 
   }
   const acceptedAnswers = answers.filter(hasFullCredit).flatMap(({ text }) => {
     if (/(?<!\\)\*/.test(text)) warnings.push(createNotice('wildcard', text));
-    const literalText = text.replace(/^\*|(?<!\\)\*$/g, '').replaceAll('\\*', '*').trim();
+    const literalText = text
+      .replace(/^\*|(?<!\\)\*$/g, '')
+      .replaceAll('\\*', '*')
+      .trim();
     return literalText === '' ? [] : [literalText];
   });
   if (acceptedAnswers.length === 0) throw new SkippedQuestionError('missingKey');

@@ -14,7 +14,8 @@ const TEXT_FORMATS = new Map<string, TextFormat>([
 ]);
 
 const XML_ENTITIES: Record<string, string> = { lt: '<', gt: '>', amp: '&', quot: '"', apos: "'" };
-const ENTITY_OR_CDATA_PATTERN = /<!\[CDATA\[([^]*?)\]\]>|&(?:(lt|gt|amp|quot|apos)|#(\d{1,7}|x[0-9a-fA-F]{1,6}));/g;
+const ENTITY_OR_CDATA_PATTERN =
+  /<!\[CDATA\[([^]*?)\]\]>|&(?:(lt|gt|amp|quot|apos)|#(\d{1,7}|x[0-9a-fA-F]{1,6}));/g;
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -99,7 +100,8 @@ export function readQuestionElements(text: string): { line: number; element: Xml
   let line = 1;
   let offset = 0;
   return listChildren(quiz, 'question').map((element) => {
-    const startIndex = (element as Record<symbol, { startIndex?: number } | undefined>)[metadataKey]?.startIndex ?? 0;
+    const startIndex =
+      (element as Record<symbol, { startIndex?: number } | undefined>)[metadataKey]?.startIndex ?? 0;
     for (; offset < startIndex; offset++) if (xml[offset] === '\n') line++;
     return { line, element };
   });

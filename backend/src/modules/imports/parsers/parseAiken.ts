@@ -40,7 +40,9 @@ function convertBlock(block: AikenBlock, context: ConversionContext): QuestionFi
   const explanation = convert(block.explanation);
   if (options.length === 0 && key) return { ...convertWithoutOptions(stem, key), explanation };
 
-  const misplacedOption = options.find(({ letter }, index) => letter.toUpperCase() !== getOptionLetter(index));
+  const misplacedOption = options.find(
+    ({ letter }, index) => letter.toUpperCase() !== getOptionLetter(index),
+  );
   if (misplacedOption) throw new SkippedQuestionError('optionsOutOfOrder', misplacedOption.letter);
   const optionTexts = options.map(({ text }) => convert(text));
   return { ...createChoiceBody(stem, optionTexts, findCorrectIndexes(block)), explanation };

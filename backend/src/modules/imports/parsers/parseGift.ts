@@ -13,7 +13,13 @@ import { BLANK_MARKER } from '../text/blanks.js';
 import { convertPlainText } from '../text/convertPlainText.js';
 import { convertText, stripTags } from '../text/convertText.js';
 import { detachDataImages, NO_ATTACHED_FILES, type AttachedFiles } from '../text/images.js';
-import { CATEGORY_PATTERN, removeGiftTitle, splitGiftBlocks, splitGiftParts, type GiftParts } from './giftBlocks.js';
+import {
+  CATEGORY_PATTERN,
+  removeGiftTitle,
+  splitGiftBlocks,
+  splitGiftParts,
+  type GiftParts,
+} from './giftBlocks.js';
 import {
   composeExplanation,
   convertAcceptedAnswers,
@@ -50,7 +56,9 @@ function formatStrictSource({ format, before, answers, after }: GiftParts): stri
     word.toUpperCase(),
   );
   const strictFeedback = feedback === '' ? '' : `####${escapeCharacters(feedback, ':=~#')}`;
-  return protectLatexCommands(`${format}${escapeCharacters(stem, ':=~#')} {${strictChoices} ${strictFeedback}}`);
+  return protectLatexCommands(
+    `${format}${escapeCharacters(stem, ':=~#')} {${strictChoices} ${strictFeedback}}`,
+  );
 }
 
 function parseStrictSource(source: string): GIFTQuestion {
@@ -63,10 +71,17 @@ function parseStrictSource(source: string): GIFTQuestion {
   throw new SkippedQuestionError('syntaxError');
 }
 
-function convertQuestion(parsed: GIFTQuestion, files: AttachedFiles, context: ConversionContext): QuestionFields {
+function convertQuestion(
+  parsed: GIFTQuestion,
+  files: AttachedFiles,
+  context: ConversionContext,
+): QuestionFields {
   const convert = (source: GiftText | null): string =>
     source
-      ? convertText({ text: source.text, format: source.format === 'moodle' ? 'auto' : source.format, files }, context)
+      ? convertText(
+          { text: source.text, format: source.format === 'moodle' ? 'auto' : source.format, files },
+          context,
+        )
       : '';
   const toAnswer = (choice: TextChoice, text: string): WeightedAnswer => ({
     text,
@@ -97,7 +112,10 @@ function convertQuestion(parsed: GIFTQuestion, files: AttachedFiles, context: Co
         answer.text === '*' ? answer : { ...answer, text: convertPlainText(answer.text) },
       );
       const explanation = composeExplanation([convert(parsed.globalFeedback)], labelledAnswers);
-      return { ...createShortAnswerBody(convert(parsed.stem), convertAcceptedAnswers(answers, context)), explanation };
+      return {
+        ...createShortAnswerBody(convert(parsed.stem), convertAcceptedAnswers(answers, context)),
+        explanation,
+      };
     }
     default:
       throw new SkippedQuestionError('unsupportedType', parsed.type.toLowerCase());
@@ -105,7 +123,10 @@ function convertQuestion(parsed: GIFTQuestion, files: AttachedFiles, context: Co
 }
 
 function parseBlock(blockText: string, context: ConversionContext): QuestionFields {
-  const unescapedDataUris = blockText.replace(/data\\(:image\/[\w.+-]+;base64,[A-Za-z0-9+/]+)(?:\\=)*/g, 'data$1');
+  const unescapedDataUris = blockText.replace(
+    /data\\(:image\/[\w.+-]+;base64,[A-Za-z0-9+/]+)(?:\\=)*/g,
+    'data$1',
+  );
   const { markup, files } = detachDataImages(unescapedDataUris, NO_ATTACHED_FILES);
   if (markup.length > MAX_MARKUP_LENGTH) throw new SkippedQuestionError('tooLong');
   const parts = splitGiftParts(markup);
@@ -123,6 +144,8 @@ export function parseGift(text: string, images: EmbeddedImages): ParsedEntry[] {
       return [];
     }
     const excerpt = stripTags(removeGiftTitle(blockText)).replace(/^\[\w+\]|\\n|\\(?=[:=~#{}])/g, '');
-    return [createEntry({ line, excerpt }, images, (context) => ({ ...parseBlock(blockText, context), topicName }))];
+    return [
+      createEntry({ line, excerpt }, images, (context) => ({ ...parseBlock(blockText, context), topicName })),
+    ];
   });
 }

@@ -30,7 +30,12 @@ import {
   type XmlElement,
 } from './moodleXmlDocument.js';
 
-type QuestionSource = { element: XmlElement; stem: SourceText; format: TextFormat; context: ConversionContext };
+type QuestionSource = {
+  element: XmlElement;
+  stem: SourceText;
+  format: TextFormat;
+  context: ConversionContext;
+};
 type ConvertedQuestion = QuestionFields & { answers?: WeightedAnswer[] };
 
 const TRUE_FALSE_LABELS = new Map([
@@ -69,7 +74,8 @@ function convertMultipleChoice(source: QuestionSource): ConvertedQuestion {
   const { element, format, context } = source;
   const answers = readAnswers(source, (answer) => convertText(getSourceText(answer, format), context));
   const isSingle =
-    getAttribute(element, 'type') === 'multichoice' && !/^(?:false|0)$/i.test(getChildText(element, 'single'));
+    getAttribute(element, 'type') === 'multichoice' &&
+    !/^(?:false|0)$/i.test(getChildText(element, 'single'));
   return { ...convertWeightedChoices(convertStem(source), answers, isSingle, context), answers };
 }
 
@@ -84,12 +90,19 @@ function convertTrueFalse(source: QuestionSource): ConvertedQuestion {
 
 function convertShortAnswer(source: QuestionSource): ConvertedQuestion {
   const answers = readAnswers(source, getText);
-  if (getChildText(source.element, 'usecase') === '1') source.context.warnings.push(createNotice('caseSensitive'));
-  return { ...createShortAnswerBody(convertStem(source), convertAcceptedAnswers(answers, source.context)), answers };
+  if (getChildText(source.element, 'usecase') === '1')
+    source.context.warnings.push(createNotice('caseSensitive'));
+  return {
+    ...createShortAnswerBody(convertStem(source), convertAcceptedAnswers(answers, source.context)),
+    answers,
+  };
 }
 
 /** In Moodle, `[[n]]` names the correct choice; here it numbers the blank. */
-function convertMissingWords(source: QuestionSource, choiceName: 'dragbox' | 'selectoption'): ConvertedQuestion {
+function convertMissingWords(
+  source: QuestionSource,
+  choiceName: 'dragbox' | 'selectoption',
+): ConvertedQuestion {
   const choices = listChildren(source.element, choiceName);
   const allOptions = convertChildren(source, choiceName);
   const keptIndexes = allOptions.flatMap((option, index) => (option === '' ? [] : [index]));
@@ -115,7 +128,12 @@ function convertMissingWords(source: QuestionSource, choiceName: 'dragbox' | 'se
 
 function convertExportedCloze(source: QuestionSource): ConvertedQuestion {
   const { text, acceptedAnswers } = extractClozeGaps(source.stem.text);
-  return { type: 'fill', stem: numberBlankMarkers(convertStem(source, text)), options: [], correct: acceptedAnswers };
+  return {
+    type: 'fill',
+    stem: numberBlankMarkers(convertStem(source, text)),
+    options: [],
+    correct: acceptedAnswers,
+  };
 }
 
 function convertByType(source: QuestionSource): ConvertedQuestion {
@@ -169,6 +187,11 @@ export function parseMoodleXml(text: string, images: EmbeddedImages): ParsedEntr
       return [];
     }
     const excerpt = stripTags(getChildText(element, 'questiontext')).trim() || getChildText(element, 'name');
-    return [createEntry({ line, excerpt }, images, (context) => ({ ...convertQuestion(element, context), topicName }))];
+    return [
+      createEntry({ line, excerpt }, images, (context) => ({
+        ...convertQuestion(element, context),
+        topicName,
+      })),
+    ];
   });
 }

@@ -48,7 +48,8 @@ function removeLabelWords(key: string): string {
 function readLetters(key: string, options: string[]): number[] | null {
   const toIndex = (letter: string): number => letter.charCodeAt(0) - 'a'.charCodeAt(0);
   const [, labelLetter, labelledText] = LETTER_WITH_TEXT_PATTERN.exec(foldText(key)) ?? [];
-  if (labelLetter && labelledText === foldText(options[toIndex(labelLetter)] ?? '')) return [toIndex(labelLetter)];
+  if (labelLetter && labelledText === foldText(options[toIndex(labelLetter)] ?? ''))
+    return [toIndex(labelLetter)];
 
   // In "A-C" the hyphen could mean a range or a list, so it is not a separator.
   const letters = removeLabelWords(key).replace(/[\s,;.、/|&+()[\]"']/g, '');
@@ -68,7 +69,9 @@ function readNumbers(key: string, firstNumber: number): number[] | null {
 function readIndexes(key: string, options: string[], notation: KeyNotation): number[] | null {
   if (notation === 'text') return readTexts(key, options);
   if (key.length > MAX_LIST_KEY_LENGTH) return null;
-  return notation === 'letter' ? readLetters(key, options) : readNumbers(key, notation === 'oneBased' ? 1 : 0);
+  return notation === 'letter'
+    ? readLetters(key, options)
+    : readNumbers(key, notation === 'oneBased' ? 1 : 0);
 }
 
 /**

@@ -27,7 +27,8 @@ const TYPE_PATTERNS: [RowType, RegExp][] = [
   ['fill', /^(?:fill.*|fib|sa|short ?answer|填空题?)$/],
   ['dragdrop', /^drag ?(?:and )?drop$/],
 ];
-const UNSUPPORTED_TYPE_PATTERN = /^(?:essay|open ended|long answer|match(?:ing)?|order(?:ing)?|poll|简答题?)$/;
+const UNSUPPORTED_TYPE_PATTERN =
+  /^(?:essay|open ended|long answer|match(?:ing)?|order(?:ing)?|poll|简答题?)$/;
 
 const TEXT_FORMATS = new Map<string, TextFormat>([
   ['markdown', 'native'],
@@ -72,13 +73,19 @@ function resolveRowKey({ key, optionCells, mapping }: RowSource, allowRepeats: b
     (isNotation ? resolveKey(key, optionCells, notation, allowRepeats) : null) ??
     (isLabel ? null : resolveKey(key, optionCells, 'text', allowRepeats));
   if (!columnIndexes) throw new SkippedQuestionError('unknownKey', key);
-  return columnIndexes.map((columnIndex) => optionCells.slice(0, columnIndex).filter((cell) => cell !== '').length);
+  return columnIndexes.map(
+    (columnIndex) => optionCells.slice(0, columnIndex).filter((cell) => cell !== '').length,
+  );
 }
 
 /** Orders by a hash, so that the key's position is unpredictable and the same row always gives the same order. */
 function shuffleAroundKey(stem: string, options: string[], isMulti: boolean): QuestionBody {
   const shuffled = options
-    .map((text, index) => ({ text, index, rank: createHash('sha1').update(`${stem}\n${text}`).digest('hex') }))
+    .map((text, index) => ({
+      text,
+      index,
+      rank: createHash('sha1').update(`${stem}\n${text}`).digest('hex'),
+    }))
     .sort((left, right) => left.rank.localeCompare(right.rank));
   const texts = shuffled.map(({ text }) => text);
   return createChoiceBody(stem, texts, [shuffled.findIndex(({ index }) => index === 0)], isMulti);
@@ -91,10 +98,17 @@ function convertChoice(source: RowSource, type: RowType): QuestionBody {
   const options = cells.filter((cell) => cell !== '').map((cell) => convertCell(cell, source));
   if (options.length < 2) throw new SkippedQuestionError('tooFewOptions');
   if (keyConvention !== 'firstOption' && keyConvention !== 'extraOption') {
-    return createChoiceBody(stem, options, resolveRowKey(source, false), type === 'choice' ? undefined : type === 'multi');
+    return createChoiceBody(
+      stem,
+      options,
+      resolveRowKey(source, false),
+      type === 'choice' ? undefined : type === 'multi',
+    );
   }
   if (cells[0] === '') throw new SkippedQuestionError('missingKey');
-  const positionalOption = options.find((option) => /\b(?:of the above|both [a-d] and [a-d])\b/i.test(option));
+  const positionalOption = options.find((option) =>
+    /\b(?:of the above|both [a-d] and [a-d])\b/i.test(option),
+  );
   if (positionalOption) source.context.warnings.push(createNotice('reorderedOptions', positionalOption));
   return shuffleAroundKey(stem, options, type === 'multi');
 }
@@ -102,7 +116,8 @@ function convertChoice(source: RowSource, type: RowType): QuestionBody {
 /** Returns the stem with numbered blanks, and for each blank in order the index of its answer. */
 function convertStemWithBlanks(source: RowSource, answerCount: number): { stem: string; order: number[] } {
   const positions = Array.from({ length: answerCount }, (_, index) => index);
-  if (source.format === 'native' && source.stem.includes('[[1]]')) return { stem: source.stem, order: positions };
+  if (source.format === 'native' && source.stem.includes('[[1]]'))
+    return { stem: source.stem, order: positions };
   const numberedBlanks = source.stem.match(/\[\[\d{1,2}\]\]/g);
   const markedStem = source.stem.replace(numberedBlanks ? /\[\[\d{1,2}\]\]/g : BLANK_PATTERN, BLANK_MARKER);
   const order = numberedBlanks?.map((blank) => Number(blank.slice(2, -2)) - 1) ?? positions;
@@ -116,7 +131,8 @@ function convertStemWithBlanks(source: RowSource, answerCount: number): { stem: 
 function convertFill(source: RowSource): QuestionBody {
   const { key, blankCells, optionCells } = source;
   const filledOptions = optionCells.filter((cell) => cell !== '');
-  if (key !== '' && blankCells.length === 0 && filledOptions.length > 0) return convertChoice(source, 'choice');
+  if (key !== '' && blankCells.length === 0 && filledOptions.length > 0)
+    return convertChoice(source, 'choice');
   const answers = (blankCells.length > 0 ? blankCells : [key]).map(parseAcceptedAnswers);
   if (answers[0]?.length === 0) throw new SkippedQuestionError('missingKey');
   const { stem, order } = convertStemWithBlanks(source, answers.length);
@@ -135,11 +151,16 @@ function convertBody(source: RowSource, type: RowType): QuestionBody {
   if (type === 'dragdrop') return convertDragDrop(source);
   if (type !== 'trueFalse') return convertChoice(source, type);
   const isTrue = parseTrueFalse(source.key);
-  if (isTrue === null) throw new SkippedQuestionError(source.key === '' ? 'missingKey' : 'unknownKey', source.key);
+  if (isTrue === null)
+    throw new SkippedQuestionError(source.key === '' ? 'missingKey' : 'unknownKey', source.key);
   return createTrueFalseBody(convertCell(source.stem, source), isTrue);
 }
 
-export function convertRow(row: SheetRow, mapping: ColumnMapping, context: ConversionContext): QuestionFields {
+export function convertRow(
+  row: SheetRow,
+  mapping: ColumnMapping,
+  context: ConversionContext,
+): QuestionFields {
   const readCell = (role: ColumnRole): string => getCell(row, mapping.columnRoles, role);
   const readFilledCells = (role: ColumnRole): string[] =>
     listCells(row, mapping.columnRoles, role).filter((cell) => cell !== '');
@@ -160,7 +181,8 @@ export function convertRow(row: SheetRow, mapping: ColumnMapping, context: Conve
   return {
     ...body,
     stem: [body.stem, ...imageNotes].join('\n\n'),
-    allowChipReuse: repeatsChips || (body.type === 'dragdrop' && /^(?:yes|true|1)$/i.test(readCell('chipReuse'))),
+    allowChipReuse:
+      repeatsChips || (body.type === 'dragdrop' && /^(?:yes|true|1)$/i.test(readCell('chipReuse'))),
     explanation: convertCell(readCell('explanation'), source),
     flashCard: convertCell(readCell('flashCard'), source) || null,
     topicName: readCell('topic') || null,

@@ -1,8 +1,10 @@
 import { normalizeHeader } from '../files/sheet.js';
 import type { ColumnRole } from './columnMapping.js';
 
-const OPTION = 'options?|opt|choices?|alternatives?|alternativa|opcion|opcao|opzione|choix|proposition|pilihan|选项|вариант|विकल्प';
-const ANSWER = 'answers?|ans|response|reponses?|respuestas?|resposta|risposta|antwort|jawaban|答案|ответ|उत्तर';
+const OPTION =
+  'options?|opt|choices?|alternatives?|alternativa|opcion|opcao|opzione|choix|proposition|pilihan|选项|вариант|विकल्प';
+const ANSWER =
+  'answers?|ans|response|reponses?|respuestas?|resposta|risposta|antwort|jawaban|答案|ответ|उत्तर';
 const CORRECT = 'correct[aeo]?s?|right|correta|corretta|richtige?|bonnes?|正确|правильныи|सही';
 const WRONG = '(?:incorrect|wrong|false)(?: (?:answer|option|choice))?|distractor|distracter';
 const LABEL = '(\\d{1,2}|[a-z])';
@@ -41,9 +43,19 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
     ),
   ],
   ['flashCard', matchWhole('flash ?card|hint')],
-  ['topic', matchWhole('topic|category|subject|chapter|unit|section|tema|theme|thema|categori[ae]|bloque|知识点|章节')],
+  [
+    'topic',
+    matchWhole(
+      'topic|category|subject|chapter|unit|section|tema|theme|thema|categori[ae]|bloque|知识点|章节',
+    ),
+  ],
   ['marks', matchWhole('marks?|points?|score|default ?(?:mark|grade)|puntos|pontos|punkte|分值|分数')],
-  ['image', matchWhole('(?:question )?(?:image[mn]?|img|figur[ae]|picture|bild|图片(?:名称)?)(?: (?:url|link|file|\\d+))?')],
+  [
+    'image',
+    matchWhole(
+      '(?:question )?(?:image[mn]?|img|figur[ae]|picture|bild|图片(?:名称)?)(?: (?:url|link|file|\\d+))?',
+    ),
+  ],
   ['chipReuse', matchWhole('reuse chips')],
   ['textFormat', matchWhole('text format')],
 ];
@@ -93,7 +105,9 @@ export function hasDistractorHeaders(headers: string[]): boolean {
 
 /** Kahoot's template numbers its answers from 1. */
 export function isKahootHeader(headers: string[]): boolean {
-  return ['answer 1', 'time limit', 'correct answer'].every((name) => headers.map(normalizeHeader).includes(name));
+  return ['answer 1', 'time limit', 'correct answer'].every((name) =>
+    headers.map(normalizeHeader).includes(name),
+  );
 }
 
 /** Returns a role for each header. Several columns may be proposed as the key. */
@@ -111,7 +125,9 @@ export function recognizeHeaders(headers: string[]): ColumnRole[] {
 /** A question row can hold "A" or "2" too, so a header needs a named stem, a named key or named options. */
 export function scoreQuestionHeader(cells: string[]): number {
   const roles = recognizeHeaders(cells);
-  const namedCount = roles.filter((role, index) => role !== 'ignore' && (cells[index]?.length ?? 0) > 1).length;
+  const namedCount = roles.filter(
+    (role, index) => role !== 'ignore' && (cells[index]?.length ?? 0) > 1,
+  ).length;
   const knownCount = roles.filter((role) => role !== 'ignore').length;
   const hasLetterHeaders = cells.join().toUpperCase().includes('A,B,C');
   const isHeader = cells.length > 1 && (roles.includes('stem') || namedCount > 1 || hasLetterHeaders);

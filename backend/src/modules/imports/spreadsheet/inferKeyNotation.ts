@@ -23,7 +23,8 @@ function countExclusiveFits(reading: KeyReading, other: KeyReading): number {
 
 function isPlausibleRival(rival: KeyReading, best: KeyReading): boolean {
   const evidenceForBest = countExclusiveFits(best, rival);
-  const isRefuted = evidenceForBest > 0 && evidenceForBest >= MIN_EVIDENCE_RATIO * countExclusiveFits(rival, best);
+  const isRefuted =
+    evidenceForBest > 0 && evidenceForBest >= MIN_EVIDENCE_RATIO * countExclusiveFits(rival, best);
   return !isRefuted && haveConflictingKeys(rival, best);
 }
 

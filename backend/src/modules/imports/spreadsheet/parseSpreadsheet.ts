@@ -25,7 +25,11 @@ export type SpreadsheetLayout = {
 };
 
 /** One row's correct options under each convention that fits it. */
-type KeyExample = { stem: string; key: string; readings: { keyConvention: KeyConvention; answers: string[] }[] };
+type KeyExample = {
+  stem: string;
+  key: string;
+  readings: { keyConvention: KeyConvention; answers: string[] }[];
+};
 
 const SAMPLE_COUNT = 3;
 const CONTENT_ROLES: ColumnRole[] = ['stem', 'option', 'key', 'blankAnswer'];
@@ -53,7 +57,11 @@ function findKeyExample(rows: SheetRow[], roles: ColumnRole[]): KeyExample | nul
   return examples.sort((left, right) => right.readings.length - left.readings.length)[0] ?? null;
 }
 
-function describeColumns(headers: string[], rows: SheetRow[], roles: ColumnRole[]): SpreadsheetLayout['columns'] {
+function describeColumns(
+  headers: string[],
+  rows: SheetRow[],
+  roles: ColumnRole[],
+): SpreadsheetLayout['columns'] {
   return roles.map((_role, index) => ({
     header: truncateText(headers[index] ?? ''),
     samples: rows
@@ -74,7 +82,9 @@ export function parseSpreadsheet(
   const headers = getHeaderCells(sheet, mapping.headerRowNumber);
   const dataRows = listDataRows(sheet, mapping.headerRowNumber);
   // Templates come with rows that hold only a serial number or a default.
-  const rows = dataRows.filter(({ cells }) => roles.some((role, index) => CONTENT_ROLES.includes(role) && cells[index]));
+  const rows = dataRows.filter(({ cells }) =>
+    roles.some((role, index) => CONTENT_ROLES.includes(role) && cells[index]),
+  );
   const layout = {
     mapping,
     problem,

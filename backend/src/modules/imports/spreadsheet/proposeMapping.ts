@@ -95,14 +95,22 @@ function proposeKey(headers: string[], rows: SheetRow[], roles: ColumnRole[]): K
 
   const keyColumns = roles.flatMap((role, index) => {
     if (role !== 'key') return [];
-    const readings = inferKeyNotations(choiceRows.map(({ cells, options }) => ({ key: cells[index] ?? '', options })));
+    const readings = inferKeyNotations(
+      choiceRows.map(({ cells, options }) => ({ key: cells[index] ?? '', options })),
+    );
     const [reading] = readings;
-    return reading && readings.length === 1 && reading.fitCount >= choiceRows.length / 2 ? [{ index, reading }] : [];
+    return reading && readings.length === 1 && reading.fitCount >= choiceRows.length / 2
+      ? [{ index, reading }]
+      : [];
   });
   const [best, ...others] = keyColumns.sort((left, right) => right.reading.fitCount - left.reading.fitCount);
   if (!best) return { keyIndex, keyConvention: null, problem: 'ambiguousKey' };
   const hasConflict = others.some(({ reading }) => haveConflictingKeys(reading, best.reading));
-  return { keyIndex: best.index, keyConvention: best.reading.notation, problem: hasConflict ? 'conflictingKeys' : null };
+  return {
+    keyIndex: best.index,
+    keyConvention: best.reading.notation,
+    problem: hasConflict ? 'conflictingKeys' : null,
+  };
 }
 
 /** Completes the author's `choices` from the file. What the author chose is never questioned. */
@@ -113,7 +121,8 @@ export function proposeMapping(sheets: Sheet[], choices: MappingChoices = {}): M
     const message = `columnMapping.sheetIndex is ${sheetIndex}, but the file has ${sheets.length} sheets`;
     throw new ImportFileError('import_mapping_invalid', message);
   }
-  const headerRowNumber = choices.headerRowNumber ?? findBestHeaderRow(sourceSheet.rows, scoreQuestionHeader).row?.number ?? 0;
+  const headerRowNumber =
+    choices.headerRowNumber ?? findBestHeaderRow(sourceSheet.rows, scoreQuestionHeader).row?.number ?? 0;
   const sheet = sortOptionColumns(sourceSheet, headerRowNumber);
   const headers = getHeaderCells(sheet, headerRowNumber);
   const rows = listDataRows(sheet, headerRowNumber);
@@ -124,7 +133,9 @@ export function proposeMapping(sheets: Sheet[], choices: MappingChoices = {}): M
   const key = choices.keyConvention
     ? { keyIndex: roles.indexOf('key'), keyConvention: choices.keyConvention, problem: null }
     : proposeKey(headers, rows, roles);
-  const columnRoles = roles.map((role, index) => (role === 'key' && index !== key.keyIndex ? 'ignore' : role));
+  const columnRoles = roles.map((role, index) =>
+    role === 'key' && index !== key.keyIndex ? 'ignore' : role,
+  );
   return {
     sheet,
     mapping: { sheetIndex, headerRowNumber, columnRoles, keyConvention: isGuess ? null : key.keyConvention },

@@ -14,7 +14,8 @@ type HtmlElement = {
 };
 
 const SIMPLE_PARAGRAPH_PATTERN = /^(?:<p>([^<&]*)<\/p>|([^<&]*))$/;
-const NESTING_TAG_PATTERN = /<(\/?)(?!(?:br|img|hr|p|li|td|th|tr|col|input|meta|source|option|d[dt])\b)[a-z]/gi;
+const NESTING_TAG_PATTERN =
+  /<(\/?)(?!(?:br|img|hr|p|li|td|th|tr|col|input|meta|source|option|d[dt])\b)[a-z]/gi;
 const FORMULA_PATTERN = /\\\((?:\\[^()]|[^\\])+\\\)|\\\[(?:\\[^[\]]|[^\\])+\\\]|\$\$[^$]+\$\$/g;
 const FORMULA_LAYOUT_TAG_PATTERN = /<\/?(?:br|span|p|div)\b[^<>]*>/gi;
 const MEDIA_TAG_NAMES = ['AUDIO', 'VIDEO', 'IFRAME', 'OBJECT', 'EMBED', 'SVG', 'MATH'];
@@ -31,7 +32,9 @@ function assertNestingDepth(html: string): void {
 function formatTable(content: string): string {
   const lines = content.split('\n').filter((line) => line.trim() !== '');
   const caption = lines.filter((line) => !line.includes(CELL_END));
-  const rows = lines.filter((line) => line.includes(CELL_END)).map((line) => line.split(CELL_END).slice(0, -1));
+  const rows = lines
+    .filter((line) => line.includes(CELL_END))
+    .map((line) => line.split(CELL_END).slice(0, -1));
   const columnCount = rows.reduce((maximum, cells) => Math.max(maximum, cells.length), 0);
   const [header = [], ...body] = rows;
   const paddedHeader = Array.from({ length: columnCount }, (_, index) => header[index] ?? '');
@@ -57,7 +60,9 @@ function createConverter(files: AttachedFiles, context: ConversionContext): Turn
 
   function reportMedia(element: HtmlElement): string {
     const source = (element.querySelector('source') ?? element).getAttribute('src');
-    context.warnings.push(createNotice('missingMedia', getFileName(source ?? element.nodeName.toLowerCase())));
+    context.warnings.push(
+      createNotice('missingMedia', getFileName(source ?? element.nodeName.toLowerCase())),
+    );
     return '';
   }
 
@@ -85,7 +90,9 @@ function createConverter(files: AttachedFiles, context: ConversionContext): Turn
     if (address.startsWith(MOODLE_FILE_PREFIX)) {
       context.warnings.push(createNotice('missingMedia', getFileName(address)));
     }
-    return /^https?:\/\/[^\s()]+$/.test(address) && content.trim() !== '' ? `[${content}](${address})` : content;
+    return /^https?:\/\/[^\s()]+$/.test(address) && content.trim() !== ''
+      ? `[${content}](${address})`
+      : content;
   });
   return converter;
 }
@@ -93,7 +100,8 @@ function createConverter(files: AttachedFiles, context: ConversionContext): Turn
 export function convertHtml(html: string, files: AttachedFiles, context: ConversionContext): string {
   // Most texts of a bank have no markup, and building a DOM for each would dominate the import's time.
   const simpleMatch = SIMPLE_PARAGRAPH_PATTERN.exec(html.trim());
-  if (simpleMatch) return convertPlainText((simpleMatch[1] ?? simpleMatch[2] ?? '').replace(/\s+/g, ' ').trim());
+  if (simpleMatch)
+    return convertPlainText((simpleMatch[1] ?? simpleMatch[2] ?? '').replace(/\s+/g, ' ').trim());
 
   assertNestingDepth(html);
   // Editors put line breaks inside formulas, which would split a formula across text nodes.

@@ -17,7 +17,11 @@ function hashContent(content: Uint8Array | string): string {
 }
 
 export function getFileName(source: string): string {
-  const name = source.replace(/[?#].*/s, '').split('/').at(-1) ?? '';
+  const name =
+    source
+      .replace(/[?#].*/s, '')
+      .split('/')
+      .at(-1) ?? '';
   try {
     return decodeURIComponent(name).replaceAll('\0', '');
   } catch {
@@ -29,7 +33,11 @@ export function getFileName(source: string): string {
  * Returns the text that stands in for an image. It holds a hash of `identity`, because the name itself
  * ("battery.png") can give the answer away, and questions that differ only by image must stay distinct.
  */
-export function reportMissingImage(source: string, { warnings }: Pick<ConversionContext, 'warnings'>, identity = source): string {
+export function reportMissingImage(
+  source: string,
+  { warnings }: Pick<ConversionContext, 'warnings'>,
+  identity = source,
+): string {
   warnings.push(createNotice('missingImage', source.replace(MOODLE_FILE_PREFIX, '')));
   return `(Missing image ${hashContent(identity).slice(0, 6)})`;
 }
@@ -51,7 +59,10 @@ export function convertImage(
 }
 
 /** Moves `data:` images out of `markup` into attached files, so that they do not count as its length. */
-export function detachDataImages(markup: string, files: AttachedFiles): { markup: string; files: AttachedFiles } {
+export function detachDataImages(
+  markup: string,
+  files: AttachedFiles,
+): { markup: string; files: AttachedFiles } {
   if (!markup.includes('data:image/')) return { markup, files };
   const allFiles = new Map(files);
   const shortMarkup = markup.replace(DATA_URI_PATTERN, (_uri, base64: string) => {
