@@ -30,6 +30,7 @@ function createMemoryFileCache(): FileCache {
     getUri: jest.fn(async (path) => (contents.has(path) ? FILE_URI_PREFIX + path : null)),
     getSize: jest.fn(async () => 1000),
     readBase64: jest.fn(async (uri) => btoa(uri)),
+    removeTemporaryFile: jest.fn(async () => undefined),
     remove: jest.fn(async (path) => {
       const directoryPrefix = path.replace(/\/?$/, '/');
       for (const storedPath of contents.keys()) {

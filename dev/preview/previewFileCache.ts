@@ -46,6 +46,7 @@ export const previewFileCache: FileCache = {
     const bytes = new Uint8Array(await (await fetchBlob(uri)).arrayBuffer());
     return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
   },
+  removeTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   async remove(path) {
     const directoryPrefix = path.replace(/\/?$/, '/');
     await runRequest((store) => store.delete(path));

@@ -43,4 +43,8 @@ export const nativeFileCache: FileCache = {
     const entry = isDirectory ? new Directory(uri) : new File(uri);
     entry.delete();
   },
+  async removeTemporaryFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
 };

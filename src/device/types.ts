@@ -41,6 +41,8 @@ export type FileCache = {
   readBase64: (uri: string) => Promise<string>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   remove: (path: string) => Promise<void>;
+  /** Deletes a file that the camera, a picker or the image manipulator produced. */
+  removeTemporaryFile: (uri: string) => Promise<void>;
 };
 
 export type DeviceClock = {
