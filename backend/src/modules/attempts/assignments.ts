@@ -40,14 +40,14 @@ function selectAssignments(transaction: Transaction, condition: SQL | undefined)
 
 type AssignmentRow = Awaited<ReturnType<typeof selectAssignments>>[number];
 
-/** Reads through the owner pool, because a candidate's role sees no one else's attempts. */
-async function findExamsWithOpenAttempts(owner: Transaction, examIds: string[]): Promise<Set<string>> {
+/** A candidate's request passes the owner pool, because their role sees no one else's attempts. */
+export async function findExamsWithOpenAttempts(transaction: Transaction, examIds: string[]): Promise<Set<string>> {
   if (examIds.length === 0) return new Set();
-  const openAttempts = owner
+  const openAttempts = transaction
     .select({ id: attempts.id })
     .from(attempts)
     .where(and(eq(attempts.examId, exams.id), isOpen));
-  const rows = await owner
+  const rows = await transaction
     .select({ id: exams.id })
     .from(exams)
     .where(and(isAnyOf(exams.id, examIds), exists(openAttempts)));

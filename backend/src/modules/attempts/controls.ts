@@ -6,7 +6,7 @@ import { examAssignments } from '../exams/tables.js';
 import { readAssignment } from './assignments.js';
 import { logEvents } from './events.js';
 import { isOpen, lockAttempt, lockAttempts } from './queries.js';
-import { getRelease } from './release.js';
+import { canSeeKey } from './release.js';
 import { attempts, examGrants } from './tables.js';
 import { endTimer, extendTimer } from './timer.js';
 import { transitionAttempt, transitionAttempts } from './transitions.js';
@@ -95,6 +95,6 @@ export async function grantExtraAttempt(
     return 1;
   });
   return {
-    wasKeyReleased: getRelease(exam, { ...usage, allowedAttemptCount: exam.maxAttempts }, now).isReleased,
+    wasKeyReleased: canSeeKey(exam, { ...usage, allowedAttemptCount: exam.maxAttempts }, now),
   };
 }

@@ -71,6 +71,12 @@ export function isLearnModeAvailable(exam: ReleaseSettings, usage: AttemptUsage,
   return (exam.learnModeAvailability ?? 'never') !== 'never' && getRelease(exam, usage, now).isReleased;
 }
 
+/** After release, the key is reachable through the review of an attempt or through learn mode. */
+export function canSeeKey(exam: ReleaseSettings, usage: AttemptUsage, now: Date): boolean {
+  const canReview = usage.usedAttemptCount > 0 && getRelease(exam, usage, now).isReleased;
+  return canReview || isLearnModeAvailable(exam, usage, now);
+}
+
 export type StartRefusal = 'exam_not_open' | 'exam_closed' | 'attempt_limit_reached';
 
 /** Returns why a new exam-mode attempt cannot start at `now`, or null when it can. */

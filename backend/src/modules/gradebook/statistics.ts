@@ -3,6 +3,10 @@
 /** A variance below this is rounding noise from subtracting decimal marks. */
 const MIN_VARIANCE = 1e-12;
 
+const HISTOGRAM_BIN_WIDTH = 10;
+
+export type HistogramBin = { fromPercent: number; toPercent: number; candidateCount: number };
+
 export type QuestionStatistics = {
   meanMarks: number | null;
   standardDeviation: number | null;
@@ -27,10 +31,26 @@ export function calculateMean(values: readonly number[]): number | null {
   return values.length === 0 ? null : sumValues(values) / values.length;
 }
 
-export function calculateMedian(values: readonly number[]): number | null {
-  const sorted = [...values].sort((first, second) => first - second);
+/** Returns the one or two values whose mean is the median. */
+export function listMiddleValues(values: readonly number[]): number[] {
+  const sorted = Float64Array.from(values).sort();
   const middleIndex = (sorted.length - 1) / 2;
-  return calculateMean(sorted.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
+  return [...sorted.subarray(Math.floor(middleIndex), Math.ceil(middleIndex) + 1)];
+}
+
+export function calculateMedian(values: readonly number[]): number | null {
+  return calculateMean(listMiddleValues(values));
+}
+
+/** A bin includes `fromPercent` and excludes `toPercent`, except that the last one includes 100. */
+export function buildHistogram(percents: readonly number[]): HistogramBin[] {
+  const binCount = 100 / HISTOGRAM_BIN_WIDTH;
+  const binIndexes = percents.map((percent) => Math.min(binCount - 1, Math.floor(percent / HISTOGRAM_BIN_WIDTH)));
+  return Array.from({ length: binCount }, (_, binIndex) => ({
+    fromPercent: binIndex * HISTOGRAM_BIN_WIDTH,
+    toPercent: (binIndex + 1) * HISTOGRAM_BIN_WIDTH,
+    candidateCount: binIndexes.filter((index) => index === binIndex).length,
+  }));
 }
 
 function calculateCovariance(first: readonly number[], second: readonly number[]): number | null {
@@ -49,7 +69,7 @@ function calculateVariance(values: readonly number[]): number | null {
   return variance !== null && variance < MIN_VARIANCE ? 0 : variance;
 }
 
-function calculateStandardDeviation(values: readonly number[]): number | null {
+export function calculateStandardDeviation(values: readonly number[]): number | null {
   const variance = calculateVariance(values);
   return variance === null ? null : Math.sqrt(variance);
 }
