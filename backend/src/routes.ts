@@ -1,6 +1,8 @@
 import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/accounts/routes.js';
+import { analysisRoutes } from './modules/analysis/routes.js';
 import { attemptRoutes } from './modules/attempts/routes.js';
+import { candidateExamRoutes } from './modules/candidateExams/routes.js';
 import { contentRoutes } from './modules/content/routes.js';
 import { examRoutes } from './modules/exams/routes.js';
 import { gradebookRoutes } from './modules/gradebook/routes.js';
@@ -26,6 +28,8 @@ export const allRoutes: Route[] = [
   ...attemptRoutes,
   ...resultRoutes,
   ...accountRoutes,
+  ...analysisRoutes,
+  ...candidateExamRoutes,
   ...contentRoutes,
   ...examRoutes,
   ...gradebookRoutes,

@@ -7,7 +7,10 @@ import { groupMembers } from '../groups/tables.js';
 import type { ExposedQuestion, ExposureRequest } from './schemas.js';
 
 /** Returns each question whose key some of the candidates can see, with the exam that shows it to the most. */
-export async function listExposedQuestions(context: MemberContext, request: ExposureRequest): Promise<ExposedQuestion[]> {
+export async function listExposedQuestions(
+  context: MemberContext,
+  request: ExposureRequest,
+): Promise<ExposedQuestion[]> {
   const { transaction } = context;
   const uses = await transaction
     .select({ questionId: examQuestions.questionId, examId: exams.id, examTitle: exams.title })
@@ -15,9 +18,19 @@ export async function listExposedQuestions(context: MemberContext, request: Expo
     .innerJoin(exams, eq(exams.id, examQuestions.examId))
     .where(and(isAnyOf(examQuestions.questionId, request.questionIds), ne(exams.id, request.examId)));
 
-  const groupMemberIds = transaction.select({ memberId: groupMembers.memberId }).from(groupMembers).where(isAnyOf(groupMembers.groupId, request.groupIds));
-  const isPickedCandidate = or(isAnyOf(examAssignments.memberId, request.candidateIds), inArray(examAssignments.memberId, groupMemberIds));
-  const countsByExamId = await countCandidatesWithKey(context, [...new Set(uses.map(({ examId }) => examId))], isPickedCandidate);
+  const groupMemberIds = transaction
+    .select({ memberId: groupMembers.memberId })
+    .from(groupMembers)
+    .where(isAnyOf(groupMembers.groupId, request.groupIds));
+  const isPickedCandidate = or(
+    isAnyOf(examAssignments.memberId, request.candidateIds),
+    inArray(examAssignments.memberId, groupMemberIds),
+  );
+  const countsByExamId = await countCandidatesWithKey(
+    context,
+    [...new Set(uses.map(({ examId }) => examId))],
+    isPickedCandidate,
+  );
 
   const exposedByQuestionId = new Map<string, ExposedQuestion>();
   for (const use of uses) {

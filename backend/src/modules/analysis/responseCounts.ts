@@ -30,7 +30,11 @@ export function createResponseCounts(question: PinnedQuestion): ResponseCounts {
   };
 }
 
-function listWrongBlanks({ question, authoredAnswer, score }: MarkedQuestion): Omit<WrongAnswer, 'candidateCount'>[] {
+function listWrongBlanks({
+  question,
+  authoredAnswer,
+  score,
+}: MarkedQuestion): Omit<WrongAnswer, 'candidateCount'>[] {
   return listAnswerEntries(authoredAnswer).flatMap((entry, blankIndex) => {
     const text = (typeof entry === 'number' ? question.options[entry] : entry)?.trim();
     return text && !score.blankResults?.[blankIndex] ? { blankIndex, text } : [];
@@ -53,14 +57,16 @@ export function countResponse(counts: ResponseCounts, marked: MarkedQuestion, is
   const chosenIndexes = listOptionIndexes(marked.authoredAnswer)
     .map((index) => matchOptionIndex(index, marked.question.options, counts.question.options))
     .filter((index) => index >= 0);
-  for (const index of new Set(chosenIndexes)) counts.chosenCounts[index] = (counts.chosenCounts[index] ?? 0) + 1;
+  for (const index of new Set(chosenIndexes))
+    counts.chosenCounts[index] = (counts.chosenCounts[index] ?? 0) + 1;
 
   if (outcome === 'unanswered') counts.unansweredCount += 1;
   if (outcome === 'unanswered' || outcome === 'correct') return;
 
   const wrongKeys = blankResults ? countWrongBlanks(counts, marked) : [chosenIndexes.sort().join()];
   if (!isInUpperHalf) return;
-  for (const key of wrongKeys) counts.upperHalfCountsByKey.set(key, (counts.upperHalfCountsByKey.get(key) ?? 0) + 1);
+  for (const key of wrongKeys)
+    counts.upperHalfCountsByKey.set(key, (counts.upperHalfCountsByKey.get(key) ?? 0) + 1);
 }
 
 export function listCommonWrongAnswers({ wrongBlanksByKey }: ResponseCounts): WrongAnswer[] {

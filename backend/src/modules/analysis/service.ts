@@ -10,22 +10,44 @@ import { getTimePerQuestion } from '../attempts/responses.js';
 import { attempts, type AttemptRow } from '../attempts/tables.js';
 import { signContentAssets } from '../content/assets.js';
 import type { ExamRow } from '../exams/tables.js';
-import { readExam } from '../gradebook/entries.js';
-import { analyzeMarks, calculateMean, calculateMedian, calculateStandardDeviation } from '../gradebook/statistics.js';
+import { findExam } from '../exams/queries.js';
+import {
+  analyzeMarks,
+  calculateMean,
+  calculateMedian,
+  calculateStandardDeviation,
+} from '../gradebook/statistics.js';
 import { readTopicNames } from '../results/names.js';
-import { countResponse, countWrongConsensus, createResponseCounts, listCommonWrongAnswers, type ResponseCounts } from './responseCounts.js';
+import {
+  countResponse,
+  countWrongConsensus,
+  createResponseCounts,
+  listCommonWrongAnswers,
+  type ResponseCounts,
+} from './responseCounts.js';
 import type { ExamAnalysis, QuestionAnalysis } from './schemas.js';
 import { getVerdict } from './verdicts.js';
 
 type Responses = { counts: ResponseCounts[]; markRows: number[][]; upperHalfCount: number };
 
 /** Returns the versions that the latest attempt pinned, since a later edit was seen by no candidate. */
-async function readAnalyzedQuestions({ dependencies: { database } }: MemberContext, exam: ExamRow, latestAttempt: AttemptRow | undefined): Promise<PinnedQuestion[]> {
-  const questionSet = latestAttempt ? loadQuestionSet(database, latestAttempt.questionSetId) : pinQuestionSet(database, exam);
+async function readAnalyzedQuestions(
+  { dependencies: { database } }: MemberContext,
+  exam: ExamRow,
+  latestAttempt: AttemptRow | undefined,
+): Promise<PinnedQuestion[]> {
+  const questionSet = latestAttempt
+    ? loadQuestionSet(database, latestAttempt.questionSetId)
+    : pinQuestionSet(database, exam);
   return (await questionSet).questions;
 }
 
-async function collectResponses(context: MemberContext, questions: PinnedQuestion[], rows: AttemptRow[], medianScore: number): Promise<Responses> {
+async function collectResponses(
+  context: MemberContext,
+  questions: PinnedQuestion[],
+  rows: AttemptRow[],
+  medianScore: number,
+): Promise<Responses> {
   const isInUpperHalf = ({ score }: AttemptRow): boolean => (score ?? 0) >= medianScore;
   const counts = questions.map(createResponseCounts);
 
@@ -43,7 +65,13 @@ async function collectResponses(context: MemberContext, questions: PinnedQuestio
   return { counts, markRows, upperHalfCount: rows.filter(isInUpperHalf).length };
 }
 
-function describeResponses(counts: ResponseCounts, corrections: Correction[]): Omit<QuestionAnalysis, 'questionNumber' | 'topicName' | 'facilityIndex' | 'discriminationIndex' | 'verdict'> {
+function describeResponses(
+  counts: ResponseCounts,
+  corrections: Correction[],
+): Omit<
+  QuestionAnalysis,
+  'questionNumber' | 'topicName' | 'facilityIndex' | 'discriminationIndex' | 'verdict'
+> {
   const { question } = counts;
   return {
     questionId: question.id,
@@ -63,8 +91,9 @@ function describeResponses(counts: ResponseCounts, corrections: Correction[]): O
 
 export async function analyzeExam(context: MemberContext, examId: string): Promise<ExamAnalysis> {
   const { transaction } = context;
-  const exam = await readExam(transaction, examId);
-  if (exam.kind !== 'online') throw new ApiError(409, 'exam_not_online', `exam ${examId} has kind ${exam.kind}`);
+  const exam = await findExam(transaction, examId);
+  if (exam.kind !== 'online')
+    throw new ApiError(409, 'exam_not_online', `exam ${examId} has kind ${exam.kind}`);
 
   const firstAttempts = await transaction
     .select()
@@ -76,9 +105,18 @@ export async function analyzeExam(context: MemberContext, examId: string): Promi
   const questions = await readAnalyzedQuestions(context, exam, firstAttempts[0]);
   const maxMarks = questions.map(({ marks }) => marks);
 
-  const { counts, markRows, upperHalfCount } = await collectResponses(context, questions, firstAttempts, medianScore ?? 0);
+  const { counts, markRows, upperHalfCount } = await collectResponses(
+    context,
+    questions,
+    firstAttempts,
+    medianScore ?? 0,
+  );
   const statistics = analyzeMarks(markRows, maxMarks);
-  const correctionsByQuestionId = groupCorrections(await readCorrections(transaction, [examId]), examId, null);
+  const correctionsByQuestionId = groupCorrections(
+    await readCorrections(transaction, [examId]),
+    examId,
+    null,
+  );
   const getTopicName = await readTopicNames(transaction, questions);
 
   return {
@@ -101,9 +139,17 @@ export async function analyzeExam(context: MemberContext, examId: string): Promi
         topicName: getTopicName(topicId),
         facilityIndex,
         discriminationIndex,
-        verdict: getVerdict({ attemptCount: scores.length, facilityIndex, discriminationIndex, wrongConsensusShare }),
+        verdict: getVerdict({
+          attemptCount: scores.length,
+          facilityIndex,
+          discriminationIndex,
+          wrongConsensusShare,
+        }),
       };
     }),
-    assets: signContentAssets(questions.map(({ promptAssets }) => promptAssets), context.signFileUrl),
+    assets: signContentAssets(
+      questions.map(({ promptAssets }) => promptAssets),
+      context.signFileUrl,
+    ),
   };
 }

@@ -1,4 +1,11 @@
-export const VERDICTS = ['tooFewAttempts', 'suspectKey', 'tooHard', 'tooEasy', 'weakDiscrimination', 'good'] as const;
+export const VERDICTS = [
+  'tooFewAttempts',
+  'suspectKey',
+  'tooHard',
+  'tooEasy',
+  'weakDiscrimination',
+  'good',
+] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 export type VerdictEvidence = {
@@ -17,13 +24,22 @@ const MAX_HARD_FACILITY = 0.25;
 const MIN_EASY_FACILITY = 0.9;
 const MIN_GOOD_DISCRIMINATION = 0.1;
 
-export function getVerdict({ attemptCount, facilityIndex, discriminationIndex, wrongConsensusShare }: VerdictEvidence): Verdict {
+export function getVerdict({
+  attemptCount,
+  facilityIndex,
+  discriminationIndex,
+  wrongConsensusShare,
+}: VerdictEvidence): Verdict {
   if (attemptCount < MIN_ATTEMPT_COUNT || facilityIndex === null) return 'tooFewAttempts';
 
   const favorsWeakCandidates =
-    discriminationIndex !== null && discriminationIndex <= MAX_SUSPECT_DISCRIMINATION && facilityIndex <= MAX_SUSPECT_FACILITY;
+    discriminationIndex !== null &&
+    discriminationIndex <= MAX_SUSPECT_DISCRIMINATION &&
+    facilityIndex <= MAX_SUSPECT_FACILITY;
   if (favorsWeakCandidates || wrongConsensusShare >= MIN_WRONG_CONSENSUS_SHARE) return 'suspectKey';
   if (facilityIndex < MAX_HARD_FACILITY) return 'tooHard';
   if (facilityIndex > MIN_EASY_FACILITY) return 'tooEasy';
-  return discriminationIndex !== null && discriminationIndex < MIN_GOOD_DISCRIMINATION ? 'weakDiscrimination' : 'good';
+  return discriminationIndex !== null && discriminationIndex < MIN_GOOD_DISCRIMINATION
+    ? 'weakDiscrimination'
+    : 'good';
 }

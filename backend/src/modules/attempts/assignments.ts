@@ -41,7 +41,10 @@ function selectAssignments(transaction: Transaction, condition: SQL | undefined)
 type AssignmentRow = Awaited<ReturnType<typeof selectAssignments>>[number];
 
 /** A candidate's request passes the owner pool, because their role sees no one else's attempts. */
-export async function findExamsWithOpenAttempts(transaction: Transaction, examIds: string[]): Promise<Set<string>> {
+export async function findExamsWithOpenAttempts(
+  transaction: Transaction,
+  examIds: string[],
+): Promise<Set<string>> {
   if (examIds.length === 0) return new Set();
   const openAttempts = transaction
     .select({ id: attempts.id })

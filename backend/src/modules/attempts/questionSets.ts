@@ -22,7 +22,12 @@ export type QuestionSet = {
 
 const MAX_CACHED_CHARACTERS = 32 * 1024 * 1024;
 
-export function toPinnedQuestion({ questionId, type, correct, ...version }: QuestionVersionRow): PinnedQuestion {
+export function toPinnedQuestion({
+  questionId,
+  type,
+  correct,
+  ...version
+}: QuestionVersionRow): PinnedQuestion {
   // Saving a question validates `correct` against `type`, which the column types cannot express.
   return { ...version, id: questionId, key: { type, correct } as AnswerKey };
 }

@@ -143,9 +143,15 @@ async function openLearnAttempt(
   return request.id;
 }
 
+/** Serializes one candidate's starts. Saving the exam takes the shared lock exclusively, so no edit races a start. */
+async function lockStart({ transaction, actor }: MemberContext, examId: string): Promise<void> {
+  const examLock = sql`pg_advisory_xact_lock_shared(hashtextextended(${`exam:${examId}`}, 0))`;
+  await transaction.execute(sql`${lockKey(`attempt-start:${examId}:${actor.memberId}`)}, ${examLock}`);
+}
+
 export async function startAttempt(context: MemberContext, request: StartRequest): Promise<AttemptResponse> {
   const { transaction, actor } = context;
-  await transaction.execute(lockKey(`attempt-start:${request.examId}:${actor.memberId}`));
+  await lockStart(context, request.examId);
   const previous = await findPreviousAttempt(context, request);
   const assignment = await readAssignment(context, { examId: request.examId, memberId: actor.memberId });
   if (assignment.exam.kind !== 'online') {

@@ -13,7 +13,10 @@ export const candidateExamRoutes: Route[] = [
     roles: CANDIDATE_ROLES,
     query: pageQuerySchema,
     response: candidateExamPageSchema,
-    handle: async (context, { query }) => ({ ...(await listCandidateExams(context, query)), serverTime: context.now }),
+    handle: async (context, { query }) => ({
+      ...(await listCandidateExams(context, query)),
+      serverTime: context.now,
+    }),
   }),
   defineRoute({
     operationId: 'getMyExam',
@@ -23,6 +26,9 @@ export const candidateExamRoutes: Route[] = [
     roles: CANDIDATE_ROLES,
     params: idParamsSchema,
     response: candidateExamDetailSchema,
-    handle: async (context, { params }) => ({ ...(await getCandidateExam(context, params.id)), serverTime: context.now }),
+    handle: async (context, { params }) => ({
+      ...(await getCandidateExam(context, params.id)),
+      serverTime: context.now,
+    }),
   }),
 ];

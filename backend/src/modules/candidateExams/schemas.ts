@@ -26,12 +26,16 @@ const candidateExamSchema = z
     canStart: z.boolean().describe('True when a new exam-mode attempt can start now.'),
     canLearn: z.boolean(),
     openAttemptId: z.string().nullable(),
-    bestResult: z.object({ attemptId: z.string(), score: z.number(), totalMarks: z.number(), percent: z.number() }).nullable(),
+    bestResult: z
+      .object({ attemptId: z.string(), score: z.number(), totalMarks: z.number(), percent: z.number() })
+      .nullable(),
     sheet: z.object({ id: z.string(), state: z.enum(SHEET_STATES) }).nullable(),
   })
   .meta({ id: 'CandidateExam' });
 
-export const candidateExamPageSchema = createPageSchema(candidateExamSchema).extend({ serverTime: instantSchema });
+export const candidateExamPageSchema = createPageSchema(candidateExamSchema).extend({
+  serverTime: instantSchema,
+});
 
 export const candidateExamDetailSchema = z
   .object({ ...candidateExamSchema.shape, serverTime: instantSchema })

@@ -19,7 +19,11 @@ type QuestionTotals = { examId: string; questionCount: number; totalMarks: numbe
 /** Reads through the owner pool, because a candidate's role cannot read questions. */
 function readQuestionTotals(owner: Transaction, examIds: string[]): Promise<QuestionTotals[]> {
   return owner
-    .select({ examId: examQuestions.examId, questionCount: count(), totalMarks: sum(questionVersions.marks).mapWith(Number) })
+    .select({
+      examId: examQuestions.examId,
+      questionCount: count(),
+      totalMarks: sum(questionVersions.marks).mapWith(Number),
+    })
     .from(examQuestions)
     .innerJoin(questions, eq(questions.id, examQuestions.questionId))
     .innerJoin(questionVersions, eq(questionVersions.id, questions.currentVersionId))
@@ -34,7 +38,12 @@ function toSheet(result: Result | undefined): CandidateExam['sheet'] {
   return { id: result.id, state: state === 'corrected' && !isScored(result) ? 'inCorrection' : state };
 }
 
-function toCandidateExam(assignment: Assignment, totals: QuestionTotals | undefined, result: Result | undefined, now: Date): CandidateExam {
+function toCandidateExam(
+  assignment: Assignment,
+  totals: QuestionTotals | undefined,
+  result: Result | undefined,
+  now: Date,
+): CandidateExam {
   const { exam, usage, extraTimeMin } = assignment;
   const isOnline = exam.kind === 'online';
   return {
@@ -59,7 +68,11 @@ function toCandidateExam(assignment: Assignment, totals: QuestionTotals | undefi
 async function readCandidateExams(context: MemberContext, examIds: string[]): Promise<CandidateExam[]> {
   const { transaction, dependencies, actor, now } = context;
   const [assignments, results, totals] = await Promise.all([
-    listAssignments(context, eq(examAssignments.memberId, actor.memberId), isAnyOf(examAssignments.examId, examIds)),
+    listAssignments(
+      context,
+      eq(examAssignments.memberId, actor.memberId),
+      isAnyOf(examAssignments.examId, examIds),
+    ),
     listResults(transaction, { examIds, memberIds: [actor.memberId] }),
     readQuestionTotals(dependencies.database.owner, examIds),
   ]);
@@ -67,7 +80,9 @@ async function readCandidateExams(context: MemberContext, examIds: string[]): Pr
   const resultsByExamId = new Map(pickBestResults(results).map((result) => [result.examId, result]));
 
   return assignments
-    .map((each) => toCandidateExam(each, totalsByExamId.get(each.exam.id), resultsByExamId.get(each.exam.id), now))
+    .map((each) =>
+      toCandidateExam(each, totalsByExamId.get(each.exam.id), resultsByExamId.get(each.exam.id), now),
+    )
     .sort((first, second) => examIds.indexOf(first.id) - examIds.indexOf(second.id));
 }
 
@@ -78,7 +93,10 @@ export async function getCandidateExam(context: MemberContext, examId: string): 
 }
 
 /** The order depends on the current time, so the cursor is an offset and not a sort key. */
-export async function listCandidateExams(context: MemberContext, { cursor, limit }: PageQuery): Promise<Page<CandidateExam>> {
+export async function listCandidateExams(
+  context: MemberContext,
+  { cursor, limit }: PageQuery,
+): Promise<Page<CandidateExam>> {
   const offset = decodeCursor(cursor, z.int32().min(0)) ?? 0;
   const now = context.now.toISOString();
   const rows = await context.transaction
@@ -95,5 +113,11 @@ export async function listCandidateExams(context: MemberContext, { cursor, limit
     .offset(offset)
     .limit(limit + 1);
   const { items, nextCursor } = createPage(rows, limit, () => offset + limit);
-  return { items: await readCandidateExams(context, items.map(({ id }) => id)), nextCursor };
+  return {
+    items: await readCandidateExams(
+      context,
+      items.map(({ id }) => id),
+    ),
+    nextCursor,
+  };
 }

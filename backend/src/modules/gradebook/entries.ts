@@ -1,13 +1,13 @@
 import { and, eq, inArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
-import { createNotFoundError } from '../../errors.js';
 import { isPassingScore } from '../attempts/marks.js';
 import { isOpen } from '../attempts/queries.js';
 import { getExamAvailability } from '../attempts/release.js';
 import type { TopicScore } from '../attempts/scoring.js';
 import { attempts } from '../attempts/tables.js';
-import { examAssignments, exams, type ExamRow } from '../exams/tables.js';
+import { findExam } from '../exams/queries.js';
+import { examAssignments, type ExamRow } from '../exams/tables.js';
 import { groupMembers } from '../groups/tables.js';
 import { members } from '../members/tables.js';
 import { candidateColumns } from '../results/names.js';
@@ -23,17 +23,20 @@ export type Entry = GradebookEntry & { candidate: CandidateWithEmail; topicScore
 /** `entries` are sorted by name. */
 export type Gradebook = { exam: ExamRow; isClosed: boolean; entries: Entry[] };
 
-export async function readExam(transaction: Transaction, examId: string): Promise<ExamRow> {
-  const [exam] = await transaction.select().from(exams).where(eq(exams.id, examId));
-  if (!exam) throw createNotFoundError('exam', examId);
-  return exam;
-}
-
 export function isInGroup(transaction: Transaction, memberId: SQLWrapper, groupId: string): SQL {
-  return inArray(memberId, transaction.select({ memberId: groupMembers.memberId }).from(groupMembers).where(eq(groupMembers.groupId, groupId)));
+  return inArray(
+    memberId,
+    transaction
+      .select({ memberId: groupMembers.memberId })
+      .from(groupMembers)
+      .where(eq(groupMembers.groupId, groupId)),
+  );
 }
 
-export function listCandidates(transaction: Transaction, ...conditions: (SQL | undefined)[]): Promise<CandidateWithEmail[]> {
+export function listCandidates(
+  transaction: Transaction,
+  ...conditions: (SQL | undefined)[]
+): Promise<CandidateWithEmail[]> {
   return transaction
     .select({ ...candidateColumns, email: members.email })
     .from(members)
@@ -41,7 +44,11 @@ export function listCandidates(transaction: Transaction, ...conditions: (SQL | u
     .orderBy(members.displayName, members.id);
 }
 
-function getEntryState(result: Result | undefined, hasOpenAttempt: boolean, isClosed: boolean): GradebookEntry['state'] {
+function getEntryState(
+  result: Result | undefined,
+  hasOpenAttempt: boolean,
+  isClosed: boolean,
+): GradebookEntry['state'] {
   if (hasOpenAttempt) return 'inProgress';
   if (!result) return isClosed ? 'absent' : 'notStarted';
   const { state } = result;
@@ -55,13 +62,27 @@ function countByMember(results: readonly Result[]): Map<string, number> {
 }
 
 /** Ranks need every score, so this reads the whole exam, which the limit on candidates per exam bounds. */
-export async function readGradebook({ transaction, now }: MemberContext, examId: string, groupId: string | undefined): Promise<Gradebook> {
-  const exam = await readExam(transaction, examId);
-  const assignedIds = transaction.select({ memberId: examAssignments.memberId }).from(examAssignments).where(eq(examAssignments.examId, examId));
+export async function readGradebook(
+  { transaction, now }: MemberContext,
+  examId: string,
+  groupId: string | undefined,
+): Promise<Gradebook> {
+  const exam = await findExam(transaction, examId);
+  const assignedIds = transaction
+    .select({ memberId: examAssignments.memberId })
+    .from(examAssignments)
+    .where(eq(examAssignments.examId, examId));
   const [candidates, results, openAttempts] = await Promise.all([
-    listCandidates(transaction, inArray(members.id, assignedIds), groupId ? isInGroup(transaction, members.id, groupId) : undefined),
+    listCandidates(
+      transaction,
+      inArray(members.id, assignedIds),
+      groupId ? isInGroup(transaction, members.id, groupId) : undefined,
+    ),
     listResults(transaction, { examIds: [examId] }),
-    transaction.select({ memberId: attempts.memberId }).from(attempts).where(and(eq(attempts.examId, examId), isOpen)),
+    transaction
+      .select({ memberId: attempts.memberId })
+      .from(attempts)
+      .where(and(eq(attempts.examId, examId), isOpen)),
   ]);
 
   const isClosed = getExamAvailability(exam, now) === 'closed';

@@ -2,7 +2,13 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { downloadSchema, idParamsSchema } from '../../http/schemas.js';
 import { AUTHOR_ROLES } from '../members/roles.js';
 import { exportGradebook, exportTermRecord } from './csvExports.js';
-import { gradebookPageSchema, gradebookQuerySchema, gradebookSummarySchema, groupQuerySchema, termRecordQuerySchema } from './schemas.js';
+import {
+  gradebookPageSchema,
+  gradebookQuerySchema,
+  gradebookSummarySchema,
+  groupQuerySchema,
+  termRecordQuerySchema,
+} from './schemas.js';
 import { getGradebookSummary, listGradebookEntries } from './service.js';
 
 export const gradebookRoutes: Route[] = [

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, instantInputSchema, instantSchema, pageQuerySchema, searchSchema } from '../../http/schemas.js';
+import {
+  createPageSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  pageQuerySchema,
+  searchSchema,
+} from '../../http/schemas.js';
 import { EXAM_KINDS } from '../exams/tables.js';
 import { resultCandidateSchema, topicPercentSchema } from '../results/schemas.js';
 
@@ -20,7 +27,15 @@ export const termRecordQuerySchema = z.object({
 const gradebookEntrySchema = z
   .object({
     candidate: resultCandidateSchema,
-    state: z.enum(['notStarted', 'absent', 'inProgress', 'submitted', 'expired', 'awaitingCorrection', 'corrected']),
+    state: z.enum([
+      'notStarted',
+      'absent',
+      'inProgress',
+      'submitted',
+      'expired',
+      'awaitingCorrection',
+      'corrected',
+    ]),
     resultId: z.string().nullable().describe('The best attempt, or the answer sheet.'),
     attemptCount: z.int().describe('Finalized attempts, or 1 for an answer sheet.'),
     completedAt: instantSchema.nullable(),

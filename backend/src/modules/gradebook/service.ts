@@ -16,7 +16,10 @@ function classifyEntry({ score, state }: Entry): Exclude<GradebookQuery['filter'
 function matchesSearch({ candidate }: Entry, search: string | undefined): boolean {
   if (!search) return true;
   const text = `${candidate.displayName} ${candidate.rollNumber ?? ''} ${candidate.email}`.toLowerCase();
-  return search.toLowerCase().split(/\s+/).every((word) => text.includes(word));
+  return search
+    .toLowerCase()
+    .split(/\s+/)
+    .every((word) => text.includes(word));
 }
 
 function compareRanks(first: Entry, second: Entry): number {
@@ -24,17 +27,27 @@ function compareRanks(first: Entry, second: Entry): number {
 }
 
 /** Ranks shift as results arrive, so the cursor is an offset and not a sort key. */
-export async function listGradebookEntries(context: MemberContext, examId: string, query: GradebookQuery): Promise<Page<GradebookEntry>> {
+export async function listGradebookEntries(
+  context: MemberContext,
+  examId: string,
+  query: GradebookQuery,
+): Promise<Page<GradebookEntry>> {
   const { cursor, limit, groupId, filter, search, sort } = query;
   const offset = decodeCursor(cursor, z.int32().min(0)) ?? 0;
   const { entries } = await readGradebook(context, examId, groupId);
 
-  const matches = entries.filter((entry) => (filter === 'all' || classifyEntry(entry) === filter) && matchesSearch(entry, search));
+  const matches = entries.filter(
+    (entry) => (filter === 'all' || classifyEntry(entry) === filter) && matchesSearch(entry, search),
+  );
   const sorted = sort === 'rank' ? matches.sort(compareRanks) : matches;
   return createPage(sorted.slice(offset, offset + limit + 1), limit, () => offset + limit);
 }
 
-export async function getGradebookSummary(context: MemberContext, examId: string, groupId: string | undefined): Promise<GradebookSummary> {
+export async function getGradebookSummary(
+  context: MemberContext,
+  examId: string,
+  groupId: string | undefined,
+): Promise<GradebookSummary> {
   const { exam, isClosed, entries } = await readGradebook(context, examId, groupId);
   const scores = entries.flatMap(({ score }) => score ?? []);
   const percents = entries.flatMap(({ percent }) => percent ?? []);

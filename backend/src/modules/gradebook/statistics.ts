@@ -45,7 +45,9 @@ export function calculateMedian(values: readonly number[]): number | null {
 /** A bin includes `fromPercent` and excludes `toPercent`, except that the last one includes 100. */
 export function buildHistogram(percents: readonly number[]): HistogramBin[] {
   const binCount = 100 / HISTOGRAM_BIN_WIDTH;
-  const binIndexes = percents.map((percent) => Math.min(binCount - 1, Math.floor(percent / HISTOGRAM_BIN_WIDTH)));
+  const binIndexes = percents.map((percent) =>
+    Math.min(binCount - 1, Math.floor(percent / HISTOGRAM_BIN_WIDTH)),
+  );
   return Array.from({ length: binCount }, (_, binIndex) => ({
     fromPercent: binIndex * HISTOGRAM_BIN_WIDTH,
     toPercent: (binIndex + 1) * HISTOGRAM_BIN_WIDTH,

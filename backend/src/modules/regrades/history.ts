@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Transaction } from '../../db/database.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../db/pagination.js';
 import type { Correction } from '../attempts/corrections.js';
-import { readExam } from '../gradebook/entries.js';
+import { findExam } from '../exams/queries.js';
 import { members } from '../members/tables.js';
 import type { CorrectionSummary } from './schemas.js';
 import { corrections } from './tables.js';
@@ -17,10 +17,18 @@ function listAnswerTexts(correction: Correction): string[] {
   return [key.correct].flat().map((index) => options[index] ?? '');
 }
 
-async function readSummaries(transaction: Transaction, condition: SQL | undefined, limit: number): Promise<(CorrectionSummary & { sequenceNumber: number })[]> {
+async function readSummaries(
+  transaction: Transaction,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<(CorrectionSummary & { sequenceNumber: number })[]> {
   const candidates = alias(members, 'candidates');
   const rows = await transaction
-    .select({ record: corrections, createdByName: members.displayName, candidateName: candidates.displayName })
+    .select({
+      record: corrections,
+      createdByName: members.displayName,
+      candidateName: candidates.displayName,
+    })
     .from(corrections)
     .innerJoin(members, eq(members.id, corrections.createdBy))
     .leftJoin(candidates, eq(candidates.id, corrections.memberId))
@@ -37,15 +45,28 @@ async function readSummaries(transaction: Transaction, condition: SQL | undefine
   }));
 }
 
-export async function findCorrection(transaction: Transaction, examId: string, id: string): Promise<CorrectionSummary | undefined> {
-  const [summary] = await readSummaries(transaction, and(eq(corrections.examId, examId), eq(corrections.id, id)), 1);
+export async function findCorrection(
+  transaction: Transaction,
+  examId: string,
+  id: string,
+): Promise<CorrectionSummary | undefined> {
+  const [summary] = await readSummaries(
+    transaction,
+    and(eq(corrections.examId, examId), eq(corrections.id, id)),
+    1,
+  );
   return summary;
 }
 
-export async function listCorrections(transaction: Transaction, examId: string, { cursor, limit }: PageQuery): Promise<Page<CorrectionSummary>> {
+export async function listCorrections(
+  transaction: Transaction,
+  examId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<CorrectionSummary>> {
   const lastSequenceNumber = decodeCursor(cursor, z.int());
-  const exam = await readExam(transaction, examId);
-  const isOlder = lastSequenceNumber === undefined ? undefined : lt(corrections.sequenceNumber, lastSequenceNumber);
+  const exam = await findExam(transaction, examId);
+  const isOlder =
+    lastSequenceNumber === undefined ? undefined : lt(corrections.sequenceNumber, lastSequenceNumber);
   const rows = await readSummaries(transaction, and(eq(corrections.examId, exam.id), isOlder), limit + 1);
   return createPage(rows, limit, ({ sequenceNumber }) => sequenceNumber);
 }

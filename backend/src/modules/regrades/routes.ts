@@ -2,7 +2,14 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
 import { AUTHOR_ROLES } from '../members/roles.js';
 import { listCorrections } from './history.js';
-import { correctionPageSchema, correctionRecordSchema, overrideRequestSchema, regradePreviewRequestSchema, regradePreviewSchema, regradeRequestSchema } from './schemas.js';
+import {
+  correctionPageSchema,
+  correctionRecordSchema,
+  overrideRequestSchema,
+  regradePreviewRequestSchema,
+  regradePreviewSchema,
+  regradeRequestSchema,
+} from './schemas.js';
 import { applyRegrade, overrideMark, previewRegrade } from './service.js';
 
 export const regradeRoutes: Route[] = [

@@ -17,13 +17,21 @@ const regradeChangeSchema = z.discriminatedUnion('kind', [
       z.array(z.array(acceptedTextSchema).min(1).max(100)).min(1).max(MAX_ENTRY_COUNT),
     ]),
   }),
-  z.object({ kind: z.literal('acceptedAnswer'), questionVersion: versionSchema, blankIndex: optionIndexSchema, text: acceptedTextSchema }),
+  z.object({
+    kind: z.literal('acceptedAnswer'),
+    questionVersion: versionSchema,
+    blankIndex: optionIndexSchema,
+    text: acceptedTextSchema,
+  }),
   z.object({ kind: z.literal('fullMarks') }),
 ]);
 
 export const regradePreviewRequestSchema = z.object({ questionId: idSchema, change: regradeChangeSchema });
 
-export const regradeRequestSchema = regradePreviewRequestSchema.extend({ id: idSchema, reason: reasonSchema.optional() });
+export const regradeRequestSchema = regradePreviewRequestSchema.extend({
+  id: idSchema,
+  reason: reasonSchema.optional(),
+});
 
 export const overrideRequestSchema = z.object({
   id: idSchema,
@@ -38,7 +46,9 @@ export const regradePreviewSchema = z
     changedCount: z.int(),
     increasedCount: z.int(),
     decreasedCount: z.int(),
-    unmatchedCount: z.int().describe('Attempts whose question version cannot express the new key, and keep their own.'),
+    unmatchedCount: z
+      .int()
+      .describe('Attempts whose question version cannot express the new key, and keep their own.'),
   })
   .meta({ id: 'RegradePreview' });
 

@@ -10,21 +10,39 @@ import { applyScoreUpdates, listScoreChanges } from '../attempts/scoreChanges.js
 import { attempts } from '../attempts/tables.js';
 import { needsScore, readCurrentAttempt } from '../attempts/transitions.js';
 import { findCorrection } from './history.js';
-import type { CorrectionSummary, OverrideRequest, RegradePreview, RegradePreviewRequest, RegradeRequest } from './schemas.js';
+import type {
+  CorrectionSummary,
+  OverrideRequest,
+  RegradePreview,
+  RegradePreviewRequest,
+  RegradeRequest,
+} from './schemas.js';
 import { corrections } from './tables.js';
 import { buildCorrection } from './validation.js';
 
-type NewCorrection = Pick<typeof corrections.$inferSelect, 'id' | 'examId' | 'questionId' | 'attemptId' | 'memberId' | 'correction' | 'reason'>;
+type NewCorrection = Pick<
+  typeof corrections.$inferSelect,
+  'id' | 'examId' | 'questionId' | 'attemptId' | 'memberId' | 'correction' | 'reason'
+>;
 
 function isKeyUnmatched({ questions }: MarkedAttempt, questionId: string, correction: Correction): boolean {
   if (correction.kind !== 'key') return false;
-  return questions.some(({ question }) => question.id === questionId && translateKey(correction, question) === null);
+  return questions.some(
+    ({ question }) => question.id === questionId && translateKey(correction, question) === null,
+  );
 }
 
-export async function previewRegrade(context: MemberContext, examId: string, request: RegradePreviewRequest): Promise<RegradePreview> {
+export async function previewRegrade(
+  context: MemberContext,
+  examId: string,
+  request: RegradePreviewRequest,
+): Promise<RegradePreview> {
   const { questionId } = request;
   const correction = await buildCorrection(context.transaction, examId, request);
-  const rows = await context.transaction.select(attemptColumns).from(attempts).where(and(eq(attempts.examId, examId), isFinalized));
+  const rows = await context.transaction
+    .select(attemptColumns)
+    .from(attempts)
+    .where(and(eq(attempts.examId, examId), isFinalized));
 
   const updates = await markAttempts(
     context,
@@ -47,7 +65,12 @@ async function storeCorrection(context: MemberContext, record: NewCorrection): P
   const { transaction, actor, now } = context;
   // Running attempts are locked too, so that a concurrent submit is scored either here or after the commit.
   const isOverridden = record.attemptId === null ? undefined : eq(attempts.id, record.attemptId);
-  const lockedAttempts = await lockAttempts(transaction, eq(attempts.examId, record.examId), isGraded, isOverridden);
+  const lockedAttempts = await lockAttempts(
+    transaction,
+    eq(attempts.examId, record.examId),
+    isGraded,
+    isOverridden,
+  );
   const scoredAttempts = lockedAttempts.filter(needsScore);
   const updates = await markAttempts(context, scoredAttempts, toScoreUpdate, [record]);
 
@@ -62,7 +85,10 @@ async function storeCorrection(context: MemberContext, record: NewCorrection): P
   await applyScoreUpdates(context, scoredAttempts, updates, { cause, correctionId: record.id });
 }
 
-async function applyCorrectionOnce(context: MemberContext, record: NewCorrection): Promise<CorrectionSummary> {
+async function applyCorrectionOnce(
+  context: MemberContext,
+  record: NewCorrection,
+): Promise<CorrectionSummary> {
   const { transaction } = context;
   await transaction.execute(lockKey(`exam-corrections:${record.examId}`));
   const applied = await findCorrection(transaction, record.examId, record.id);
@@ -74,26 +100,58 @@ async function applyCorrectionOnce(context: MemberContext, record: NewCorrection
   return stored;
 }
 
-export async function applyRegrade(context: MemberContext, examId: string, request: RegradeRequest): Promise<CorrectionSummary> {
+export async function applyRegrade(
+  context: MemberContext,
+  examId: string,
+  request: RegradeRequest,
+): Promise<CorrectionSummary> {
   const { id, questionId, reason = null } = request;
   const correction = await buildCorrection(context.transaction, examId, request);
-  return applyCorrectionOnce(context, { id, examId, questionId, attemptId: null, memberId: null, correction, reason });
+  return applyCorrectionOnce(context, {
+    id,
+    examId,
+    questionId,
+    attemptId: null,
+    memberId: null,
+    correction,
+    reason,
+  });
 }
 
-export async function overrideMark(context: MemberContext, attemptId: string, request: OverrideRequest): Promise<CorrectionSummary> {
+export async function overrideMark(
+  context: MemberContext,
+  attemptId: string,
+  request: OverrideRequest,
+): Promise<CorrectionSummary> {
   const { id, questionId, marks, reason } = request;
   const attempt = await readCurrentAttempt(context, attemptId);
   if (attempt.mode !== 'exam' || !attempt.finalizedAt) {
-    throw new ApiError(409, 'attempt_not_finalized', `attempt ${attemptId} is not a finalized exam-mode attempt`);
+    throw new ApiError(
+      409,
+      'attempt_not_finalized',
+      `attempt ${attemptId} is not a finalized exam-mode attempt`,
+    );
   }
 
   const { questionsById } = await loadQuestionSet(context.dependencies.database, attempt.questionSetId);
   const question = questionsById.get(questionId);
   if (!question) throw createNotFoundError(`question ${questionId} of attempt`, attemptId);
   if (marks > question.marks) {
-    throw createFieldError('marks', 'too_big', `marks ${marks} exceeds the question's maximum of ${question.marks}`);
+    throw createFieldError(
+      'marks',
+      'too_big',
+      `marks ${marks} exceeds the question's maximum of ${question.marks}`,
+    );
   }
 
   const { examId, memberId } = attempt;
-  return applyCorrectionOnce(context, { id, examId, questionId, attemptId, memberId, correction: { kind: 'override', marks }, reason });
+  return applyCorrectionOnce(context, {
+    id,
+    examId,
+    questionId,
+    attemptId,
+    memberId,
+    correction: { kind: 'override', marks },
+    reason,
+  });
 }

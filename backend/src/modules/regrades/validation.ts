@@ -14,13 +14,20 @@ function isTextKey(correct: AnswerKey['correct']): correct is string[][] {
 
 function findKeyError(question: PinnedQuestion, correct: AnswerKey['correct']): string | null {
   const isFill = question.key.type === 'fill';
-  if (!isTextKey(correct)) return isFill ? 'a fill question needs accepted strings per blank' : findAnswerError(question, correct);
+  if (!isTextKey(correct))
+    return isFill ? 'a fill question needs accepted strings per blank' : findAnswerError(question, correct);
   if (!isFill) return `a ${question.key.type} question needs option indexes`;
   const blankCount = countBlanks(question.key);
-  return correct.length === blankCount ? null : `key has ${correct.length} entries, question has ${blankCount} blanks`;
+  return correct.length === blankCount
+    ? null
+    : `key has ${correct.length} entries, question has ${blankCount} blanks`;
 }
 
-async function readQuestionVersion(transaction: Transaction, questionId: string, version: number): Promise<PinnedQuestion> {
+async function readQuestionVersion(
+  transaction: Transaction,
+  questionId: string,
+  version: number,
+): Promise<PinnedQuestion> {
   const [row] = await transaction
     .select()
     .from(questionVersions)
@@ -30,16 +37,28 @@ async function readQuestionVersion(transaction: Transaction, questionId: string,
 }
 
 /** Checks the request against the exam and the question version that it names, and returns what to store. */
-export async function buildCorrection(transaction: Transaction, examId: string, { questionId, change }: RegradePreviewRequest): Promise<Correction> {
-  const useCount = await transaction.$count(examQuestions, and(eq(examQuestions.examId, examId), eq(examQuestions.questionId, questionId)));
+export async function buildCorrection(
+  transaction: Transaction,
+  examId: string,
+  { questionId, change }: RegradePreviewRequest,
+): Promise<Correction> {
+  const useCount = await transaction.$count(
+    examQuestions,
+    and(eq(examQuestions.examId, examId), eq(examQuestions.questionId, questionId)),
+  );
   if (useCount === 0) throw createNotFoundError(`question ${questionId} of exam`, examId);
   if (change.kind === 'fullMarks') return change;
 
   const question = await readQuestionVersion(transaction, questionId, change.questionVersion);
   if (change.kind === 'acceptedAnswer') {
     const { kind, blankIndex, text } = change;
-    if (question.key.type === 'fill' && blankIndex < countBlanks(question.key)) return { kind, blankIndex, text };
-    throw createFieldError('change.blankIndex', 'invalid', `question ${questionId} has no text blank with index ${blankIndex}`);
+    if (question.key.type === 'fill' && blankIndex < countBlanks(question.key))
+      return { kind, blankIndex, text };
+    throw createFieldError(
+      'change.blankIndex',
+      'invalid',
+      `question ${questionId} has no text blank with index ${blankIndex}`,
+    );
   }
 
   const keyError = findKeyError(question, change.correct);

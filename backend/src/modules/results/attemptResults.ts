@@ -22,7 +22,8 @@ type GradedAttempt = { attempt: AttemptRow; exam: ExamRow; release: Release; hea
 
 async function readGradedAttempt(context: MemberContext, id: string): Promise<GradedAttempt> {
   const attempt = await readCurrentAttempt(context, id);
-  if (attempt.mode !== 'exam') throw new ApiError(409, 'attempt_not_graded', `attempt ${id} has mode ${attempt.mode}`);
+  if (attempt.mode !== 'exam')
+    throw new ApiError(409, 'attempt_not_graded', `attempt ${id} has mode ${attempt.mode}`);
 
   const [{ exam, release }, candidate] = await Promise.all([
     readAssignment(context, attempt),
@@ -41,7 +42,11 @@ export async function getAttemptResult(context: MemberContext, id: string): Prom
   const { attempt, exam, release, heading } = await readGradedAttempt(context, id);
   const { score, totalMarks, finalizedAt, deadlineAt } = attempt;
   if (!finalizedAt || score === null) {
-    throw new ApiError(409, 'attempt_not_finalized', `attempt ${id} has state ${attempt.state} and no finalizedAt`);
+    throw new ApiError(
+      409,
+      'attempt_not_finalized',
+      `attempt ${id} has state ${attempt.state} and no finalizedAt`,
+    );
   }
 
   const questions = await markAttempt(context, attempt);
@@ -59,7 +64,10 @@ export async function getAttemptResult(context: MemberContext, id: string): Prom
     percent: calculatePercent(score, totalMarks),
     passPercent: exam.passPercent,
     isPassed: isPassingScore(score, totalMarks, exam.passPercent),
-    topicScores: attempt.topicScores.map((topicScore) => ({ ...topicScore, name: getTopicName(topicScore.topicId) })),
+    topicScores: attempt.topicScores.map((topicScore) => ({
+      ...topicScore,
+      name: getTopicName(topicScore.topicId),
+    })),
     timePerQ,
     questions: questions.map((marked) => ({
       id: marked.question.id,
@@ -80,7 +88,11 @@ export async function getAttemptResult(context: MemberContext, id: string): Prom
 export async function getAttemptReview(context: MemberContext, id: string): Promise<AttemptReview> {
   const { attempt, release, heading } = await readGradedAttempt(context, id);
   if (!release.isReleased) {
-    throw new ApiError(403, 'answers_not_released', `release of attempt ${id} is waiting for ${release.waitingFor}`);
+    throw new ApiError(
+      403,
+      'answers_not_released',
+      `release of attempt ${id} is waiting for ${release.waitingFor}`,
+    );
   }
 
   const markedQuestions = await markAttempt(context, attempt);

@@ -18,11 +18,19 @@ const cursorSchema = z.tuple([z.iso.datetime(), idSchema]);
 
 type ExamHeading = Pick<ExamRow, 'kind' | 'passPercent'> & { examTitle: string };
 
-async function attachExams<Row extends Result>(transaction: Transaction, results: Row[]): Promise<(Row & ExamHeading)[]> {
+async function attachExams<Row extends Result>(
+  transaction: Transaction,
+  results: Row[],
+): Promise<(Row & ExamHeading)[]> {
   const rows = await transaction
     .select({ examId: exams.id, examTitle: exams.title, kind: exams.kind, passPercent: exams.passPercent })
     .from(exams)
-    .where(isAnyOf(exams.id, results.map(({ examId }) => examId)));
+    .where(
+      isAnyOf(
+        exams.id,
+        results.map(({ examId }) => examId),
+      ),
+    );
   const examsById = new Map(rows.map((exam) => [exam.examId, exam]));
   return results.flatMap((result) => {
     const exam = examsById.get(result.examId);
@@ -30,7 +38,11 @@ async function attachExams<Row extends Result>(transaction: Transaction, results
   });
 }
 
-export async function listMemberResults(transaction: Transaction, memberId: string, { cursor, limit }: PageQuery): Promise<Page<ResultSummary>> {
+export async function listMemberResults(
+  transaction: Transaction,
+  memberId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ResultSummary>> {
   const before = decodeCursor(cursor, cursorSchema);
   const candidate = await readCandidate(transaction, memberId);
   const results = await listResults(transaction, { memberIds: [candidate.id], before, limit: limit + 1 });
@@ -45,7 +57,10 @@ export async function listMemberResults(transaction: Transaction, memberId: stri
 
 export async function getMemberPerformance(transaction: Transaction, memberId: string): Promise<Performance> {
   const candidate = await readCandidate(transaction, memberId);
-  const results = await listResults(transaction, { memberIds: [candidate.id], limit: MAX_PERFORMANCE_RESULT_COUNT });
+  const results = await listResults(transaction, {
+    memberIds: [candidate.id],
+    limit: MAX_PERFORMANCE_RESULT_COUNT,
+  });
   const bestResults = pickBestResults(results.filter(isScored)).sort(
     (first, second) => first.completedAt.getTime() - second.completedAt.getTime(),
   );

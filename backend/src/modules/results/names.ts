@@ -8,7 +8,11 @@ import type { ResultCandidate } from './schemas.js';
 
 export type GetTopicName = (topicId: string) => string;
 
-export const candidateColumns = { id: members.id, displayName: members.displayName, rollNumber: members.rollNumber };
+export const candidateColumns = {
+  id: members.id,
+  displayName: members.displayName,
+  rollNumber: members.rollNumber,
+};
 
 const getTopicsQuery = definePreparedQuery((transaction) =>
   transaction
@@ -18,7 +22,10 @@ const getTopicsQuery = definePreparedQuery((transaction) =>
     .prepare('select_topic_names'),
 );
 
-export async function readTopicNames(transaction: Transaction, rows: readonly { topicId: string }[]): Promise<GetTopicName> {
+export async function readTopicNames(
+  transaction: Transaction,
+  rows: readonly { topicId: string }[],
+): Promise<GetTopicName> {
   const topicIds = [...new Set(rows.map(({ topicId }) => topicId))];
   const topicRows = await getTopicsQuery(transaction).execute({ topicIds });
   const namesById = new Map(topicRows.map(({ id, name }) => [id, name]));
@@ -26,7 +33,11 @@ export async function readTopicNames(transaction: Transaction, rows: readonly { 
 }
 
 const getCandidateQuery = definePreparedQuery((transaction) =>
-  transaction.select(candidateColumns).from(members).where(eq(members.id, sql.placeholder('memberId'))).prepare('select_result_candidate'),
+  transaction
+    .select(candidateColumns)
+    .from(members)
+    .where(eq(members.id, sql.placeholder('memberId')))
+    .prepare('select_result_candidate'),
 );
 
 export async function readCandidate(transaction: Transaction, memberId: string): Promise<ResultCandidate> {

@@ -36,7 +36,10 @@ type ResultFilter = {
 
 type FilteredColumns = Record<'id' | 'examId' | 'memberId' | 'completedAt', SQLWrapper>;
 
-function matchFilter(columns: FilteredColumns, { examIds, memberIds, before }: ResultFilter): SQL | undefined {
+function matchFilter(
+  columns: FilteredColumns,
+  { examIds, memberIds, before }: ResultFilter,
+): SQL | undefined {
   return and(
     examIds && isAnyOf(columns.examId, examIds),
     memberIds && isAnyOf(columns.memberId, memberIds),
@@ -49,7 +52,16 @@ function selectAttemptResults(transaction: Transaction, filter: ResultFilter) {
   const completedAt = sql`least(${attempts.finalizedAt}, ${attempts.deadlineAt})`.mapWith(attempts.startedAt);
   const state = sql<Result['state']>`${attempts.state}`;
   return transaction
-    .select({ id, examId, memberId, state, completedAt: completedAt.as('completed_at'), score, totalMarks, topicScores })
+    .select({
+      id,
+      examId,
+      memberId,
+      state,
+      completedAt: completedAt.as('completed_at'),
+      score,
+      totalMarks,
+      topicScores,
+    })
     .from(attempts)
     .where(and(isFinalized, matchFilter({ id, examId, memberId, completedAt }, filter)));
 }
@@ -79,7 +91,10 @@ export async function listResults(transaction: Transaction, filter: ResultFilter
     .orderBy(desc(sql`completed_at`), desc(sql`id`))
     .$dynamic();
   const rows = await (filter.limit === undefined ? query : query.limit(filter.limit));
-  return rows.map((row) => ({ ...row, percent: row.score === null ? null : calculatePercent(row.score, row.totalMarks) }));
+  return rows.map((row) => ({
+    ...row,
+    percent: row.score === null ? null : calculatePercent(row.score, row.totalMarks),
+  }));
 }
 
 export function isScored(result: Result): result is ScoredResult {

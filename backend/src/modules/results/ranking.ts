@@ -35,12 +35,17 @@ export function rankPercents(percents: readonly number[]): Map<number, number> {
 /** Returns the share of marks earned per topic, highest first. Negative marking cannot take it below 0. */
 export function rankTopics(topicScores: readonly TopicScore[]): TopicPercentRow[] {
   return sumByTopic(topicScores)
-    .map(({ topicId, score, totalMarks }) => ({ topicId, percent: calculatePercent(Math.max(0, score), totalMarks) }))
+    .map(({ topicId, score, totalMarks }) => ({
+      topicId,
+      percent: calculatePercent(Math.max(0, score), totalMarks),
+    }))
     .sort((first, second) => second.percent - first.percent);
 }
 
 /** Takes both ends of `rankedTopics`. No topic is in both lists, and one with full marks is never weak. */
-export function highlightTopics<Topic extends TopicPercentRow>(rankedTopics: readonly Topic[]): { strongestTopics: Topic[]; weakestTopics: Topic[] } {
+export function highlightTopics<Topic extends TopicPercentRow>(
+  rankedTopics: readonly Topic[],
+): { strongestTopics: Topic[]; weakestTopics: Topic[] } {
   const middleIndex = Math.ceil(rankedTopics.length / 2);
   const upperHalf = rankedTopics.slice(0, middleIndex).filter(({ percent }) => percent > 0);
   const others = rankedTopics.slice(upperHalf.length).filter(({ percent }) => percent < 100);

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { createPageSchema, instantSchema } from '../../http/schemas.js';
 import { ADJUSTMENTS } from '../attempts/corrections.js';
 import { RELEASE_CONDITIONS } from '../attempts/release.js';
-import { answerOutcomeSchema, answerSchema, attemptQuestionSchema, solutionSchema, timePerQuestionSchema } from '../attempts/schemas.js';
+import {
+  answerOutcomeSchema,
+  answerSchema,
+  attemptQuestionSchema,
+  solutionSchema,
+  timePerQuestionSchema,
+} from '../attempts/schemas.js';
 import { ATTEMPT_STATES } from '../attempts/timer.js';
 import { contentAssetsSchema } from '../content/schemas.js';
 import { EXAM_KINDS } from '../exams/tables.js';
@@ -39,7 +45,9 @@ export const attemptResultSchema = attemptHeadingSchema
     percent: z.number(),
     passPercent: z.number().nullable(),
     isPassed: z.boolean().nullable(),
-    topicScores: z.array(z.object({ topicId: z.string(), name: z.string(), score: z.number(), totalMarks: z.number() })),
+    topicScores: z.array(
+      z.object({ topicId: z.string(), name: z.string(), score: z.number(), totalMarks: z.number() }),
+    ),
     timePerQ: timePerQuestionSchema,
     questions: z
       .array(z.object({ id: z.string(), timeSec: z.number(), outcome: answerOutcomeSchema.nullable() }))
@@ -47,7 +55,12 @@ export const attemptResultSchema = attemptHeadingSchema
     release: releaseSchema,
     lateChangeCount: z.int(),
     scoreChanges: z.array(
-      z.object({ previousScore: z.number(), score: z.number(), cause: z.enum(SCORE_CHANGE_CAUSES), changedAt: instantSchema }),
+      z.object({
+        previousScore: z.number(),
+        score: z.number(),
+        cause: z.enum(SCORE_CHANGE_CAUSES),
+        changedAt: instantSchema,
+      }),
     ),
   })
   .meta({ id: 'AttemptResult' });
@@ -92,7 +105,14 @@ export const performanceSchema = z
   .object({
     resultCount: z.int(),
     averagePercent: z.number().nullable(),
-    trend: z.array(z.object({ examId: z.string(), examTitle: z.string(), completedAt: instantSchema, percent: z.number() })),
+    trend: z.array(
+      z.object({
+        examId: z.string(),
+        examTitle: z.string(),
+        completedAt: instantSchema,
+        percent: z.number(),
+      }),
+    ),
     strongestTopics: z.array(topicPercentSchema),
     weakestTopics: z.array(topicPercentSchema),
   })
