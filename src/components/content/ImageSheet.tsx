@@ -5,12 +5,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { pickContentImage } from '../../device/pickContentImage';
+import { pickScaledImage } from '../../device/pickScaledImage';
 import type { LocalFile } from '../../device/types';
 import { useContentImageUpload } from '../../hooks/useContentImageUpload';
 import { formatImageReference } from '../../lib/contentTokens';
 import { lightColors, radius } from '../../theme';
 import { BottomSheet, Button, ErrorNotice, FormTextField, Notice, ProgressBar } from '../ui';
+
+const MAX_IMAGE_DIMENSION = 1600;
 
 type Props = { onInsert: (imageReference: string) => void; onClose: () => void };
 
@@ -19,7 +21,7 @@ function ImageForm({ onInsert }: Pick<Props, 'onInsert'>) {
   const [file, setFile] = useState<LocalFile | null>(null);
   const { control, handleSubmit } = useForm({ defaultValues: { altText: '' } });
   const pick = useMutation({
-    mutationFn: pickContentImage,
+    mutationFn: () => pickScaledImage(MAX_IMAGE_DIMENSION),
     onSuccess: (pickedFile) => setFile(pickedFile ?? file),
   });
   const { upload, progress } = useContentImageUpload();

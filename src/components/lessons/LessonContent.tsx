@@ -56,7 +56,6 @@ export function LessonContent({ rows, assets, heading, ending, ...listProps }: P
       data={rows}
       getItemType={getRowType}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      tabIndex={0}
     />
   );
 }
