@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { requireBody } from '../../dev/apiClient.js';
+import { correctSheet } from '../../dev/paperClient.js';
+import { addMember } from '../support/factories.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { createClaimedSheet, createPaperExam, createUploadedSheet, MARKS } from './paperFactories.js';
+
+const server = setUpTestServer();
+
+const AMENDMENT = { marks: [MARKS[0], { label: '2', score: 6 }], reason: 'Page 2 was overlooked' };
+
+async function createCorrectedSheet(options = {}) {
+  const setup = await createUploadedSheet(server, options);
+  await correctSheet(setup.examiner, setup.sheet.id, { marks: MARKS });
+  return setup;
+}
+
+async function listResultMailSubjects(email: string) {
+  await server.runJobs();
+  return server.sentMail
+    .filter((message) => message.recipient === email && message.subject.startsWith('Your result'))
+    .map((message) => message.subject)
+    .sort();
+}
+
+describe('saving marks', () => {
+  it('shows the candidate the total, topic scores, comment and annotations', async () => {
+    const { examiner, candidate, sheetPath, marksBody } = await createClaimedSheet(server);
+    const pageMarkups = [{ quarterTurns: 1, annotations: [{ kind: 'note', x: 0.5, y: 0.25, text: 'x < 3' }] }];
+
+    await requireBody(examiner.post(`${sheetPath}/marks`, { ...marksBody, comment: 'Well done', pageMarkups }));
+
+    expect((await candidate.get(`${sheetPath}/result`)).body.result).toMatchObject({
+      totalScore: 6.5,
+      percent: 65,
+      topicScores: [{ name: 'Cell biology', score: 4, totalMarks: 4 }],
+      comment: 'Well done',
+      pageMarkups,
+      correctedByName: examiner.displayName,
+    });
+  });
+
+  it('emails the candidate once when the request is repeated', async () => {
+    const { examiner, candidate, sheetPath, marksBody } = await createClaimedSheet(server);
+
+    await requireBody(examiner.post(`${sheetPath}/marks`, marksBody));
+    await requireBody(examiner.post(`${sheetPath}/marks`, marksBody));
+
+    expect(await listResultMailSubjects(candidate.email)).toEqual(['Your result for Algebra paper is ready']);
+  });
+
+  it("refuses a mark above its row's maximum", async () => {
+    const { examiner, sheetPath, marksBody } = await createClaimedSheet(server);
+
+    const response = await examiner.post(`${sheetPath}/marks`, { ...marksBody, marks: [{ label: '1', score: 4.5 }] });
+
+    expect(response.body.code).toBe('mark_above_maximum');
+  });
+
+  it("refuses marks that add up to more than the exam's total", async () => {
+    const { examiner, sheetPath, marksBody } = await createClaimedSheet(server, { exam: { totalMarks: 6 } });
+
+    const response = await examiner.post(`${sheetPath}/marks`, marksBody);
+
+    expect(response.body.code).toBe('total_above_maximum');
+  });
+
+  it('refuses a mark for a row that the scheme does not have', async () => {
+    const { examiner, sheetPath, marksBody } = await createClaimedSheet(server);
+
+    const response = await examiner.post(`${sheetPath}/marks`, { ...marksBody, marks: [{ label: '9', score: 1 }] });
+
+    expect(response.body.code).toBe('scheme_changed');
+  });
+});
+
+describe('an exam without a scheme', () => {
+  const scheme = [{ label: 'Essay', maxMarks: 10 }];
+
+  it("takes the first examiner's rows and refuses the second's", async () => {
+    const { examiner, institute, examId } = await createPaperExam(server, { paper: { scheme: [] } });
+    const colleague = await addMember(institute, 'examiner');
+    await requireBody(examiner.patch(`/papers/${examId}`, { scheme }));
+
+    const response = await colleague.patch(`/papers/${examId}`, { scheme: [{ label: 'A', maxMarks: 5 }] });
+
+    expect(response.body.code).toBe('scheme_locked');
+    expect((await colleague.get(`/papers/${examId}`)).body.scheme).toMatchObject(scheme);
+  });
+
+  it('cannot be reached again once a sheet is corrected', async () => {
+    const { author, examId } = await createCorrectedSheet();
+
+    const response = await author.patch(`/papers/${examId}`, { scheme: [] });
+
+    expect(response.body.code).toBe('scheme_locked');
+  });
+});
+
+describe('amending a corrected sheet', () => {
+  it('records who, when, why and the previous marks', async () => {
+    const { admin, candidate, sheet, sheetPath } = await createCorrectedSheet();
+
+    await correctSheet(admin, sheet.id, AMENDMENT);
+
+    expect((await candidate.get(`${sheetPath}/result`)).body.result).toMatchObject({
+      totalScore: 10,
+      amendments: [
+        {
+          amendedByName: admin.displayName,
+          amendedAt: server.clock.getTime().toISOString(),
+          reason: AMENDMENT.reason,
+          previousScore: 6.5,
+          previousMarks: MARKS,
+        },
+      ],
+    });
+  });
+
+  it('emails the candidate', async () => {
+    const { examiner, candidate, sheet } = await createCorrectedSheet();
+
+    await correctSheet(examiner, sheet.id, AMENDMENT);
+
+    expect(await listResultMailSubjects(candidate.email)).toContain('Your result for Algebra paper was amended');
+  });
+
+  it('requires a reason', async () => {
+    const { examiner, sheet, sheetPath } = await createCorrectedSheet();
+
+    const body = { id: randomUUID(), uploadId: sheet.uploadId, version: 1, marks: MARKS };
+    const response = await examiner.post(`${sheetPath}/marks`, body);
+
+    expect(response.body.fields).toEqual({ reason: 'required' });
+  });
+
+  it("does not overwrite another examiner's amendment", async () => {
+    const { examiner, admin, sheet, sheetPath } = await createCorrectedSheet();
+    await correctSheet(admin, sheet.id, AMENDMENT);
+
+    const body = { id: randomUUID(), uploadId: sheet.uploadId, version: 1, marks: [], reason: 'Recount' };
+    const response = await examiner.post(`${sheetPath}/marks`, body);
+
+    expect(response.body.code).toBe('version_conflict');
+  });
+});
+
+describe('held results', () => {
+  const createHeldSheet = () => createCorrectedSheet({ paper: { areResultsHeld: true } });
+
+  it('are neither shown nor announced to the candidate', async () => {
+    const { candidate, sheetPath } = await createHeldSheet();
+
+    expect((await candidate.get(`${sheetPath}/result`)).body.result).toBeNull();
+    expect(await listResultMailSubjects(candidate.email)).toEqual([]);
+  });
+
+  it.each(['author', 'examiner'])('are shown and announced when an %s releases them', async (role) => {
+    const setup = await createHeldSheet();
+
+    await requireBody(setup[role].patch(`/papers/${setup.examId}`, { areResultsHeld: false }));
+
+    expect((await setup.candidate.get(`${setup.sheetPath}/result`)).body.result.totalScore).toBe(6.5);
+    expect(await listResultMailSubjects(setup.candidate.email)).toHaveLength(1);
+  });
+
+  it('do not show the candidate an amendment made before the release', async () => {
+    const { examiner, candidate, examId, sheet, sheetPath } = await createHeldSheet();
+    await correctSheet(examiner, sheet.id, AMENDMENT);
+    server.clock.advanceSeconds(60);
+
+    await requireBody(examiner.patch(`/papers/${examId}`, { areResultsHeld: false }));
+
+    expect((await candidate.get(`${sheetPath}/result`)).body.result).toMatchObject({ totalScore: 10, amendments: [] });
+  });
+});
