@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices, LocalFile } from '../device/types';
+import type { ApiError } from '../lib/apiError';
+import { readRecords, writeRecord } from './jsonStorage';
+
+export type Upload<Payload> = { id: string; payload: Payload; files: LocalFile[] };
+
+export type UploadRecord<Payload> = {
+  id: string;
+  payload: Payload;
+  /** Distinguishes this record, and its directory, from an earlier one with the same `id`. */
+  revisionId: string;
+  sequenceNumber: number;
+  files: Omit<LocalFile, 'uri'>[];
+  refusal?: Pick<ApiError, 'status' | 'body'>;
+};
+
+export type UploadStorage<Payload> = {
+  /** Oldest first. */
+  list: () => Promise<UploadRecord<Payload>[]>;
+  /** Copies the files before it writes the record, so that a stored record always has its files. */
+  add: (upload: Upload<Payload>, sequenceNumber: number) => Promise<UploadRecord<Payload>>;
+  update: (record: UploadRecord<Payload>) => Promise<void>;
+  remove: (record: UploadRecord<Payload>) => Promise<void>;
+  removeFiles: (record: UploadRecord<Payload>) => Promise<void>;
+  /** Null when one of the files no longer exists. */
+  getFiles: (record: UploadRecord<Payload>) => Promise<LocalFile[] | null>;
+};
+
+export function createUploadStorage<Payload>(
+  device: Pick<DeviceServices, 'files' | 'createUuid'>,
+  queueName: string,
+  memberId: string,
+): UploadStorage<Payload> {
+  const prefix = `uploads/${queueName}/${memberId}/`;
+  const getFilePath = (revisionId: string, index: number) => `${prefix}${revisionId}/${index}`;
+  const update = (record: UploadRecord<Payload>) => writeRecord(prefix + record.id, record);
+
+  async function removeFiles({ revisionId, files }: UploadRecord<Payload>) {
+    if (files.length > 0) await device.files.remove(prefix + revisionId);
+  }
+
+  return {
+    update,
+    removeFiles,
+    async list() {
+      const records = await readRecords<UploadRecord<Payload>>(prefix);
+      return records.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+    },
+    async add({ id, payload, files }, sequenceNumber) {
+      const revisionId = device.createUuid();
+      const record = { id, payload, revisionId, sequenceNumber, files: files.map(({ name, type }) => ({ name, type })) };
+      try {
+        for (const [index, { uri }] of files.entries()) await device.files.importFile(uri, getFilePath(revisionId, index));
+        await update(record);
+      } catch (error) {
+        await removeFiles(record);
+        throw error;
+      }
+      return record;
+    },
+    async remove(record) {
+      await AsyncStorage.removeItem(prefix + record.id);
+      await removeFiles(record);
+    },
+    async getFiles({ revisionId, files }) {
+      const localFiles: LocalFile[] = [];
+      for (const [index, file] of files.entries()) {
+        const uri = await device.files.getUri(getFilePath(revisionId, index));
+        if (uri === null) return null;
+        localFiles.push({ ...file, uri });
+      }
+      return localFiles;
+    },
+  };
+}
