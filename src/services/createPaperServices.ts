@@ -1,7 +1,39 @@
+import { saveCorrectionDraft, uploadAnswerSheet, type CorrectionDraft, type SheetHandIn } from '../lib/sheetsApi';
+import { createSavedPapers } from '../sync/savedPapers';
+import type { UploadQueue } from '../sync/uploadQueue';
 import type { CoreServices } from './createCoreServices';
+import { registerUploadQueue } from './registerUploadQueue';
 
-export type PaperServices = object;
+const AUTOSAVE_DELAY_MS = 1000;
 
-export function createPaperServices(_core: CoreServices): PaperServices {
-  return {};
+type SheetUpload = { handIn: SheetHandIn; draftDirectory: string };
+
+export type PaperServices = {
+  sheetUploads: UploadQueue<SheetUpload>;
+  /** Keyed by sheet ID, so that only the latest draft of a sheet is sent. */
+  correctionDrafts: UploadQueue<CorrectionDraft>;
+};
+
+export function createPaperServices(core: CoreServices): PaperServices {
+  const { device, queryClient } = core;
+  core.registerMemberData({ clearCachedContent: (memberId) => createSavedPapers(device.files, memberId).clear() });
+
+  return {
+    sheetUploads: registerUploadQueue<SheetUpload>(core, {
+      name: 'answerSheets',
+      keepsRefusedUploads: true,
+      send: (apiClient, { payload, files }, transfer) => uploadAnswerSheet(apiClient, payload.handIn, files, transfer),
+      async onDelivered({ payload }) {
+        await device.files.remove(payload.draftDirectory);
+        // The hand-in also changes the candidate's exam list and results.
+        await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'correction' });
+      },
+    }),
+    correctionDrafts: registerUploadQueue<CorrectionDraft>(core, {
+      name: 'correctionDrafts',
+      keepsRefusedUploads: true,
+      deliveryDelayMs: AUTOSAVE_DELAY_MS,
+      send: (apiClient, { id, payload }) => saveCorrectionDraft(apiClient, id, payload),
+    }),
+  };
 }

@@ -117,14 +117,16 @@ describe('replacing an answer sheet', () => {
 
 describe('photo orientation', () => {
   // The corner of the stored pixels that each EXIF orientation displays at the top left.
-  const CORNERS = ['northwest', 'northeast', 'southeast', 'southwest'];
-  const TOP_LEFT_CORNERS = [...CORNERS, ...CORNERS];
+  const TOP_LEFT_CORNERS = {
+    1: 'northwest', 2: 'northeast', 3: 'southeast', 4: 'southwest',
+    5: 'northwest', 6: 'southwest', 7: 'southeast', 8: 'northeast',
+  };
 
   async function createPhoto(orientation: number) {
     const [width, height] = orientation <= 4 ? [60, 90] : [90, 60];
     const marker = { create: { width: 20, height: 20, channels: 3, background: 'black' } };
     const data = await sharp({ create: { width, height, channels: 3, background: 'white' } })
-      .composite([{ input: marker, gravity: TOP_LEFT_CORNERS[orientation - 1] }])
+      .composite([{ input: marker, gravity: TOP_LEFT_CORNERS[orientation] }])
       .withMetadata({ orientation })
       .jpeg()
       .toBuffer();

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { ApiError, createFieldError } from '../../errors.js';
+import { getExamAvailability } from '../attempts/release.js';
 import { hasCorrectedSheets, releaseHeldResults } from '../sheets/results.js';
 import { selectSheetDetails, toSheetSummary } from '../sheets/sheetQueries.js';
 import { answerSheets } from '../sheets/tables.js';
@@ -9,12 +10,12 @@ import { signPages } from './pageFiles.js';
 import { addTopicNames, getPaperExam, getTopicNames, lockPaperExam, type PaperExam } from './paperExams.js';
 import type { CandidatePaper, Paper, PaperContent, PaperInput } from './schemas.js';
 import { papers, type SchemeRow } from './tables.js';
-import { findUploadRefusal, getAvailability } from './uploadRules.js';
+import { findUploadRefusal } from './uploadRules.js';
 
 async function getPaperContent(context: MemberContext, paperExam: PaperExam): Promise<PaperContent> {
   const { exam, paper, totalMarks } = paperExam;
   const topicNames = await getTopicNames(context.transaction, paper.topicIds);
-  const isSecret = context.actor.role === 'candidate' && getAvailability(exam, context.now) === 'upcoming';
+  const isSecret = context.actor.role === 'candidate' && getExamAvailability(exam, context.now) === 'upcoming';
 
   return {
     examId: exam.id,
@@ -57,7 +58,7 @@ export async function getCandidatePaper(context: MemberContext, examId: string):
 
   return {
     ...(await getPaperContent(context, paperExam)),
-    availability: getAvailability(paperExam.exam, now),
+    availability: getExamAvailability(paperExam.exam, now),
     canUpload: findUploadRefusal(paperExam.exam, details?.sheet, actor.role, now) === null,
     sheet: details ? toSheetSummary(details) : null,
     hasResult: Boolean(details?.result),

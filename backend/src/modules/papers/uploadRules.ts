@@ -1,23 +1,17 @@
 import { ApiError } from '../../errors.js';
+import { getExamAvailability } from '../attempts/release.js';
+import type { ExamRow } from '../exams/tables.js';
 import type { Role } from '../members/roles.js';
-
-type Window = { id: string; publishedAt: Date | null; opensAt: Date; closesAt: Date };
-
-type ExistingSheet = { id: string; state: string } | undefined;
-
-export function getAvailability(exam: Window, now: Date): 'upcoming' | 'open' | 'closed' {
-  if (now < exam.opensAt) return 'upcoming';
-  return now < exam.closesAt ? 'open' : 'closed';
-}
+import type { SheetRow } from '../sheets/tables.js';
 
 /** Returns why `role` may not hand in a sheet at `now`, or null. Staff may do so after `closesAt`. */
 export function findUploadRefusal(
-  exam: Window,
-  sheet: ExistingSheet,
+  exam: ExamRow,
+  sheet: SheetRow | undefined,
   role: Role,
   now: Date,
 ): ApiError | null {
-  const availability = getAvailability(exam, now);
+  const availability = getExamAvailability(exam, now);
   if (exam.publishedAt === null || availability === 'upcoming') {
     return new ApiError(409, 'paper_not_open', `exam ${exam.id} is a draft or opens in the future`);
   }

@@ -51,14 +51,17 @@ async function getSavedWork(
   return { version: 0, correction: draft?.correction ?? { marks: [], comment: '', pageMarkups: [] } };
 }
 
-/** Claims an unclaimed sheet. A sheet that is corrected or claimed by another member is returned unchanged. */
-export async function claimSheet(context: MemberContext, sheetId: string): Promise<SheetCorrection> {
-  const { transaction, actor, now } = context;
+async function recordClaim({ transaction, actor, now }: MemberContext, sheetId: string): Promise<void> {
   await transaction
     .update(answerSheets)
     .set({ state: 'inCorrection', claimedBy: actor.memberId, claimedAt: now })
     .where(and(eq(answerSheets.id, sheetId), eq(answerSheets.state, 'uploaded')));
+}
 
+/** Claims an unclaimed sheet. A sheet that is corrected or claimed by another member is returned unchanged. */
+export async function claimSheet(context: MemberContext, sheetId: string): Promise<SheetCorrection> {
+  const { transaction } = context;
+  await recordClaim(context, sheetId);
   const details = await getSheetDetails(transaction, sheetId);
   const paperExam = await getPaperExam(transaction, details.sheet.examId);
   return {
@@ -70,11 +73,11 @@ export async function claimSheet(context: MemberContext, sheetId: string): Promi
   };
 }
 
-/** Prefers a sheet that the member already holds, so that a retry claims no second one. */
+/** Returns the claimed sheet's ID. Prefers a sheet that the member already holds, so that a retry claims no second one. */
 export async function claimNextSheet(
   context: MemberContext,
   examId: string,
-): Promise<SheetCorrection | null> {
+): Promise<string | null> {
   const isOwnClaim = eq(answerSheets.claimedBy, context.actor.memberId);
   const [sheet] = await context.transaction
     .select({ id: answerSheets.id })
@@ -83,7 +86,9 @@ export async function claimNextSheet(
     .orderBy(desc(eq(answerSheets.state, 'inCorrection')), asc(answerSheets.uploadedAt), asc(answerSheets.id))
     .limit(1)
     .for('update', { skipLocked: true });
-  return sheet ? claimSheet(context, sheet.id) : null;
+  if (!sheet) return null;
+  await recordClaim(context, sheet.id);
+  return sheet.id;
 }
 
 export async function releaseClaim(context: MemberContext, sheetId: string): Promise<void> {

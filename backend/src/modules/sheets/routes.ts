@@ -68,7 +68,7 @@ export const sheetRoutes: Route[] = [
     roles: EXAMINER_ROLES,
     params: idParamsSchema,
     response: nextSheetSchema,
-    handle: async (context, { params }) => ({ sheet: await claimNextSheet(context, params.id) }),
+    handle: async (context, { params }) => ({ sheetId: await claimNextSheet(context, params.id) }),
   }),
   defineRoute({
     operationId: 'releaseAnswerSheet',

@@ -79,7 +79,7 @@ export const sheetCorrectionSchema = sheetSummarySchema
 
 export type SheetCorrection = z.input<typeof sheetCorrectionSchema>;
 
-export const nextSheetSchema = z.object({ sheet: sheetCorrectionSchema.nullable() });
+export const nextSheetSchema = z.object({ sheetId: idSchema.nullable() });
 
 const amendmentSchema = z.object({
   id: idSchema,

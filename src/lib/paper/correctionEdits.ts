@@ -1,0 +1,84 @@
+import type { SchemeRow } from '../papersApi';
+import type { Annotation, Correction, PageMarkup } from '../sheetsApi';
+import type { Point } from './annotationLayout';
+
+export const MAX_NOTE_LENGTH = 300;
+export const MAX_COMMENT_LENGTH = 5000;
+
+const MAX_ANNOTATION_COUNT = 500;
+const MAX_STROKE_POINT_COUNT = 2000;
+/** How near a tap must be to reach an annotation, as a fraction of the page. */
+const HIT_RADIUS = 0.035;
+const MAX_QUICK_SCORE_COUNT = 11;
+
+export function getMarkup(correction: Correction, pageIndex: number): PageMarkup {
+  return correction.pageMarkups[pageIndex] ?? { quarterTurns: 0, annotations: [] };
+}
+
+export function updateMarkup(correction: Correction, pageIndex: number, changes: Partial<PageMarkup>): Correction {
+  const length = Math.max(correction.pageMarkups.length, pageIndex + 1);
+  const pageMarkups = Array.from({ length }, (_, index) => ({
+    ...getMarkup(correction, index),
+    ...(index === pageIndex && changes),
+  }));
+  return { ...correction, pageMarkups };
+}
+
+export function appendAnnotation(annotations: Annotation[], annotation: Annotation): Annotation[] {
+  return annotations.length < MAX_ANNOTATION_COUNT ? [...annotations, annotation] : annotations;
+}
+
+export function createPenStroke(points: Point[]): Annotation {
+  return { kind: 'pen', points: points.slice(0, MAX_STROKE_POINT_COUNT) };
+}
+
+export function findAnnotationAt(annotations: Annotation[], point: Point, kinds: Annotation['kind'][]): Annotation | undefined {
+  return annotations.find(
+    (annotation) =>
+      annotation.kind !== 'pen' &&
+      kinds.includes(annotation.kind) &&
+      Math.hypot(annotation.x - point.x, annotation.y - point.y) <= HIT_RADIUS,
+  );
+}
+
+/** Stamping over the same stamp removes it, and stamping over the other one replaces it. */
+export function applyStamp(annotations: Annotation[], kind: 'tick' | 'cross', point: Point): Annotation[] {
+  const existing = findAnnotationAt(annotations, point, ['tick', 'cross']);
+  const others = annotations.filter((annotation) => annotation !== existing);
+  return existing?.kind === kind ? others : appendAnnotation(others, { kind, ...point });
+}
+
+export function getScore(marks: Correction['marks'], label: string): number | undefined {
+  return marks.find((mark) => mark.label === label)?.score;
+}
+
+export function setScore(correction: Correction, label: string, score: number): Correction {
+  return { ...correction, marks: [...correction.marks.filter((mark) => mark.label !== label), { label, score }] };
+}
+
+/** Drops the marks that a change of the scheme has invalidated. */
+export function filterMarks(marks: Correction['marks'], scheme: SchemeRow[]): Correction['marks'] {
+  return marks.filter(({ label, score }) => scheme.some((row) => row.label === label && score <= row.maxMarks));
+}
+
+export function sumScores(scores: number[]): number {
+  return scores.reduce((total, score) => total + Math.round(score * 100), 0) / 100;
+}
+
+/** The first row after `index` that has no mark, wrapping around; `index` itself when there is none. */
+export function findNextUnmarkedIndex(scheme: SchemeRow[], marks: Correction['marks'], index: number): number {
+  const unmarkedIndexes = scheme.flatMap((row, rowIndex) =>
+    rowIndex !== index && getScore(marks, row.label) === undefined ? [rowIndex] : [],
+  );
+  return unmarkedIndexes.find((rowIndex) => rowIndex > index) ?? unmarkedIndexes[0] ?? index;
+}
+
+/** The scores offered as one tap: 0 to `maxMarks`, in whole steps that keep the list short. */
+export function listQuickScores(maxMarks: number): number[] {
+  const step = Math.ceil(maxMarks / (MAX_QUICK_SCORE_COUNT - 1));
+  return [...Array.from({ length: Math.ceil(maxMarks / step) }, (_, index) => index * step), maxMarks];
+}
+
+export function isCorrectionEmpty({ marks, comment, pageMarkups }: Correction): boolean {
+  return marks.length === 0 && comment === '' && pageMarkups.every((markup) => markup.annotations.length === 0);
+}
