@@ -41,7 +41,8 @@ export function getLineCenter(lineIndex: number): number {
 export function drawAnswerPage(lines: string[]): Promise<Buffer> {
   const rules = Array.from({ length: 15 }, (_, index) => `M0 ${(index + 1) * LINE_HEIGHT}H${PAGE_WIDTH}`);
   const texts = lines.map(
-    (line, index) => `<text x="150" y="${(index + 2) * LINE_HEIGHT - 16}" xml:space="preserve">${line}</text>`,
+    (line, index) =>
+      `<text x="150" y="${(index + 2) * LINE_HEIGHT - 16}" xml:space="preserve">${line}</text>`,
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PAGE_WIDTH}" height="${PAGE_HEIGHT}">
     <rect width="100%" height="100%" fill="#fffdf7"/>

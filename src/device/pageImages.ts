@@ -27,7 +27,9 @@ export async function convertPageImage(
 
   try {
     if (Math.max(image.width, image.height) > MAX_PAGE_DIMENSION) {
-      context.resize(image.width > image.height ? { width: MAX_PAGE_DIMENSION } : { height: MAX_PAGE_DIMENSION });
+      context.resize(
+        image.width > image.height ? { width: MAX_PAGE_DIMENSION } : { height: MAX_PAGE_DIMENSION },
+      );
       image.release();
       image = await context.renderAsync();
     }

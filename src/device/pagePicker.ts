@@ -1,5 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync, type ImagePickerResult } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 
 import { convertPageImage } from './pageImages';
 import type { DeviceServices, LocalFile } from './types';
@@ -14,7 +19,10 @@ export type DraftPage = LocalFile & {
   quarterTurns: number;
 };
 
-export type PickProblem = { reason: 'cameraDenied' | 'tooManyPages' | 'unreadable' | 'pdfTooLarge'; fileName?: string };
+export type PickProblem = {
+  reason: 'cameraDenied' | 'tooManyPages' | 'unreadable' | 'pdfTooLarge';
+  fileName?: string;
+};
 
 export type PickResult = { pages: DraftPage[]; problems: PickProblem[] };
 
@@ -24,7 +32,11 @@ const PDF_TYPE = 'application/pdf';
 const MAX_PDF_BYTES = 25 * 1024 * 1024;
 
 function listImageFiles({ assets }: ImagePickerResult): LocalFile[] {
-  return (assets ?? []).map(({ uri, fileName, mimeType }) => ({ uri, name: fileName ?? 'photo', type: mimeType ?? 'image/jpeg' }));
+  return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
+    uri,
+    name: fileName ?? 'photo',
+    type: mimeType ?? 'image/jpeg',
+  }));
 }
 
 async function openPicker(source: PageSource, maxCount: number): Promise<LocalFile[]> {
@@ -40,7 +52,11 @@ async function openPicker(source: PageSource, maxCount: number): Promise<LocalFi
     );
   }
   const { assets } = await getDocumentAsync({ type: [PDF_TYPE, 'image/*'], multiple: true });
-  return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, type: mimeType ?? (/\.pdf$/i.test(name) ? PDF_TYPE : '') }));
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    uri,
+    name,
+    type: mimeType ?? (/\.pdf$/i.test(name) ? PDF_TYPE : ''),
+  }));
 }
 
 async function createDraftPage(device: Device, file: LocalFile): Promise<DraftPage | PickProblem> {
@@ -65,7 +81,10 @@ export async function pickPages(device: Device, source: PageSource, maxCount: nu
   }
 
   const files = await openPicker(source, maxCount);
-  const result: PickResult = { pages: [], problems: files.length > maxCount ? [{ reason: 'tooManyPages' }] : [] };
+  const result: PickResult = {
+    pages: [],
+    problems: files.length > maxCount ? [{ reason: 'tooManyPages' }] : [],
+  };
   // One at a time, so that only one decoded photo is in memory.
   for (const file of files.slice(0, maxCount)) {
     const page = await createDraftPage(device, file);
@@ -79,7 +98,8 @@ export async function pickPages(device: Device, source: PageSource, maxCount: nu
 export async function createUploadFiles(device: Device, pages: DraftPage[]): Promise<LocalFile[]> {
   const files: LocalFile[] = [];
   for (const page of pages) {
-    const { uri, name, type } = page.quarterTurns === 0 ? page : await convertPageImage(device.files, page, page.quarterTurns);
+    const { uri, name, type } =
+      page.quarterTurns === 0 ? page : await convertPageImage(device.files, page, page.quarterTurns);
     files.push({ uri, name, type });
   }
   return files;

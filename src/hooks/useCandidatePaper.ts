@@ -42,7 +42,11 @@ export function useCandidatePaper(examId: string): UseQueryResult<ReadablePaper>
     });
     const localPages = await savedPapers.getPages(paper);
     if (localPages) await savedPapers.updateDetails(paper);
-    return { ...paper, viewablePages: localPages ?? toViewablePages(apiClient, paper.pages), isDownloaded: localPages !== null };
+    return {
+      ...paper,
+      viewablePages: localPages ?? toViewablePages(apiClient, paper.pages),
+      isDownloaded: localPages !== null,
+    };
   }
 
   return useQuery({

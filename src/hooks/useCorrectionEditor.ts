@@ -23,7 +23,12 @@ export type CorrectionEditor = {
 
 type UndoStep = { pageIndex: number; annotations: Annotation[] };
 
-const DRAFT_STATUSES = { waiting: 'saving', sending: 'saving', retrying: 'onPhone', refused: 'refused' } as const;
+const DRAFT_STATUSES = {
+  waiting: 'saving',
+  sending: 'saving',
+  retrying: 'onPhone',
+  refused: 'refused',
+} as const;
 
 /** Holds the correction being edited, and queues each change as a draft unless it amends a saved result. */
 export function useCorrectionEditor(sheet: SheetCorrection): CorrectionEditor {
@@ -31,7 +36,10 @@ export function useCorrectionEditor(sheet: SheetCorrection): CorrectionEditor {
   const [editedCorrection, setEditedCorrection] = useState<Correction>();
   const [undoSteps, setUndoSteps] = useState<UndoStep[]>([]);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
-  const queueStatus = useStore(correctionDrafts.store, ({ uploads }) => uploads.find(({ id }) => id === sheet.id)?.status);
+  const queueStatus = useStore(
+    correctionDrafts.store,
+    ({ uploads }) => uploads.find(({ id }) => id === sheet.id)?.status,
+  );
 
   const latestCorrection = editedCorrection ?? sheet.correction;
   const correction = { ...latestCorrection, marks: filterMarks(latestCorrection.marks, sheet.scheme) };

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import {
   getPaper,
@@ -25,21 +31,34 @@ export function useRefreshPapers(): () => void {
 
 export function usePaper(examId: string, enabled = true): UseQueryResult<Paper> {
   const apiClient = useApiClient();
-  return useQuery({ queryKey: ['papers', 'detail', examId], queryFn: () => getPaper(apiClient, examId), enabled });
+  return useQuery({
+    queryKey: ['papers', 'detail', examId],
+    queryFn: () => getPaper(apiClient, examId),
+    enabled,
+  });
 }
 
 /** The exams with sheets to correct, followed by the most recent others. */
 export function usePaperProgressList(): UseQueryResult<PaperProgress[]> {
   const apiClient = useApiClient();
-  return useQuery({ queryKey: ['papers', 'progress'], queryFn: async () => (await listPaperProgress(apiClient)).items });
+  return useQuery({
+    queryKey: ['papers', 'progress'],
+    queryFn: async () => (await listPaperProgress(apiClient)).items,
+  });
 }
 
 export function usePaperProgress(examId: string): UseQueryResult<PaperProgress> {
   const apiClient = useApiClient();
-  return useQuery({ queryKey: ['papers', 'progress', examId], queryFn: () => getPaperProgress(apiClient, examId) });
+  return useQuery({
+    queryKey: ['papers', 'progress', examId],
+    queryFn: () => getPaperProgress(apiClient, examId),
+  });
 }
 
-export function useHandIns(examId: string, filter: Pick<HandInQuery, 'status' | 'search'>): PagedQuery<HandIn> {
+export function useHandIns(
+  examId: string,
+  filter: Pick<HandInQuery, 'status' | 'search'>,
+): PagedQuery<HandIn> {
   const apiClient = useApiClient();
   return usePagedQuery({
     queryKey: ['papers', 'handIns', examId, filter],

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { createUploadFiles, type DraftPage } from '../device/pagePicker';
@@ -35,8 +41,15 @@ export function usePageDraft(examId: string, candidateId: string): PageDraft {
   // Mutations of one scope run in call order.
   const scope = { id: draftDirectory };
 
-  const query = useQuery({ queryKey, queryFn: () => readPageDraft(device.files, draftDirectory), staleTime: Infinity });
-  const write = useMutation({ scope, mutationFn: (pages: DraftPage[]) => writePageDraft(device.files, draftDirectory, pages) });
+  const query = useQuery({
+    queryKey,
+    queryFn: () => readPageDraft(device.files, draftDirectory),
+    staleTime: Infinity,
+  });
+  const write = useMutation({
+    scope,
+    mutationFn: (pages: DraftPage[]) => writePageDraft(device.files, draftDirectory, pages),
+  });
   const handIn = useMutation({
     scope,
     mutationFn: async (pages: DraftPage[]) =>

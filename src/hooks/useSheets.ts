@@ -20,7 +20,9 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useRefreshPapers } from './usePapers';
 import { useMember } from './useSession';
 
-export function useSheets(filter: Pick<SheetQuery, 'status' | 'examId' | 'search'>): PagedQuery<SheetSummary> {
+export function useSheets(
+  filter: Pick<SheetQuery, 'status' | 'examId' | 'search'>,
+): PagedQuery<SheetSummary> {
   const apiClient = useApiClient();
   return usePagedQuery({
     queryKey: ['papers', 'sheets', filter],
@@ -30,7 +32,10 @@ export function useSheets(filter: Pick<SheetQuery, 'status' | 'examId' | 'search
 
 export function useSheetResult(sheetId: string): UseQueryResult<SheetResult> {
   const apiClient = useApiClient();
-  return useQuery({ queryKey: ['papers', 'result', sheetId], queryFn: () => getSheetResult(apiClient, sheetId) });
+  return useQuery({
+    queryKey: ['papers', 'result', sheetId],
+    queryFn: () => getSheetResult(apiClient, sheetId),
+  });
 }
 
 /** Opens, and so claims, a sheet. A draft that has not reached the server takes the place of the server's. */
@@ -64,7 +69,10 @@ export function useOpenedSheet(sheetId: string): UseQueryResult<SheetCorrection>
 
 export function useClaimNextSheet(): UseMutationResult<string | null, Error, string> {
   const apiClient = useApiClient();
-  return useMutation({ mutationFn: (examId) => claimNextSheet(apiClient, examId), onSettled: useRefreshPapers() });
+  return useMutation({
+    mutationFn: (examId) => claimNextSheet(apiClient, examId),
+    onSettled: useRefreshPapers(),
+  });
 }
 
 export function useCreateUnscannedSheet(examId: string): UseMutationResult<SheetCorrection, Error, string> {
@@ -80,7 +88,9 @@ export function useReleaseSheet(sheetId: string): UseMutationResult<void, Error,
   return useMutation({ mutationFn: () => releaseSheet(apiClient, sheetId), onSettled: useRefreshPapers() });
 }
 
-export function useSaveMarks(sheet: SheetCorrection): UseMutationResult<SheetSummary, Error, Correction & { reason?: string }> {
+export function useSaveMarks(
+  sheet: SheetCorrection,
+): UseMutationResult<SheetSummary, Error, Correction & { reason?: string }> {
   const { apiClient, device, paper } = useAppServices();
   const lastRequest = useRef({ content: '', id: '' });
 
@@ -91,7 +101,12 @@ export function useSaveMarks(sheet: SheetCorrection): UseMutationResult<SheetSum
       if (content !== lastRequest.current.content) lastRequest.current = { content, id: device.createUuid() };
 
       const { id, uploadId, version } = sheet;
-      const summary = await saveSheetMarks(apiClient, id, { ...marks, id: lastRequest.current.id, uploadId, version });
+      const summary = await saveSheetMarks(apiClient, id, {
+        ...marks,
+        id: lastRequest.current.id,
+        uploadId,
+        version,
+      });
       await paper.correctionDrafts.remove(id);
       return summary;
     },

@@ -24,7 +24,12 @@ export function updatePaper(apiClient: ApiClient, id: string, body: PaperInput):
   return apiClient.patch('/papers/{id}', { path: { id }, body });
 }
 
-export function uploadPaper(apiClient: ApiClient, id: string, files: LocalFile[], onProgress: (fraction: number) => void): Promise<Paper> {
+export function uploadPaper(
+  apiClient: ApiClient,
+  id: string,
+  files: LocalFile[],
+  onProgress: (fraction: number) => void,
+): Promise<Paper> {
   return apiClient.upload('put', '/papers/{id}/files', { path: { id }, files: { files }, onProgress });
 }
 

@@ -23,7 +23,12 @@ export function uploadAnswerSheet(
   pages: LocalFile[],
   transfer: { onProgress: (fraction: number) => void; signal: AbortSignal },
 ): Promise<SheetReceipt> {
-  return apiClient.upload('post', '/answer-sheets', { ...transfer, fields, files: { pages }, isRetryEnabled: false });
+  return apiClient.upload('post', '/answer-sheets', {
+    ...transfer,
+    fields,
+    files: { pages },
+    isRetryEnabled: false,
+  });
 }
 
 export function createUnscannedSheet(apiClient: ApiClient, body: SheetHandIn): Promise<SheetCorrection> {
@@ -53,7 +58,11 @@ export function saveCorrectionDraft(apiClient: ApiClient, id: string, body: Corr
   return apiClient.put('/answer-sheets/{id}/draft', { path: { id }, body, isRetryEnabled: false });
 }
 
-export function saveSheetMarks(apiClient: ApiClient, id: string, body: RequestBody<'saveSheetMarks'>): Promise<SheetSummary> {
+export function saveSheetMarks(
+  apiClient: ApiClient,
+  id: string,
+  body: RequestBody<'saveSheetMarks'>,
+): Promise<SheetSummary> {
   return apiClient.post('/answer-sheets/{id}/marks', { path: { id }, body });
 }
 

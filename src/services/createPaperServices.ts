@@ -1,4 +1,9 @@
-import { saveCorrectionDraft, uploadAnswerSheet, type CorrectionDraft, type SheetHandIn } from '../lib/sheetsApi';
+import {
+  saveCorrectionDraft,
+  uploadAnswerSheet,
+  type CorrectionDraft,
+  type SheetHandIn,
+} from '../lib/sheetsApi';
 import { createSavedPapers } from '../sync/savedPapers';
 import type { UploadQueue } from '../sync/uploadQueue';
 import type { CoreServices } from './createCoreServices';
@@ -16,13 +21,16 @@ export type PaperServices = {
 
 export function createPaperServices(core: CoreServices): PaperServices {
   const { device, queryClient } = core;
-  core.registerMemberData({ clearCachedContent: (memberId) => createSavedPapers(device.files, memberId).clear() });
+  core.registerMemberData({
+    clearCachedContent: (memberId) => createSavedPapers(device.files, memberId).clear(),
+  });
 
   return {
     sheetUploads: registerUploadQueue<SheetUpload>(core, {
       name: 'answerSheets',
       keepsRefusedUploads: true,
-      send: (apiClient, { payload, files }, transfer) => uploadAnswerSheet(apiClient, payload.handIn, files, transfer),
+      send: (apiClient, { payload, files }, transfer) =>
+        uploadAnswerSheet(apiClient, payload.handIn, files, transfer),
       async onDelivered({ payload }) {
         await device.files.remove(payload.draftDirectory);
         // The hand-in also changes the candidate's exam list and results.

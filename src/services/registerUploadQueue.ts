@@ -3,7 +3,10 @@ import { subscribeToForeground, subscribeToReconnect } from './appLifecycle';
 import type { CoreServices } from './createCoreServices';
 
 /** Creates a queue that follows the session, and retries at once on reconnecting and on returning to the app. */
-export function registerUploadQueue<Payload>(core: CoreServices, options: UploadQueueOptions<Payload>): UploadQueue<Payload> {
+export function registerUploadQueue<Payload>(
+  core: CoreServices,
+  options: UploadQueueOptions<Payload>,
+): UploadQueue<Payload> {
   const queue = createUploadQueue(core, options);
 
   core.registerMemberData({

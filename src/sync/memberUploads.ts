@@ -57,14 +57,17 @@ export function createMemberUploads<Payload>(
   let activeTransfer: { id: string; controller: AbortController } | undefined;
 
   const getUploads = () => store.getState().uploads;
-  const isQueued = ({ revisionId }: UploadRecord<Payload>) => getUploads().some((upload) => upload.revisionId === revisionId);
+  const isQueued = ({ revisionId }: UploadRecord<Payload>) =>
+    getUploads().some((upload) => upload.revisionId === revisionId);
 
   function toQueuedUpload(record: UploadRecord<Payload>): QueuedUpload<Payload> {
     return { ...record, status: record.refusal ? 'refused' : 'waiting', progress: 0 };
   }
 
   function updateUpload({ revisionId }: UploadRecord<Payload>, changes: Partial<QueuedUpload<Payload>>) {
-    const uploads = getUploads().map((upload) => (upload.revisionId === revisionId ? { ...upload, ...changes } : upload));
+    const uploads = getUploads().map((upload) =>
+      upload.revisionId === revisionId ? { ...upload, ...changes } : upload,
+    );
     store.setState({ uploads });
   }
 
@@ -95,7 +98,8 @@ export function createMemberUploads<Payload>(
     updateUpload(record, { status: 'sending', progress: 0 });
     try {
       const files = await storage.getFiles(record);
-      if (!files) throw new ApiError(400, { code: 'queued_file_missing', message: `upload ${record.id} lost a file` });
+      if (!files)
+        throw new ApiError(400, { code: 'queued_file_missing', message: `upload ${record.id} lost a file` });
       const upload = { id: record.id, payload: record.payload, files };
       const onProgress = (progress: number) => updateUpload(record, { progress });
       await handlers.send(apiClient, upload, { onProgress, signal: controller.signal });
@@ -120,7 +124,9 @@ export function createMemberUploads<Payload>(
       runAfterRestore(async () => {
         const replaced = getUploads().find(({ id }) => id === upload.id);
         const record = await storage.add(upload, (getUploads().at(-1)?.sequenceNumber ?? 0) + 1);
-        store.setState({ uploads: [...getUploads().filter(({ id }) => id !== upload.id), toQueuedUpload(record)] });
+        store.setState({
+          uploads: [...getUploads().filter(({ id }) => id !== upload.id), toQueuedUpload(record)],
+        });
         if (replaced) await storage.removeFiles(replaced);
       }),
     remove: (id) =>

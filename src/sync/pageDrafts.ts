@@ -36,5 +36,6 @@ export async function writePageDraft(files: FileCache, directory: string, pages:
     await files.importFile(page.uri, getPagePath(directory, page));
   }
   await files.writeText(`${directory}/index.json`, JSON.stringify(pages.map(({ uri, ...page }) => page)));
-  for (const page of previousPages.filter(isMissingFrom(pages))) await files.remove(getPagePath(directory, page));
+  for (const page of previousPages.filter(isMissingFrom(pages)))
+    await files.remove(getPagePath(directory, page));
 }

@@ -9,7 +9,11 @@ export type SavedPapers = {
   find: (examId: string) => Promise<CandidatePaper | undefined>;
   /** The local copies of the paper's pages, or null unless every one of them is on this phone. */
   getPages: (paper: CandidatePaper) => Promise<ViewablePage[] | null>;
-  download: (apiClient: ApiClient, paper: CandidatePaper, onProgress: (fraction: number) => void) => Promise<void>;
+  download: (
+    apiClient: ApiClient,
+    paper: CandidatePaper,
+    onProgress: (fraction: number) => void,
+  ) => Promise<void>;
   /** Replaces the stored details, such as the due time and the receipt. */
   updateDetails: (paper: CandidatePaper) => Promise<void>;
   /** Resolves to the local URI of the PDF at `fileUrl`, and downloads it unless it is on this phone. */

@@ -4,7 +4,13 @@ import type { DeviceServices, LocalFile } from '../device/types';
 import type { ApiClient } from '../lib/apiClient';
 import { createDeliveryScheduler, type DeliveryScheduler } from './deliveryScheduler';
 import type { MemberDataHandler } from './memberData';
-import { createMemberUploads, type MemberUploads, type QueuedUpload, type UploadHandlers, type UploadsStore } from './memberUploads';
+import {
+  createMemberUploads,
+  type MemberUploads,
+  type QueuedUpload,
+  type UploadHandlers,
+  type UploadsStore,
+} from './memberUploads';
 import { createUploadStorage } from './uploadStorage';
 
 export type UploadQueueOptions<Payload> = UploadHandlers<Payload> & {
@@ -42,7 +48,8 @@ export function createUploadQueue<Payload>(
 
   function getMemberUploads(memberId: string): MemberUploads<Payload> {
     const uploads =
-      uploadsByMemberId.get(memberId) ?? createMemberUploads(createUploadStorage<Payload>(device, name, memberId), handlers);
+      uploadsByMemberId.get(memberId) ??
+      createMemberUploads(createUploadStorage<Payload>(device, name, memberId), handlers);
     uploadsByMemberId.set(memberId, uploads);
     return uploads;
   }

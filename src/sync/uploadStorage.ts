@@ -50,9 +50,16 @@ export function createUploadStorage<Payload>(
     },
     async add({ id, payload, files }, sequenceNumber) {
       const revisionId = device.createUuid();
-      const record = { id, payload, revisionId, sequenceNumber, files: files.map(({ name, type }) => ({ name, type })) };
+      const record = {
+        id,
+        payload,
+        revisionId,
+        sequenceNumber,
+        files: files.map(({ name, type }) => ({ name, type })),
+      };
       try {
-        for (const [index, { uri }] of files.entries()) await device.files.importFile(uri, getFilePath(revisionId, index));
+        for (const [index, { uri }] of files.entries())
+          await device.files.importFile(uri, getFilePath(revisionId, index));
         await update(record);
       } catch (error) {
         await removeFiles(record);

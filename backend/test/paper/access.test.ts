@@ -115,6 +115,8 @@ describe('row-level security', () => {
   it('lets no candidate change their marks', async () => {
     const { candidate } = await createAmendedSheet();
 
-    expect(await queryAsMember(server, candidate, 'UPDATE sheet_results SET total_score = 10 RETURNING 1')).toEqual([]);
+    expect(
+      await queryAsMember(server, candidate, 'UPDATE sheet_results SET total_score = 10 RETURNING 1'),
+    ).toEqual([]);
   });
 });

@@ -4,7 +4,13 @@ import { requireBody } from '../../dev/apiClient.js';
 import { correctSheet, uploadSheet } from '../../dev/paperClient.js';
 import { addMember } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createClaimedSheet, createImages, createPaperExam, createUploadedSheet, MARKS } from './paperFactories.js';
+import {
+  createClaimedSheet,
+  createImages,
+  createPaperExam,
+  createUploadedSheet,
+  MARKS,
+} from './paperFactories.js';
 
 const server = setUpTestServer();
 
@@ -21,7 +27,9 @@ describe('two examiners on one sheet', () => {
   it('gives the claim to one of two who open it at once', async () => {
     const { examiner, admin, sheetPath } = await createUploadedSheet(server);
 
-    const [first, second] = await Promise.all([examiner, admin].map((member) => member.post(`${sheetPath}/claim`)));
+    const [first, second] = await Promise.all(
+      [examiner, admin].map((member) => member.post(`${sheetPath}/claim`)),
+    );
 
     expect(first.body.claim).toEqual(second.body.claim);
   });
@@ -116,7 +124,11 @@ describe('marks with no scan', () => {
     await correctSheet(examiner, sheet.id, { marks: MARKS });
 
     const response = await candidate.get(`/answer-sheets/${sheet.id}/result`);
-    expect(response.body).toMatchObject({ pages: [], staffUploaderName: examiner.displayName, result: { totalScore: 6.5 } });
+    expect(response.body).toMatchObject({
+      pages: [],
+      staffUploaderName: examiner.displayName,
+      result: { totalScore: 6.5 },
+    });
   });
 
   it('leave no hand-in when the examiner releases the claim', async () => {
@@ -124,13 +136,20 @@ describe('marks with no scan', () => {
 
     await requireBody(examiner.delete(`/answer-sheets/${sheet.id}/claim`));
 
-    expect((await candidate.get(`/my/papers/${examId}`)).body).toMatchObject({ sheet: null, canUpload: true });
+    expect((await candidate.get(`/my/papers/${examId}`)).body).toMatchObject({
+      sheet: null,
+      canUpload: true,
+    });
   });
 
   it('never replace pages that the candidate has handed in', async () => {
     const { examiner, candidate, examId } = await createUploadedSheet(server);
 
-    const response = await examiner.post('/answer-sheets/unscanned', { id: randomUUID(), examId, memberId: candidate.id });
+    const response = await examiner.post('/answer-sheets/unscanned', {
+      id: randomUUID(),
+      examId,
+      memberId: candidate.id,
+    });
 
     expect(response.body.pages).toHaveLength(2);
   });

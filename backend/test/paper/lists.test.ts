@@ -20,7 +20,9 @@ async function listAllPages(client, path: string, query = {}) {
 async function createTwoSheets() {
   const setup = await createUploadedSheet(server);
   server.clock.advanceSeconds(60);
-  const laterSheet = await requireBody(uploadSheet(setup.classmate, { examId: setup.examId }, await createImages(1)));
+  const laterSheet = await requireBody(
+    uploadSheet(setup.classmate, { examId: setup.examId }, await createImages(1)),
+  );
   return { ...setup, laterSheet };
 }
 
@@ -28,7 +30,10 @@ describe('the correction queue', () => {
   it('lists awaiting sheets oldest first', async () => {
     const { examiner, sheet, laterSheet } = await createTwoSheets();
 
-    expect(await listAllPages(examiner, '/answer-sheets')).toMatchObject([{ id: sheet.id }, { id: laterSheet.id }]);
+    expect(await listAllPages(examiner, '/answer-sheets')).toMatchObject([
+      { id: sheet.id },
+      { id: laterSheet.id },
+    ]);
   });
 
   it('lists corrected sheets newest first', async () => {
@@ -54,12 +59,20 @@ describe('the correction queue', () => {
 
 describe('hand-ins', () => {
   it('are counted by state', async () => {
-    const { author, examiner, examId, sheet } = await createUploadedSheet(server, { paper: { areResultsHeld: true } });
+    const { author, examiner, examId, sheet } = await createUploadedSheet(server, {
+      paper: { areResultsHeld: true },
+    });
     await correctSheet(examiner, sheet.id, { marks: MARKS });
 
     const response = await author.get(`/papers/${examId}/progress`);
 
-    expect(response.body).toMatchObject({ assignedCount: 2, missingCount: 1, uploadedCount: 0, correctedCount: 1, heldCount: 1 });
+    expect(response.body).toMatchObject({
+      assignedCount: 2,
+      missingCount: 1,
+      uploadedCount: 0,
+      correctedCount: 1,
+      heldCount: 1,
+    });
   });
 
   it('list every assigned candidate once across pages', async () => {

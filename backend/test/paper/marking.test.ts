@@ -27,9 +27,13 @@ async function listResultMailSubjects(email: string) {
 describe('saving marks', () => {
   it('shows the candidate the total, topic scores, comment and annotations', async () => {
     const { examiner, candidate, sheetPath, marksBody } = await createClaimedSheet(server);
-    const pageMarkups = [{ quarterTurns: 1, annotations: [{ kind: 'note', x: 0.5, y: 0.25, text: 'x < 3' }] }];
+    const pageMarkups = [
+      { quarterTurns: 1, annotations: [{ kind: 'note', x: 0.5, y: 0.25, text: 'x < 3' }] },
+    ];
 
-    await requireBody(examiner.post(`${sheetPath}/marks`, { ...marksBody, comment: 'Well done', pageMarkups }));
+    await requireBody(
+      examiner.post(`${sheetPath}/marks`, { ...marksBody, comment: 'Well done', pageMarkups }),
+    );
 
     expect((await candidate.get(`${sheetPath}/result`)).body.result).toMatchObject({
       totalScore: 6.5,
@@ -53,7 +57,10 @@ describe('saving marks', () => {
   it("refuses a mark above its row's maximum", async () => {
     const { examiner, sheetPath, marksBody } = await createClaimedSheet(server);
 
-    const response = await examiner.post(`${sheetPath}/marks`, { ...marksBody, marks: [{ label: '1', score: 4.5 }] });
+    const response = await examiner.post(`${sheetPath}/marks`, {
+      ...marksBody,
+      marks: [{ label: '1', score: 4.5 }],
+    });
 
     expect(response.body.code).toBe('mark_above_maximum');
   });
@@ -69,7 +76,10 @@ describe('saving marks', () => {
   it('refuses a mark for a row that the scheme does not have', async () => {
     const { examiner, sheetPath, marksBody } = await createClaimedSheet(server);
 
-    const response = await examiner.post(`${sheetPath}/marks`, { ...marksBody, marks: [{ label: '9', score: 1 }] });
+    const response = await examiner.post(`${sheetPath}/marks`, {
+      ...marksBody,
+      marks: [{ label: '9', score: 1 }],
+    });
 
     expect(response.body.code).toBe('scheme_changed');
   });
@@ -123,7 +133,9 @@ describe('amending a corrected sheet', () => {
 
     await correctSheet(examiner, sheet.id, AMENDMENT);
 
-    expect(await listResultMailSubjects(candidate.email)).toContain('Your result for Algebra paper was amended');
+    expect(await listResultMailSubjects(candidate.email)).toContain(
+      'Your result for Algebra paper was amended',
+    );
   });
 
   it('requires a reason', async () => {
@@ -172,6 +184,9 @@ describe('held results', () => {
 
     await requireBody(examiner.patch(`/papers/${examId}`, { areResultsHeld: false }));
 
-    expect((await candidate.get(`${sheetPath}/result`)).body.result).toMatchObject({ totalScore: 10, amendments: [] });
+    expect((await candidate.get(`${sheetPath}/result`)).body.result).toMatchObject({
+      totalScore: 10,
+      amendments: [],
+    });
   });
 });

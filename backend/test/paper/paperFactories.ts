@@ -35,7 +35,10 @@ export async function createPaperExam(server: TestServer, { exam = {}, paper = {
   const institute = await createInstitute(server);
   const { author, candidate, topicId } = institute;
   const classmate = await addMember(institute);
-  const { id: examId } = await createPaperDraft(institute, { candidateIds: [candidate.id, classmate.id], ...exam });
+  const { id: examId } = await createPaperDraft(institute, {
+    candidateIds: [candidate.id, classmate.id],
+    ...exam,
+  });
   const scheme = [
     { label: '1', maxMarks: 4, topicId },
     { label: '2', maxMarks: 6, topicId: null },
@@ -50,7 +53,9 @@ export async function createPaperExam(server: TestServer, { exam = {}, paper = {
 /** `createPaperExam` with a two-page sheet from `candidate`. */
 export async function createUploadedSheet(server: TestServer, options = {}) {
   const setup = await createPaperExam(server, options);
-  const sheet = await requireBody(uploadSheet(setup.candidate, { examId: setup.examId }, await createImages(2)));
+  const sheet = await requireBody(
+    uploadSheet(setup.candidate, { examId: setup.examId }, await createImages(2)),
+  );
   return { ...setup, sheet, sheetPath: `/answer-sheets/${sheet.id}` };
 }
 
@@ -58,11 +63,21 @@ export async function createUploadedSheet(server: TestServer, options = {}) {
 export async function createClaimedSheet(server: TestServer, options = {}) {
   const setup = await createUploadedSheet(server, options);
   await requireBody(setup.examiner.post(`${setup.sheetPath}/claim`));
-  return { ...setup, marksBody: { id: randomUUID(), uploadId: setup.sheet.uploadId, version: 0, marks: MARKS } };
+  return {
+    ...setup,
+    marksBody: { id: randomUUID(), uploadId: setup.sheet.uploadId, version: 0, marks: MARKS },
+  };
 }
 
-export async function listStoredFiles(institute: TestInstitute, area: 'papers' | 'sheets'): Promise<string[]> {
-  const directory = path.join(institute.server.dependencies.config.FILE_STORAGE_DIRECTORY, institute.id, area);
+export async function listStoredFiles(
+  institute: TestInstitute,
+  area: 'papers' | 'sheets',
+): Promise<string[]> {
+  const directory = path.join(
+    institute.server.dependencies.config.FILE_STORAGE_DIRECTORY,
+    institute.id,
+    area,
+  );
   const entries = await readdir(directory, { recursive: true, withFileTypes: true }).catch(() => []);
   return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
 }

@@ -5,7 +5,14 @@ import { buildPdf } from '../../dev/pageSamples.js';
 import { uploadPaper } from '../../dev/paperClient.js';
 import { createInstitute } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createImage, createImages, createPaperDraft, createPaperExam, createPdf, listStoredFiles } from './paperFactories.js';
+import {
+  createImage,
+  createImages,
+  createPaperDraft,
+  createPaperExam,
+  createPdf,
+  listStoredFiles,
+} from './paperFactories.js';
 
 const server = setUpTestServer();
 
@@ -32,7 +39,9 @@ describe('uploading a question paper', () => {
   it('keeps images in upload order', async () => {
     const { author, examId } = await createDraft();
 
-    const paper = await requireBody(uploadPaper(author, examId, [await createImage(50), await createImage(20)]));
+    const paper = await requireBody(
+      uploadPaper(author, examId, [await createImage(50), await createImage(20)]),
+    );
 
     expect(paper.pages).toMatchObject([{ width: 50 }, { width: 20 }]);
   });
@@ -46,10 +55,18 @@ describe('uploading a question paper', () => {
   });
 
   it.each([
-    ['an encrypted PDF', 'pdf_encrypted', () => [{ name: 'a.pdf', data: buildPdf([['Secret']], ENCRYPTION) }]],
+    [
+      'an encrypted PDF',
+      'pdf_encrypted',
+      () => [{ name: 'a.pdf', data: buildPdf([['Secret']], ENCRYPTION) }],
+    ],
     ['a truncated PDF', 'pdf_damaged', () => [{ name: 'a.pdf', data: createPdf(3).data.subarray(0, 900) }]],
     ['a PDF of 101 pages', 'too_many_paper_pages', () => [createPdf(101)]],
-    ['a PDF over 25 MB', 'file_too_large', () => [{ name: 'a.pdf', data: Buffer.alloc(25 * 1024 * 1024 + 1) }]],
+    [
+      'a PDF over 25 MB',
+      'file_too_large',
+      () => [{ name: 'a.pdf', data: Buffer.alloc(25 * 1024 * 1024 + 1) }],
+    ],
     ['text named as a PDF', 'file_type_mismatch', () => [{ name: 'a.pdf', data: Buffer.from('Question 1') }]],
     ['an empty file', 'unsupported_page_type', () => [{ name: 'scan', data: Buffer.alloc(0) }]],
     ['two PDFs', 'paper_has_mixed_files', () => [createPdf(1), createPdf(1)]],

@@ -4,7 +4,15 @@ import { describe, expect, it } from 'vitest';
 import { requireBody } from '../../dev/apiClient.js';
 import { uploadSheet } from '../../dev/paperClient.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createClaimedSheet, createImage, createImages, createPaperExam, createPdf, createUploadedSheet, listStoredFiles } from './paperFactories.js';
+import {
+  createClaimedSheet,
+  createImage,
+  createImages,
+  createPaperExam,
+  createPdf,
+  createUploadedSheet,
+  listStoredFiles,
+} from './paperFactories.js';
 
 const server = setUpTestServer();
 
@@ -61,7 +69,9 @@ describe('handing in an answer sheet', () => {
   });
 
   it('is refused before the exam opens', async () => {
-    const { candidate, examId } = await createPaperExam(server, { exam: { opensAt: server.clock.getInstant(5) } });
+    const { candidate, examId } = await createPaperExam(server, {
+      exam: { opensAt: server.clock.getInstant(5) },
+    });
 
     const response = await uploadSheet(candidate, { examId }, await createImages(1));
 
@@ -74,7 +84,10 @@ describe('handing in an answer sheet', () => {
 
     const response = await uploadSheet(examiner, { examId, memberId: candidate.id }, await createImages(1));
 
-    expect(response.body).toMatchObject({ candidate: { id: candidate.id }, staffUploaderName: examiner.displayName });
+    expect(response.body).toMatchObject({
+      candidate: { id: candidate.id },
+      staffUploaderName: examiner.displayName,
+    });
   });
 });
 
@@ -96,7 +109,10 @@ describe('replacing an answer sheet', () => {
     expect(response.body.code).toBe('sheet_locked');
   });
 
-  const padImage = async (byteCount: number) => ({ name: 'a.jpg', data: Buffer.concat([(await createImage()).data], byteCount) });
+  const padImage = async (byteCount: number) => ({
+    name: 'a.jpg',
+    data: Buffer.concat([(await createImage()).data], byteCount),
+  });
 
   it.each([
     ['a 21st image', 'too_many_files', () => createImages(21)],
@@ -118,8 +134,14 @@ describe('replacing an answer sheet', () => {
 describe('photo orientation', () => {
   // The corner of the stored pixels that each EXIF orientation displays at the top left.
   const TOP_LEFT_CORNERS = {
-    1: 'northwest', 2: 'northeast', 3: 'southeast', 4: 'southwest',
-    5: 'northwest', 6: 'southwest', 7: 'southeast', 8: 'northeast',
+    1: 'northwest',
+    2: 'northeast',
+    3: 'southeast',
+    4: 'southwest',
+    5: 'northwest',
+    6: 'southwest',
+    7: 'southeast',
+    8: 'northeast',
   };
 
   async function createPhoto(orientation: number) {

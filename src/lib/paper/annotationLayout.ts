@@ -45,7 +45,9 @@ function toPercent(fraction: number): Percent {
 /** A note extends from its point towards the middle of the page, so that no edge clips it. */
 function positionNote({ x, y }: Point): NotePosition {
   return {
-    ...(x < 0.6 ? { left: toPercent(x), maxWidth: toPercent(0.98 - x) } : { right: toPercent(1 - x), maxWidth: toPercent(x - 0.02) }),
+    ...(x < 0.6
+      ? { left: toPercent(x), maxWidth: toPercent(0.98 - x) }
+      : { right: toPercent(1 - x), maxWidth: toPercent(x - 0.02) }),
     ...(y < 0.7 ? { top: toPercent(y) } : { bottom: toPercent(1 - y) }),
   };
 }

@@ -15,7 +15,11 @@ export function getMarkup(correction: Correction, pageIndex: number): PageMarkup
   return correction.pageMarkups[pageIndex] ?? { quarterTurns: 0, annotations: [] };
 }
 
-export function updateMarkup(correction: Correction, pageIndex: number, changes: Partial<PageMarkup>): Correction {
+export function updateMarkup(
+  correction: Correction,
+  pageIndex: number,
+  changes: Partial<PageMarkup>,
+): Correction {
   const length = Math.max(correction.pageMarkups.length, pageIndex + 1);
   const pageMarkups = Array.from({ length }, (_, index) => ({
     ...getMarkup(correction, index),
@@ -32,7 +36,11 @@ export function createPenStroke(points: Point[]): Annotation {
   return { kind: 'pen', points: points.slice(0, MAX_STROKE_POINT_COUNT) };
 }
 
-export function findAnnotationAt(annotations: Annotation[], point: Point, kinds: Annotation['kind'][]): Annotation | undefined {
+export function findAnnotationAt(
+  annotations: Annotation[],
+  point: Point,
+  kinds: Annotation['kind'][],
+): Annotation | undefined {
   return annotations.find(
     (annotation) =>
       annotation.kind !== 'pen' &&
@@ -53,12 +61,17 @@ export function getScore(marks: Correction['marks'], label: string): number | un
 }
 
 export function setScore(correction: Correction, label: string, score: number): Correction {
-  return { ...correction, marks: [...correction.marks.filter((mark) => mark.label !== label), { label, score }] };
+  return {
+    ...correction,
+    marks: [...correction.marks.filter((mark) => mark.label !== label), { label, score }],
+  };
 }
 
 /** Drops the marks that a change of the scheme has invalidated. */
 export function filterMarks(marks: Correction['marks'], scheme: SchemeRow[]): Correction['marks'] {
-  return marks.filter(({ label, score }) => scheme.some((row) => row.label === label && score <= row.maxMarks));
+  return marks.filter(({ label, score }) =>
+    scheme.some((row) => row.label === label && score <= row.maxMarks),
+  );
 }
 
 export function sumScores(scores: number[]): number {
@@ -66,7 +79,11 @@ export function sumScores(scores: number[]): number {
 }
 
 /** The first row after `index` that has no mark, wrapping around; `index` itself when there is none. */
-export function findNextUnmarkedIndex(scheme: SchemeRow[], marks: Correction['marks'], index: number): number {
+export function findNextUnmarkedIndex(
+  scheme: SchemeRow[],
+  marks: Correction['marks'],
+  index: number,
+): number {
   const unmarkedIndexes = scheme.flatMap((row, rowIndex) =>
     rowIndex !== index && getScore(marks, row.label) === undefined ? [rowIndex] : [],
   );
@@ -80,5 +97,7 @@ export function listQuickScores(maxMarks: number): number[] {
 }
 
 export function isCorrectionEmpty({ marks, comment, pageMarkups }: Correction): boolean {
-  return marks.length === 0 && comment === '' && pageMarkups.every((markup) => markup.annotations.length === 0);
+  return (
+    marks.length === 0 && comment === '' && pageMarkups.every((markup) => markup.annotations.length === 0)
+  );
 }

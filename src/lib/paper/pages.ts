@@ -7,7 +7,11 @@ export type Size = { width: number; height: number };
 /** A page image that can be displayed: `uri` is an absolute URL or a local file. */
 export type ViewablePage = Size & { uri: string; markup?: PageMarkup };
 
-export function toViewablePages(apiClient: ApiClient, pages: Schemas['PageImage'][], markups: PageMarkup[] = []): ViewablePage[] {
+export function toViewablePages(
+  apiClient: ApiClient,
+  pages: Schemas['PageImage'][],
+  markups: PageMarkup[] = [],
+): ViewablePage[] {
   return pages.map(({ url, width, height }, index) => ({
     uri: apiClient.resolveFileUrl(url),
     width,

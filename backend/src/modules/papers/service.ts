@@ -15,7 +15,8 @@ import { findUploadRefusal } from './uploadRules.js';
 async function getPaperContent(context: MemberContext, paperExam: PaperExam): Promise<PaperContent> {
   const { exam, paper, totalMarks } = paperExam;
   const topicNames = await getTopicNames(context.transaction, paper.topicIds);
-  const isSecret = context.actor.role === 'candidate' && getExamAvailability(exam, context.now) === 'upcoming';
+  const isSecret =
+    context.actor.role === 'candidate' && getExamAvailability(exam, context.now) === 'upcoming';
 
   return {
     examId: exam.id,

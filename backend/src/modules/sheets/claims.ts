@@ -74,10 +74,7 @@ export async function claimSheet(context: MemberContext, sheetId: string): Promi
 }
 
 /** Returns the claimed sheet's ID. Prefers a sheet that the member already holds, so that a retry claims no second one. */
-export async function claimNextSheet(
-  context: MemberContext,
-  examId: string,
-): Promise<string | null> {
+export async function claimNextSheet(context: MemberContext, examId: string): Promise<string | null> {
   const isOwnClaim = eq(answerSheets.claimedBy, context.actor.memberId);
   const [sheet] = await context.transaction
     .select({ id: answerSheets.id })
