@@ -24,11 +24,11 @@ export function DraggableChip(props: Props): ReactElement {
   const { chipIndex, text, assets, isSelected, isDragged, dragHandlers, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { gesture, originRef, animatedStyle } = useChipDrag(chipIndex, dragHandlers);
+  const { gesture, setOriginView, animatedStyle } = useChipDrag(chipIndex, dragHandlers);
   const isActive = isSelected || isDragged;
 
   return (
-    <View ref={originRef} collapsable={false} style={[styles.origin, isDragged && styles.raised]}>
+    <View ref={setOriginView} collapsable={false} style={[styles.origin, isDragged && styles.raised]}>
       <GestureDetector gesture={gesture}>
         <Animated.View style={animatedStyle}>
           <Touchable

@@ -1,9 +1,16 @@
-import { useContext, useMemo, useRef, type RefObject } from 'react';
+import { useContext, useState } from 'react';
 import type { View, ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type AnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+
 import type { Frame } from './blanks';
-import { DragScrollerContext } from './QuestionScrollView';
+import { DragScrollerContext, type DragScroller } from './QuestionScrollView';
 
 // Below the distance at which a scroll view claims the touch.
 const ACTIVATION_DISTANCE = 4;
@@ -19,58 +26,74 @@ export type ChipDragHandlers = {
 
 type ChipDrag = {
   gesture: PanGesture;
-  originRef: RefObject<View | null>;
+  /** The ref of the view that stays at the chip's resting position. */
+  setOriginView: (view: View | null) => void;
   animatedStyle: AnimatedStyle<ViewStyle>;
+};
+
+/** Mutable, because it must outlive the renders that a drag causes. */
+type DragPosition = { origin: Frame; x: number; y: number; scrollDistance: number };
+
+type GestureOptions = {
+  chipIndex: number;
+  handlers: ChipDragHandlers;
+  position: DragPosition;
+  originView: View | null;
+  scroller: DragScroller | null;
+  translation: SharedValue<{ x: number; y: number }>;
 };
 
 export function useChipDrag(chipIndex: number, handlers: ChipDragHandlers): ChipDrag {
   const scroller = useContext(DragScrollerContext);
-  const originRef = useRef<View>(null);
-  const drag = useRef({ origin: { x: 0, y: 0, width: 0, height: 0 }, x: 0, y: 0, scrollDistance: 0 });
-  const translateX = useSharedValue(0);
-  const translateY = useSharedValue(0);
-
-  const gesture = useMemo(() => {
-    function getFrame(): Frame {
-      const { origin, x, y, scrollDistance } = drag.current;
-      return { ...origin, x: origin.x + x, y: origin.y + y + scrollDistance };
-    }
-
-    function moveChip(movement: { x: number; y: number } | { scrollDistance: number }) {
-      const { origin, x, y, scrollDistance } = Object.assign(drag.current, movement);
-      translateX.set(x);
-      translateY.set(y + scrollDistance);
-      scroller?.setDragY(origin.y + origin.height / 2 + y);
-      handlers.onDragMove(getFrame());
-    }
-
-    return Gesture.Pan()
-      .withTestId(`chip-${chipIndex}`)
-      .minDistance(ACTIVATION_DISTANCE)
-      .runOnJS(true)
-      .onBegin(() => {
-        originRef.current?.measureInWindow((x, y, width, height) => {
-          drag.current = { origin: { x, y, width, height }, x: 0, y: 0, scrollDistance: 0 };
-        });
-      })
-      .onStart(({ translationX, translationY }) => {
-        handlers.onDragStart(chipIndex);
-        moveChip({ x: translationX, y: translationY });
-        scroller?.start((scrollDistance) => moveChip({ scrollDistance }));
-      })
-      .onUpdate(({ translationX, translationY }) => moveChip({ x: translationX, y: translationY }))
-      .onEnd((_event, isCompleted) => {
-        scroller?.stop();
-        const isDropped = handlers.onDragEnd(chipIndex, isCompleted ? getFrame() : null);
-        const duration = isDropped ? 0 : RETURN_DURATION_MS;
-        translateX.set(withTiming(0, { duration }));
-        translateY.set(withTiming(0, { duration }));
-      });
-  }, [chipIndex, handlers, scroller, translateX, translateY]);
+  const [originView, setOriginView] = useState<View | null>(null);
+  const [position] = useState(() => createDragPosition({ x: 0, y: 0, width: 0, height: 0 }));
+  const translation = useSharedValue({ x: 0, y: 0 });
 
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: translateX.get() }, { translateY: translateY.get() }],
+    transform: [{ translateX: translation.get().x }, { translateY: translation.get().y }],
   }));
+  const gesture = createChipGesture({ chipIndex, handlers, position, originView, scroller, translation });
 
-  return { gesture, originRef, animatedStyle };
+  return { gesture, setOriginView, animatedStyle };
+}
+
+function createDragPosition(origin: Frame): DragPosition {
+  return { origin, x: 0, y: 0, scrollDistance: 0 };
+}
+
+function createChipGesture(options: GestureOptions): PanGesture {
+  const { chipIndex, handlers, position, originView, scroller, translation } = options;
+
+  function getFrame(): Frame {
+    const { origin, x, y, scrollDistance } = position;
+    return { ...origin, x: origin.x + x, y: origin.y + y + scrollDistance };
+  }
+
+  function moveChip(movement: Partial<DragPosition>) {
+    const { origin, x, y, scrollDistance } = Object.assign(position, movement);
+    translation.set({ x, y: y + scrollDistance });
+    scroller?.setDragY(origin.y + origin.height / 2 + y);
+    handlers.onDragMove(getFrame());
+  }
+
+  return Gesture.Pan()
+    .withTestId(`chip-${chipIndex}`)
+    .minDistance(ACTIVATION_DISTANCE)
+    .runOnJS(true)
+    .onBegin(() => {
+      originView?.measureInWindow((x, y, width, height) => {
+        Object.assign(position, createDragPosition({ x, y, width, height }));
+      });
+    })
+    .onStart(({ translationX, translationY }) => {
+      handlers.onDragStart(chipIndex);
+      moveChip({ x: translationX, y: translationY });
+      scroller?.start((scrollDistance) => moveChip({ scrollDistance }));
+    })
+    .onUpdate(({ translationX, translationY }) => moveChip({ x: translationX, y: translationY }))
+    .onEnd((_event, isCompleted) => {
+      scroller?.stop();
+      const isDropped = handlers.onDragEnd(chipIndex, isCompleted ? getFrame() : null);
+      translation.set(withTiming({ x: 0, y: 0 }, { duration: isDropped ? 0 : RETURN_DURATION_MS }));
+    });
 }

@@ -1,5 +1,18 @@
-import type { AreaScreens } from '../screenDefinitions';
+import { CandidateHomeScreen } from '../../screens/player/CandidateHomeScreen';
+import { ExamIntroductionScreen } from '../../screens/player/ExamIntroductionScreen';
+import { ExamPlayerScreen } from '../../screens/player/ExamPlayerScreen';
+import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 export const playerArea: AreaScreens = {
-  stackScreens: [],
+  tabScreens: { CandidateHome: CandidateHomeScreen },
+  stackScreens: [
+    defineStackScreen({ name: 'ExamIntroduction', component: ExamIntroductionScreen, roles: ['candidate'] }),
+    defineStackScreen({
+      name: 'ExamPlayer',
+      component: ExamPlayerScreen,
+      roles: ['candidate'],
+      // iOS 26 lets a swipe anywhere go back, which would compete with dragging a chip.
+      options: { fullScreenGestureEnabled: false },
+    }),
+  ],
 };

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { selectAnsweredCount, type AttemptStore } from '../../store/attemptStore';
+import { ProgressBar, Row, Text } from '../ui';
+import { SaveStatePill } from './SaveStatePill';
+
+export function PlayerProgress({ store }: { store: AttemptStore }): ReactElement {
+  const { t } = useTranslation();
+  const { questions } = store.getState().attempt;
+  const questionIndex = useStore(store, (state) => state.currentQuestionIndex);
+  const answeredCount = useStore(store, selectAnsweredCount);
+  const total = questions.length;
+
+  return (
+    <>
+      <ProgressBar
+        progress={answeredCount / total}
+        label={t('player.answeredCount', { answeredCount, total })}
+      />
+      <Row justify="space-between">
+        <Text variant="captionStrong" color="textSecondary" style={styles.position}>
+          {t('player.position', {
+            number: questionIndex + 1,
+            total,
+            marks: t('common.marks', { count: questions[questionIndex]?.marks ?? 0 }),
+          })}
+        </Text>
+        <SaveStatePill store={store} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ position: { flexShrink: 1 } });

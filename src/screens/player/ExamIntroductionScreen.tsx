@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExamOverview } from '../../components/player/ExamOverview';
+import { SignedInCandidate } from '../../components/player/SignedInCandidate';
+import { Button, ErrorNotice, QueryView, ScreenLayout } from '../../components/ui';
+import { useMyExam } from '../../hooks/useMyExams';
+import { useStartAttempt } from '../../hooks/useStartAttempt';
+import type { CandidateExam } from '../../lib/attemptsApi';
+import type { StackScreenProps } from '../../navigation/types';
+
+export function ExamIntroductionScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ExamIntroduction'>): ReactElement {
+  const { examId } = route.params;
+  const { t } = useTranslation();
+  const examQuery = useMyExam(examId);
+  const startAttempt = useStartAttempt();
+  const exam = examQuery.data;
+
+  function enterExam() {
+    if (exam?.proctored) return navigation.navigate('ProctoringCheck', { examId, purpose: 'start' });
+    startAttempt.mutate(examId, {
+      onSuccess: (attemptId) => navigation.replace('ExamPlayer', { attemptId }),
+    });
+  }
+
+  return (
+    <ScreenLayout
+      title={exam?.title}
+      onRefresh={examQuery.refetch}
+      belowHeader={startAttempt.error && <ErrorNotice error={startAttempt.error} />}
+      footer={
+        exam && (
+          <Button
+            grow
+            label={t(getActionKey(exam))}
+            disabled={!exam.canStart && !exam.openAttemptId}
+            loading={startAttempt.isPending}
+            onPress={enterExam}
+          />
+        )
+      }
+    >
+      <QueryView query={examQuery}>
+        {(loadedExam) => (
+          <>
+            <SignedInCandidate onSwitch={() => navigation.popTo('Tabs', { screen: 'Profile' })} />
+            <ExamOverview exam={loadedExam} />
+          </>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
+
+function getActionKey({ openAttemptId, canStart, usedAttemptCount, availability }: CandidateExam) {
+  if (openAttemptId) return 'player.resumeExam';
+  if (!canStart) return `player.introduction.unavailable.${availability}` as const;
+  return usedAttemptCount > 0 ? 'player.introduction.startAgain' : 'player.introduction.start';
+}
