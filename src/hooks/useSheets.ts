@@ -58,7 +58,8 @@ export function useOpenedSheet(sheetId: string): UseQueryResult<SheetCorrection>
         return sheet;
       }
       if (sheet.claim?.memberId !== member.id) return sheet;
-      if (unsentDraft.status === 'refused') await paper.correctionDrafts.enqueue(unsentDraft);
+      if (unsentDraft.status === 'refused')
+        await paper.correctionDrafts.enqueue({ id: sheetId, payload: unsentDraft.payload });
       return { ...sheet, correction };
     },
     // Fetching claims the sheet, so it happens only when the examiner opens or reloads it.
