@@ -1,5 +1,6 @@
-import type { AreaScreens } from '../screenDefinitions';
+import { LearnSessionScreen } from '../../screens/learn/LearnSessionScreen';
+import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 export const learnArea: AreaScreens = {
-  stackScreens: [],
+  stackScreens: [defineStackScreen({ name: 'LearnSession', component: LearnSessionScreen, roles: ['candidate'] })],
 };
