@@ -30,15 +30,23 @@ export function useLearnAttempt(examId: string): UseQueryResult<Attempt> {
 }
 
 /** With an answer, the server also marks it. */
-export function useLearnCard(attemptId: string, questionId: string): UseMutationResult<LearnCard, Error, Answer | null> {
+export function useLearnCard(
+  attemptId: string,
+  questionId: string,
+): UseMutationResult<LearnCard, Error, Answer | null> {
   const apiClient = useApiClient();
   return useMutation({
-    mutationFn: (answer: Answer | null) => revealLearnCard(apiClient, { id: attemptId, questionId }, { answer }),
+    mutationFn: (answer: Answer | null) =>
+      revealLearnCard(apiClient, { id: attemptId, questionId }, { answer }),
   });
 }
 
 export function useLearnRound(allQuestions: AttemptQuestion[]): LearnRound {
-  const [round, setRound] = useState({ roundNumber: 1, questions: allQuestions, knownFlags: [] as boolean[] });
+  const [round, setRound] = useState({
+    roundNumber: 1,
+    questions: allQuestions,
+    knownFlags: [] as boolean[],
+  });
 
   return {
     roundNumber: round.roundNumber,

@@ -1,4 +1,4 @@
-import { getProfile } from '../lib/accountsApi';
+import { getMe } from '../lib/accountsApi';
 import type { PdfBrand } from '../lib/pdf/pdfPage';
 import { useApiClient, useDevice } from './useAppServices';
 import { useInstitute } from './useSession';
@@ -13,11 +13,16 @@ export function usePdfBrandLoader(): () => Promise<PdfBrand> {
 
   return async () => {
     // The stored profile's signed URL may have expired.
-    const currentUrl = logoUrl && (await getProfile(apiClient)).institute?.logoUrl;
+    const currentUrl = logoUrl && (await getMe(apiClient)).institute?.logoUrl;
     if (!currentUrl) return { name, logoDataUri: null };
 
-    const base64 = await files.readBase64(await files.download(apiClient.resolveFileUrl(currentUrl), LOGO_PATH));
+    const base64 = await files.readBase64(
+      await files.download(apiClient.resolveFileUrl(currentUrl), LOGO_PATH),
+    );
     await files.remove(LOGO_PATH);
-    return { name, logoDataUri: `data:image/${currentUrl.includes('.png?') ? 'png' : 'jpeg'};base64,${base64}` };
+    return {
+      name,
+      logoDataUri: `data:image/${currentUrl.includes('.png?') ? 'png' : 'jpeg'};base64,${base64}`,
+    };
   };
 }

@@ -17,7 +17,8 @@ export function useResultExport(): UseMutationResult<void, Error, AttemptResult>
 
   return useMutation({
     mutationFn: async (result: AttemptResult) => {
-      const review = isStaff || result.release.isReleased ? await getAttemptReview(apiClient, result.attemptId) : null;
+      const review =
+        isStaff || result.release.isReleased ? await getAttemptReview(apiClient, result.attemptId) : null;
       const imageDataUris = await loadImageDataUris(review ? [review.assets] : []);
       const html = buildResultHtml({ brand: await loadBrand(), result, review, imageDataUris });
       await device.sharePdf({ html, fileName: `${result.examTitle} - ${result.candidate.displayName}.pdf` });

@@ -1,7 +1,15 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ResultSummary } from '../lib/attemptsApi';
-import { getAttemptResult, getAttemptReview, getMyPerformance, listMyResults, type AttemptResult, type AttemptReview, type Performance } from '../lib/resultsApi';
+import {
+  getAttemptResult,
+  getAttemptReview,
+  getMyPerformance,
+  listMyResults,
+  type AttemptResult,
+  type AttemptReview,
+  type Performance,
+} from '../lib/resultsApi';
 import { useApiClient } from './useAppServices';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 

@@ -1,5 +1,6 @@
+import { buildLearnCard } from '../rows/results';
 import type { FakeHandlers } from '../types';
 
 export function createLearnHandlers(): FakeHandlers {
-  return {};
+  return { revealLearnCard: () => buildLearnCard() };
 }

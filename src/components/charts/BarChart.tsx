@@ -19,7 +19,11 @@ export type Bar = { label: string; value: number; valueText: string; color: Colo
 type Props = { bars: Bar[]; description: string; maxValue?: number };
 
 /** Vertical bars. Values are written above them when there is room; a long series scrolls sideways. */
-export function BarChart({ bars, description, maxValue = Math.max(1, ...bars.map((bar) => bar.value)) }: Props) {
+export function BarChart({
+  bars,
+  description,
+  maxValue = Math.max(1, ...bars.map((bar) => bar.value)),
+}: Props) {
   const { colors } = useTheme();
   const [viewWidth, setViewWidth] = useState(0);
 
@@ -28,10 +32,20 @@ export function BarChart({ bars, description, maxValue = Math.max(1, ...bars.map
   const labelInterval = LABEL_INTERVALS.find((interval) => interval * slotWidth >= MIN_LABEL_SPACING) ?? 1;
   const showsValues = slotWidth >= MIN_VALUE_SPACING;
   const baselineY = PLOT_HEIGHT + (showsValues ? LABEL_HEIGHT : 0);
-  const textProps = { fill: colors.textSecondary, fontFamily: fonts.regular, fontSize: 12, textAnchor: 'middle' as const };
+  const textProps = {
+    fill: colors.textSecondary,
+    fontFamily: fonts.regular,
+    fontSize: 12,
+    textAnchor: 'middle' as const,
+  };
 
   return (
-    <View accessible role="img" aria-label={description} onLayout={(event) => setViewWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={(event) => setViewWidth(event.nativeEvent.layout.width)}
+    >
       <ScrollView horizontal scrollEnabled={slotWidth === MIN_SLOT_WIDTH}>
         <Svg width={slotWidth * bars.length} height={baselineY + LABEL_HEIGHT}>
           {bars.map(({ label, value, valueText, color }, index) => {
@@ -39,9 +53,24 @@ export function BarChart({ bars, description, maxValue = Math.max(1, ...bars.map
             const height = Math.max((PLOT_HEIGHT * value) / maxValue, MIN_BAR_HEIGHT);
             return (
               <G key={index}>
-                <Rect x={centerX - barWidth / 2} y={baselineY - height} width={barWidth} height={height} rx={Math.min(4, height / 2)} fill={colors[color]} />
-                {showsValues && <SvgText {...textProps} x={centerX} y={baselineY - height - 6}>{valueText}</SvgText>}
-                {index % labelInterval === 0 && <SvgText {...textProps} x={centerX} y={baselineY + LABEL_HEIGHT - 4}>{label}</SvgText>}
+                <Rect
+                  x={centerX - barWidth / 2}
+                  y={baselineY - height}
+                  width={barWidth}
+                  height={height}
+                  rx={Math.min(4, height / 2)}
+                  fill={colors[color]}
+                />
+                {showsValues && (
+                  <SvgText {...textProps} x={centerX} y={baselineY - height - 6}>
+                    {valueText}
+                  </SvgText>
+                )}
+                {index % labelInterval === 0 && (
+                  <SvgText {...textProps} x={centerX} y={baselineY + LABEL_HEIGHT - 4}>
+                    {label}
+                  </SvgText>
+                )}
               </G>
             );
           })}

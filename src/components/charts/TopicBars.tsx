@@ -13,14 +13,20 @@ type TopicScore = { topicId: string; name: string; score: number; totalMarks: nu
 
 type Props = { topicScores: TopicScore[]; title?: string; formatValue?: (topic: TopicScore) => string };
 
-export function TopicBars({ topicScores, title, formatValue = (topic) => formatScore(topic.score, topic.totalMarks) }: Props) {
+export function TopicBars({
+  topicScores,
+  title,
+  formatValue = (topic) => formatScore(topic.score, topic.totalMarks),
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (topicScores.length === 0) return null;
 
   return (
     <Card>
-      <Text variant="label" role="heading">{title ?? t('results.scoreByTopic')}</Text>
+      <Text variant="label" role="heading">
+        {title ?? t('results.scoreByTopic')}
+      </Text>
       {topicScores.map((topic) => {
         const ratio = topic.totalMarks > 0 ? clamp(topic.score / topic.totalMarks, 0, 1) : 0;
         return (
@@ -28,11 +34,18 @@ export function TopicBars({ topicScores, title, formatValue = (topic) => formatS
             <Stack gap="xs">
               <Row justify="space-between">
                 <Text style={styles.name}>{topic.name}</Text>
-                <Text variant="label" tabular>{formatValue(topic)}</Text>
+                <Text variant="label" tabular>
+                  {formatValue(topic)}
+                </Text>
               </Row>
               <Svg width="100%" height={BAR_HEIGHT}>
                 <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.muted} />
-                <Rect width={`${ratio * 100}%`} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={ratio < WEAK_RATIO ? colors.warning : colors.primary} />
+                <Rect
+                  width={`${ratio * 100}%`}
+                  height={BAR_HEIGHT}
+                  rx={BAR_HEIGHT / 2}
+                  fill={ratio < WEAK_RATIO ? colors.warning : colors.primary}
+                />
               </Svg>
             </Stack>
           </View>

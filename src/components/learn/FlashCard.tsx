@@ -16,9 +16,15 @@ export function FlashCard({ card: { flashCard, explanation, assets } }: Props) {
   return (
     <Animated.View entering={FlipInXUp.duration(FLIP_DURATION_MS)}>
       <Card>
-        <StatusPill tone="warning" icon="flashCard" label={t(flashCard ? 'learn.flashCard' : 'results.explanation')} />
+        <StatusPill
+          tone="warning"
+          icon="flashCard"
+          label={t(flashCard ? 'learn.flashCard' : 'results.explanation')}
+        />
         {flashCard ? <RichText source={flashCard} assets={assets} variant="question" /> : null}
-        {explanation ? <RichText source={explanation} assets={assets} variant="body" color="textSecondary" /> : null}
+        {explanation ? (
+          <RichText source={explanation} assets={assets} variant="body" color="textSecondary" />
+        ) : null}
       </Card>
     </Animated.View>
   );

@@ -37,13 +37,30 @@ export function LearnQuestion({ attempt, question, round }: Props) {
 
   const footer = card ? (
     <>
-      <Button grow variant="secondary" label={t('learn.stillLearning')} onPress={() => round.rateCard(false)} />
+      <Button
+        grow
+        variant="secondary"
+        label={t('learn.stillLearning')}
+        onPress={() => round.rateCard(false)}
+      />
       <Button grow label={t('learn.gotIt')} onPress={() => round.rateCard(true)} />
     </>
   ) : (
     <>
-      <Button grow variant="secondary" label={t('learn.showCard')} disabled={isPending} onPress={revealCard} />
-      <Button grow label={t('learn.check')} disabled={!isAnswered(answer)} loading={isPending} onPress={revealCard} />
+      <Button
+        grow
+        variant="secondary"
+        label={t('learn.showCard')}
+        disabled={isPending}
+        onPress={revealCard}
+      />
+      <Button
+        grow
+        label={t('learn.check')}
+        disabled={!isAnswered(answer)}
+        loading={isPending}
+        onPress={revealCard}
+      />
     </>
   );
 
@@ -51,14 +68,24 @@ export function LearnQuestion({ attempt, question, round }: Props) {
     <>
       <ProgressBar progress={(round.cardIndex + 1) / round.questions.length} label={position} />
       <Row justify="space-between" aria-live="polite" style={styles.status}>
-        <Text variant="captionStrong" color="textSecondary">{position}</Text>
-        {card && card.outcome !== 'unanswered' && <StatusPill {...OUTCOME_STYLES[card.outcome]} label={t(`results.outcomes.${card.outcome}`)} />}
+        <Text variant="captionStrong" color="textSecondary">
+          {position}
+        </Text>
+        {card && card.outcome !== 'unanswered' && (
+          <StatusPill {...OUTCOME_STYLES[card.outcome]} label={t(`results.outcomes.${card.outcome}`)} />
+        )}
       </Row>
     </>
   );
 
   return (
-    <ScreenLayout scroll={false} headerTitle={attempt.examTitle} headerRight={<DisplaySettingsButton />} belowHeader={progress} footer={footer}>
+    <ScreenLayout
+      scroll={false}
+      headerTitle={attempt.examTitle}
+      headerRight={<DisplaySettingsButton />}
+      belowHeader={progress}
+      footer={footer}
+    >
       <QuestionScrollView>
         <FontScaleProvider fontSize={fontSize}>
           <QuestionView

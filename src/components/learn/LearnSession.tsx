@@ -12,5 +12,12 @@ export function LearnSession({ attempt, onDone }: Props) {
   useImagePrefetch(attempt);
 
   if (!question) return <RoundSummary attempt={attempt} round={round} onDone={onDone} />;
-  return <LearnQuestion key={`${round.roundNumber}:${question.id}`} attempt={attempt} question={question} round={round} />;
+  return (
+    <LearnQuestion
+      key={`${round.roundNumber}:${question.id}`}
+      attempt={attempt}
+      question={question}
+      round={round}
+    />
+  );
 }

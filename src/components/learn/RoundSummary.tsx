@@ -14,13 +14,23 @@ export function RoundSummary({ attempt, round: { questions, missedQuestions, sta
   if (missedCount === 0) {
     const footer = (
       <>
-        <Button grow variant="secondary" label={t('learn.startOver')} onPress={() => startRound(attempt.questions)} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('learn.startOver')}
+          onPress={() => startRound(attempt.questions)}
+        />
         <Button grow label={t('common.done')} onPress={onDone} />
       </>
     );
     return (
       <ScreenLayout headerTitle={attempt.examTitle} footer={footer}>
-        <EmptyState icon="award" tone="success" title={t('learn.allKnown')} message={t('learn.allKnownMessage', { count: attempt.questions.length })} />
+        <EmptyState
+          icon="award"
+          tone="success"
+          title={t('learn.allKnown')}
+          message={t('learn.allKnownMessage', { count: attempt.questions.length })}
+        />
       </ScreenLayout>
     );
   }
@@ -28,11 +38,20 @@ export function RoundSummary({ attempt, round: { questions, missedQuestions, sta
   const footer = (
     <>
       <Button variant="secondary" label={t('common.done')} onPress={onDone} />
-      <Button grow label={t('learn.repeatMissed', { count: missedCount })} onPress={() => startRound(missedQuestions)} />
+      <Button
+        grow
+        label={t('learn.repeatMissed', { count: missedCount })}
+        onPress={() => startRound(missedQuestions)}
+      />
     </>
   );
   return (
-    <ScreenLayout headerTitle={attempt.examTitle} title={t('learn.roundComplete')} subtitle={t('learn.notGraded')} footer={footer}>
+    <ScreenLayout
+      headerTitle={attempt.examTitle}
+      title={t('learn.roundComplete')}
+      subtitle={t('learn.notGraded')}
+      footer={footer}
+    >
       <Row>
         <StatTile tone="success" value={questions.length - missedCount} label={t('learn.gotIt')} />
         <StatTile tone="warning" value={missedCount} label={t('learn.stillLearning')} />

@@ -8,12 +8,20 @@ import { Card, Row, Text } from '../ui';
 
 type Props = { performance: Performance };
 
-export function PerformanceSummary({ performance: { averagePercent, trend, strongestTopics, weakestTopics } }: Props) {
+export function PerformanceSummary({
+  performance: { averagePercent, trend, strongestTopics, weakestTopics },
+}: Props) {
   const { t } = useTranslation();
 
   function renderTopics(title: string, topics: Performance['strongestTopics']) {
     const topicScores = topics.map((topic) => ({ ...topic, score: topic.percent, totalMarks: 100 }));
-    return <TopicBars title={title} topicScores={topicScores} formatValue={({ score }) => formatPercent(score, 0)} />;
+    return (
+      <TopicBars
+        title={title}
+        topicScores={topicScores}
+        formatValue={({ score }) => formatPercent(score, 0)}
+      />
+    );
   }
 
   return (
@@ -21,8 +29,12 @@ export function PerformanceSummary({ performance: { averagePercent, trend, stron
       {trend.length > 1 && (
         <Card>
           <Row justify="space-between" wrap>
-            <Text variant="label" role="heading">{t('results.trend')}</Text>
-            <Text variant="caption" color="textSecondary">{t('results.averagePercent', { percent: formatPercent(averagePercent ?? 0, 0) })}</Text>
+            <Text variant="label" role="heading">
+              {t('results.trend')}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {t('results.averagePercent', { percent: formatPercent(averagePercent ?? 0, 0) })}
+            </Text>
           </Row>
           <TrendChart points={trend} />
         </Card>

@@ -13,13 +13,24 @@ export function ResultNotices({ result: { release, lateChangeCount, scoreChanges
 
   return (
     <>
-      {isOwnResult && !release.isReleased && <Notice icon="lock" title={t('results.release.title')} message={describeRelease(release)} />}
-      {lateChangeCount > 0 && <Notice tone="warning" title={t('results.lateChanges.title', { count: lateChangeCount })} message={t('results.lateChanges.message')} />}
+      {isOwnResult && !release.isReleased && (
+        <Notice icon="lock" title={t('results.release.title')} message={describeRelease(release)} />
+      )}
+      {lateChangeCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t('results.lateChanges.title', { count: lateChangeCount })}
+          message={t('results.lateChanges.message')}
+        />
+      )}
       {scoreChanges.map(({ previousScore, score, cause, changedAt }, index) => (
         <Notice
           key={index}
           icon="history"
-          title={t('results.scoreChange.title', { previous: formatNumber(previousScore), score: formatNumber(score) })}
+          title={t('results.scoreChange.title', {
+            previous: formatNumber(previousScore),
+            score: formatNumber(score),
+          })}
           message={t(`results.scoreChange.${cause}`, { date: formatDate(changedAt) })}
         />
       ))}

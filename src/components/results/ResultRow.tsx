@@ -9,11 +9,15 @@ import { IconTile, ListRow, ScoreRing } from '../ui';
 type Props = { result: ResultSummary };
 
 /** Opens the result, online or paper. */
-export function ResultRow({ result: { id, kind, examTitle, completedAt, score, totalMarks, percent, isPassed } }: Props) {
+export function ResultRow({
+  result: { id, kind, examTitle, completedAt, score, totalMarks, percent, isPassed },
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const details = [
-    score === null ? t('results.awaitingCorrection') : t('results.scoreOfTotal', { score: formatNumber(score), total: formatNumber(totalMarks) }),
+    score === null
+      ? t('results.awaitingCorrection')
+      : t('results.scoreOfTotal', { score: formatNumber(score), total: formatNumber(totalMarks) }),
     isPassed !== null && t(isPassed ? 'results.passed' : 'results.notPassed'),
     formatRelativeTime(completedAt),
   ];
@@ -22,8 +26,18 @@ export function ResultRow({ result: { id, kind, examTitle, completedAt, score, t
     <ListRow
       title={examTitle}
       subtitle={details.filter(Boolean).join(' · ')}
-      leading={percent === null ? <IconTile icon="paper" tone="warning" size={48} /> : <ScoreRing percent={percent} size={48} />}
-      onPress={() => (kind === 'paper' ? navigation.navigate('PaperResult', { sheetId: id }) : navigation.navigate('AttemptResult', { attemptId: id }))}
+      leading={
+        percent === null ? (
+          <IconTile icon="paper" tone="warning" size={48} />
+        ) : (
+          <ScoreRing percent={percent} size={48} />
+        )
+      }
+      onPress={() =>
+        kind === 'paper'
+          ? navigation.navigate('PaperResult', { sheetId: id })
+          : navigation.navigate('AttemptResult', { attemptId: id })
+      }
     />
   );
 }

@@ -21,8 +21,13 @@ export function ReviewCard({ question, questionNumber, assets }: Props) {
   return (
     <Stack>
       <Row justify="space-between" wrap>
-        <Text variant="label" role="heading">{t('results.questionNumber', { number: questionNumber })}</Text>
-        <StatusPill {...OUTCOME_STYLES[outcome]} label={`${t(`results.outcomes.${outcome}`)} · ${formatScore(awardedMarks, marks)}`} />
+        <Text variant="label" role="heading">
+          {t('results.questionNumber', { number: questionNumber })}
+        </Text>
+        <StatusPill
+          {...OUTCOME_STYLES[outcome]}
+          label={`${t(`results.outcomes.${outcome}`)} · ${formatScore(awardedMarks, marks)}`}
+        />
       </Row>
       <Row gap="md" wrap>
         <Fact icon="topic" label={question.topicName} />
@@ -31,7 +36,14 @@ export function ReviewCard({ question, questionNumber, assets }: Props) {
         {adjustment && <Fact icon="history" color="primary" label={t(`results.adjustments.${adjustment}`)} />}
       </Row>
       <FontScaleProvider fontSize={fontSize}>
-        <QuestionView key={question.id} question={question} assets={assets} answer={question.answer} answerKey={question.correct} blankResults={question.blankResults} />
+        <QuestionView
+          key={question.id}
+          question={question}
+          assets={assets}
+          answer={question.answer}
+          answerKey={question.correct}
+          blankResults={question.blankResults}
+        />
         {explanation !== '' && (
           <Card tone="primary">
             <Fact icon="flashCard" color="primary" label={t('results.explanation')} />

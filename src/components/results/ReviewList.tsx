@@ -33,7 +33,12 @@ export function ReviewList({ review: { questions, assets } }: Props) {
   return (
     <>
       <View style={styles.filters}>
-        <FilterChips label={t('results.filterLabel')} options={filterOptions} value={filterName} onChange={setFilterName} />
+        <FilterChips
+          label={t('results.filterLabel')}
+          options={filterOptions}
+          value={filterName}
+          onChange={setFilterName}
+        />
       </View>
       <FlashList
         key={filterName}
@@ -46,7 +51,11 @@ export function ReviewList({ review: { questions, assets } }: Props) {
           </View>
         )}
         ListEmptyComponent={
-          <EmptyState icon="filter" title={t('results.noMatchingQuestions')} action={{ label: t('results.showAllQuestions'), onPress: () => setFilterName('all') }} />
+          <EmptyState
+            icon="filter"
+            title={t('results.noMatchingQuestions')}
+            action={{ label: t('results.showAllQuestions'), onPress: () => setFilterName('all') }}
+          />
         }
       />
     </>

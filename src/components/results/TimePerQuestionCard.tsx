@@ -19,14 +19,24 @@ export function TimePerQuestionCard({ questions }: Props) {
     color: outcome === 'incorrect' || outcome === 'unanswered' ? 'danger' : 'primary',
   }));
   const descriptions = questions.map(({ timeSec, outcome }, index) =>
-    [t('results.questionNumber', { number: index + 1 }), formatDuration(timeSec), outcome && t(`results.outcomes.${outcome}`)].filter(Boolean).join(', '),
+    [
+      t('results.questionNumber', { number: index + 1 }),
+      formatDuration(timeSec),
+      outcome && t(`results.outcomes.${outcome}`),
+    ]
+      .filter(Boolean)
+      .join(', '),
   );
 
   return (
     <Card>
       <Row justify="space-between" wrap>
-        <Text variant="label" role="heading">{t('results.timePerQuestion')}</Text>
-        <Text variant="caption" color="textSecondary" tabular>{t('results.averageTime', { time: formatCountdown(Math.round(averageSec)) })}</Text>
+        <Text variant="label" role="heading">
+          {t('results.timePerQuestion')}
+        </Text>
+        <Text variant="caption" color="textSecondary" tabular>
+          {t('results.averageTime', { time: formatCountdown(Math.round(averageSec)) })}
+        </Text>
       </Row>
       <BarChart bars={bars} description={descriptions.join('. ')} />
       {hasOutcomes && (

@@ -42,7 +42,13 @@ function buildTopicHtml({ name, score, totalMarks }: ScoreSummary['topicScores']
   </div>`;
 }
 
-export function buildScoreSummaryHtml({ score, totalMarks, percent, isPassed, topicScores }: ScoreSummary): string {
+export function buildScoreSummaryHtml({
+  score,
+  totalMarks,
+  percent,
+  isPassed,
+  topicScores,
+}: ScoreSummary): string {
   const verdict = isPassed === null ? '' : ` · ${i18n.t(isPassed ? 'results.passed' : 'results.notPassed')}`;
   return `<div class="card">
     <div class="row"><span class="total">${formatScore(score, totalMarks)}</span><span class="figure">${formatPercent(percent)}${verdict}</span></div>

@@ -49,12 +49,18 @@ function buildChoicesHtml(question: ReviewedQuestion, renderText: RenderText): s
 
 function buildBlanksHtml(question: ReviewedQuestion, renderText: RenderText): string {
   const { type, options, answer, blankCount, blankResults } = question;
-  const renderChip = (index: number | null): string => (index === null ? '' : renderText(options[index] ?? ''));
-  const givenAnswers = type === 'fill' ? getBlankTexts(answer, blankCount).map(escapeHtml) : getBlankChipIndexes(answer, blankCount).map(renderChip);
+  const renderChip = (index: number | null): string =>
+    index === null ? '' : renderText(options[index] ?? '');
+  const givenAnswers =
+    type === 'fill'
+      ? getBlankTexts(answer, blankCount).map(escapeHtml)
+      : getBlankChipIndexes(answer, blankCount).map(renderChip);
   const keys = Array.isArray(question.correct) ? question.correct : [];
 
   const rows = keys.map((key, index) => {
-    const keyHtml = Array.isArray(key) ? escapeHtml(key.join(i18n.t('question.alternativeSeparator'))) : renderChip(key);
+    const keyHtml = Array.isArray(key)
+      ? escapeHtml(key.join(i18n.t('question.alternativeSeparator')))
+      : renderChip(key);
     const [className, symbol] = blankResults?.[index] ? ['correct', '✓'] : ['incorrect', '✗'];
     return `<tr class="${className}"><td>${index + 1} ${symbol}</td><td>${givenAnswers[index] || '—'}</td><td>${keyHtml}</td></tr>`;
   });
@@ -65,7 +71,11 @@ function buildBlanksHtml(question: ReviewedQuestion, renderText: RenderText): st
 
 function buildQuestionHtml(question: ReviewedQuestion, index: number, renderText: RenderText): string {
   const hasBlanks = question.type === 'fill' || question.type === 'dragdrop';
-  const details = [i18n.t('results.questionNumber', { number: index + 1 }), question.topicName, formatDuration(question.timeSec)];
+  const details = [
+    i18n.t('results.questionNumber', { number: index + 1 }),
+    question.topicName,
+    formatDuration(question.timeSec),
+  ];
   const explanation = question.explanation
     ? `<div class="explanation"><div class="secondary">${i18n.t('results.explanation')}</div>${renderText(question.explanation)}</div>`
     : '';
@@ -84,17 +94,27 @@ function buildQuestionHtml(question: ReviewedQuestion, index: number, renderText
 function buildReviewHtml(review: AttemptReview, imageDataUris: Record<string, string>): string {
   const renderBlank = (blankNumber: number): string => `<span class="blank">${blankNumber}</span>`;
   const renderText: RenderText = (source, hasBlanks) =>
-    renderRichTextHtml(source, review.assets, { imageDataUris, renderBlank: hasBlanks ? renderBlank : undefined });
+    renderRichTextHtml(source, review.assets, {
+      imageDataUris,
+      renderBlank: hasBlanks ? renderBlank : undefined,
+    });
   return review.questions.map((question, index) => buildQuestionHtml(question, index, renderText)).join('');
 }
 
 export function buildResultHtml({ brand, result, review, imageDataUris }: ResultDocument): string {
-  const questionsHtml = review ? buildReviewHtml(review, imageDataUris) : `<p class="secondary">${escapeHtml(describeRelease(result.release))}</p>`;
+  const questionsHtml = review
+    ? buildReviewHtml(review, imageDataUris)
+    : `<p class="secondary">${escapeHtml(describeRelease(result.release))}</p>`;
 
   return buildPdfPage({
     brand,
     title: result.examTitle,
-    details: [result.candidate.displayName, result.candidate.rollNumber ?? '', formatDateTimeWithZone(result.submittedAt), formatDuration(result.elapsedSec)],
+    details: [
+      result.candidate.displayName,
+      result.candidate.rollNumber ?? '',
+      formatDateTimeWithZone(result.submittedAt),
+      formatDuration(result.elapsedSec),
+    ],
     bodyHtml: buildScoreSummaryHtml(result) + questionsHtml,
     css: RICH_TEXT_CSS + QUESTION_CSS,
   });

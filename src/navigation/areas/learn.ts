@@ -2,5 +2,7 @@ import { LearnSessionScreen } from '../../screens/learn/LearnSessionScreen';
 import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 export const learnArea: AreaScreens = {
-  stackScreens: [defineStackScreen({ name: 'LearnSession', component: LearnSessionScreen, roles: ['candidate'] })],
+  stackScreens: [
+    defineStackScreen({ name: 'LearnSession', component: LearnSessionScreen, roles: ['candidate'] }),
+  ],
 };

@@ -9,7 +9,8 @@ export function LearnSessionScreen({ navigation, route }: StackScreenProps<'Lear
   const { t } = useTranslation();
   const attemptQuery = useLearnAttempt(route.params.examId);
 
-  if (attemptQuery.data) return <LearnSession attempt={attemptQuery.data} onDone={() => navigation.goBack()} />;
+  if (attemptQuery.data)
+    return <LearnSession attempt={attemptQuery.data} onDone={() => navigation.goBack()} />;
   return (
     <ScreenLayout headerTitle={t('learn.title')}>
       <QueryView query={attemptQuery}>{() => null}</QueryView>

@@ -23,8 +23,19 @@ export function AttemptResultScreen({ navigation, route }: StackScreenProps<'Att
 
   const footer = result && (
     <>
-      <Button grow variant="secondary" icon="share" label={t('results.exportPdf')} loading={resultExport.isPending} onPress={() => resultExport.mutate(result, { onError: showError })} />
-      <Button grow label={t('results.review')} onPress={() => navigation.navigate('AttemptReview', { attemptId })} />
+      <Button
+        grow
+        variant="secondary"
+        icon="share"
+        label={t('results.exportPdf')}
+        loading={resultExport.isPending}
+        onPress={() => resultExport.mutate(result, { onError: showError })}
+      />
+      <Button
+        grow
+        label={t('results.review')}
+        onPress={() => navigation.navigate('AttemptReview', { attemptId })}
+      />
     </>
   );
 
@@ -39,7 +50,12 @@ export function AttemptResultScreen({ navigation, route }: StackScreenProps<'Att
       <QueryView query={resultQuery}>
         {(loaded) => (
           <>
-            <ScoreCard {...loaded} caption={t(loaded.state === 'expired' ? 'results.timeRanOut' : 'results.finishedIn', { duration: formatDuration(loaded.elapsedSec) })} />
+            <ScoreCard
+              {...loaded}
+              caption={t(loaded.state === 'expired' ? 'results.timeRanOut' : 'results.finishedIn', {
+                duration: formatDuration(loaded.elapsedSec),
+              })}
+            />
             <ResultNotices result={loaded} isOwnResult={isOwnResult} />
             <TopicBars topicScores={loaded.topicScores} />
             <TimePerQuestionCard questions={loaded.questions} />

@@ -25,7 +25,14 @@ export function AttemptReviewScreen({ navigation, route }: StackScreenProps<'Att
           action={{ label: t('results.backToResult'), onPress: () => navigation.goBack() }}
         />
       ) : (
-        <QueryView query={reviewQuery} skeleton={<View style={styles.skeleton}><DetailSkeleton /></View>}>
+        <QueryView
+          query={reviewQuery}
+          skeleton={
+            <View style={styles.skeleton}>
+              <DetailSkeleton />
+            </View>
+          }
+        >
           {(review) => <ReviewList review={review} />}
         </QueryView>
       )}

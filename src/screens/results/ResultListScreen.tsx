@@ -25,7 +25,12 @@ export function ResultListScreen({ navigation }: TabScreenProps<'ResultList'>) {
         header={header}
         renderItem={(result) => <ResultRow result={result} />}
         emptyState={
-          <EmptyState icon="results" title={t('results.empty')} message={t('results.emptyMessage')} action={{ label: t('results.seeExams'), onPress: () => navigation.navigate('CandidateHome') }} />
+          <EmptyState
+            icon="results"
+            title={t('results.empty')}
+            message={t('results.emptyMessage')}
+            action={{ label: t('results.seeExams'), onPress: () => navigation.navigate('CandidateHome') }}
+          />
         }
       />
     </ScreenLayout>

@@ -5,6 +5,7 @@ import type { Transaction } from '../../db/database.js';
 import { ensureNamedRows } from '../../db/namedRows.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../db/pagination.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../errors.js';
+import { lessons } from '../lessons/tables.js';
 import { questions } from '../questions/tables.js';
 import type { Topic } from './schemas.js';
 import { topics } from './tables.js';
@@ -71,8 +72,13 @@ export function ensureTopics(context: MemberContext, names: readonly string[]): 
 export async function deleteTopic({ transaction, now }: MemberContext, id: string): Promise<void> {
   const [topic] = await selectTopics(transaction, eq(topics.id, id), 1);
   if (!topic) return;
-  if (topic.questionCount > 0) {
-    throw new ApiError(409, 'topic_in_use', `topic ${id} has ${topic.questionCount} questions`);
+  const lessonCount = await transaction.$count(lessons, eq(lessons.topicId, id));
+  if (topic.questionCount + lessonCount > 0) {
+    throw new ApiError(
+      409,
+      'topic_in_use',
+      `topic ${id} has ${topic.questionCount} questions and ${lessonCount} lessons`,
+    );
   }
   await transaction.update(topics).set({ deletedAt: now }).where(eq(topics.id, id));
 }
