@@ -8,8 +8,7 @@ CREATE POLICY candidates_insert ON proctor_events FOR INSERT
     institute_id = (SELECT current_institute_id())
     AND EXISTS (
       SELECT FROM attempts a
-      WHERE a.id = proctor_events.attempt_id AND a.exam_id = proctor_events.exam_id
-        AND a.member_id = (SELECT current_member_id()) AND a.is_proctored
+      WHERE a.id = proctor_events.attempt_id AND a.member_id = (SELECT current_member_id()) AND a.is_proctored
     )
   );
 

@@ -18,6 +18,7 @@ export const meetingSchema = z
     startedBy: z.uuid(),
     startedByName: z.string(),
     startedAt: instantSchema,
+    participantCount: z.int(),
   })
   .meta({ id: 'Meeting' });
 
@@ -29,7 +30,7 @@ const participantSchema = z
   .object({ id: z.uuid(), displayName: z.string(), role: z.enum(ALL_ROLES), joinedAt: instantSchema })
   .meta({ id: 'MeetingParticipant' });
 
-export const participantPageSchema = createPageSchema(participantSchema).extend({ totalCount: z.int() });
+export const participantPageSchema = createPageSchema(participantSchema);
 
 export type MeetingInput = z.output<typeof meetingInputSchema>;
 export type Meeting = z.input<typeof meetingSchema>;

@@ -12,8 +12,9 @@ import { meetingParticipants, meetings } from './tables.js';
 const participantCursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 async function findMeeting(context: MemberContext, condition: SQL): Promise<Meeting | null> {
+  const participantCount = context.transaction.$count(meetingParticipants, eq(meetingParticipants.meetingId, meetings.id));
   const [row] = await context.transaction
-    .select({ ...getTableColumns(meetings), startedByName: members.displayName })
+    .select({ ...getTableColumns(meetings), startedByName: members.displayName, participantCount })
     .from(meetings)
     .leftJoin(members, eq(members.id, meetings.startedBy))
     .where(condition);
@@ -84,7 +85,6 @@ export async function listParticipants(
   const { joinedAt, memberId } = meetingParticipants;
   const isInMeeting = eq(meetingParticipants.meetingId, meetingId);
 
-  const totalCount = await context.transaction.$count(meetingParticipants, isInMeeting);
   // Row-level security hides other candidates from a candidate, and a meeting shows their names only.
   const rows = await context.dependencies.database.owner
     .select({ id: memberId, displayName: members.displayName, role: members.role, joinedAt })
@@ -93,5 +93,5 @@ export async function listParticipants(
     .where(and(isInMeeting, after && sql`(${joinedAt}, ${memberId}) > (${after[0]}, ${after[1]})`))
     .orderBy(joinedAt, memberId)
     .limit(limit + 1);
-  return { ...createPage(rows, limit, (row) => [row.joinedAt, row.id]), totalCount };
+  return createPage(rows, limit, (row) => [row.joinedAt, row.id]);
 }

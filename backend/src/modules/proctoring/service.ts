@@ -35,7 +35,6 @@ const getInsertEventQuery = definePreparedQuery((transaction) =>
     .values({
       id: sql.placeholder('id'),
       instituteId: sql.placeholder('instituteId'),
-      examId: sql.placeholder('examId'),
       attemptId: sql.placeholder('attemptId'),
       kind: sql.placeholder('kind'),
       lat: sql.placeholder('lat'),
@@ -86,7 +85,6 @@ export async function recordEvent(context: MemberContext, event: NewEvent): Prom
     ...EMPTY_DETAILS,
     ...event,
     instituteId: actor.instituteId,
-    examId: attempt.examId,
     at,
     receivedAt: now,
   });

@@ -17,7 +17,6 @@ export const proctorEvents = pgTable(
   {
     id: uuid().primaryKey(),
     instituteId: uuid().notNull(),
-    examId: uuid().notNull(),
     attemptId: uuid().notNull(),
     kind: text({ enum: PROCTOR_EVENT_KINDS }).notNull(),
     lat: doublePrecision(),
@@ -31,7 +30,7 @@ export const proctorEvents = pgTable(
   },
   (table) => [
     index('proctor_events_attempt_index').on(table.attemptId, table.kind, table.at),
-    index('proctor_events_incident_index').on(table.examId).where(isIncident),
+    index('proctor_events_incident_index').on(table.attemptId).where(isIncident),
     index('proctor_events_retention_index').on(table.instituteId, table.at).where(isCapture),
     foreignKey({
       name: 'proctor_events_attempt_fk',
