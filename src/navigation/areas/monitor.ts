@@ -1,5 +1,10 @@
-import type { AreaScreens } from '../screenDefinitions';
+import { CandidateTimelineScreen } from '../../screens/monitor/CandidateTimelineScreen';
+import { LiveMonitorScreen } from '../../screens/monitor/LiveMonitorScreen';
+import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 export const monitorArea: AreaScreens = {
-  stackScreens: [],
+  stackScreens: [
+    defineStackScreen({ name: 'LiveMonitor', component: LiveMonitorScreen, roles: ['admin'] }),
+    defineStackScreen({ name: 'CandidateTimeline', component: CandidateTimelineScreen, roles: ['admin'] }),
+  ],
 };

@@ -2,10 +2,10 @@ import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
-import { containsWords } from '../../db/queryHelpers.js';
 import { createNotFoundError } from '../../errors.js';
 import { readAssignment } from '../attempts/assignments.js';
 import { attempts } from '../attempts/tables.js';
+import { matchMemberSearch } from '../members/queries.js';
 import { buildCandidateCards } from './candidateCards.js';
 import { FILTER_CONDITIONS, selectCandidateStatuses, SORT_RANK, type CandidateStatus } from './candidateStatuses.js';
 import { requireMonitoredExam } from './monitoredExams.js';
@@ -27,9 +27,9 @@ async function findStatuses(
   limit: number,
 ): Promise<CandidateStatus[]> {
   const { rows } = await transaction.execute<CandidateStatus>(sql`
-    SELECT status.*, member.display_name, member.roll_number, ${SORT_RANK} AS sort_rank
+    SELECT status.*, display_name, roll_number, ${SORT_RANK} AS sort_rank
     FROM (${selectCandidateStatuses(examId, now)}) status
-    CROSS JOIN LATERAL (SELECT display_name, roll_number, email FROM members WHERE id = status.id LIMIT 1) member
+    CROSS JOIN LATERAL (SELECT display_name, roll_number, email FROM members WHERE id = status.id LIMIT 1) members
     WHERE ${condition ?? sql`true`}
     ORDER BY sort_rank, display_name, id
     LIMIT ${limit}`);
@@ -56,7 +56,7 @@ export async function listMonitoredCandidates(
   const after = decodeCursor(cursor, candidateCursorSchema);
   const condition = and(
     filter && FILTER_CONDITIONS[filter],
-    containsWords(sql`lower(concat_ws(' ', display_name, roll_number, email))`, search),
+    matchMemberSearch(search),
     after && sql`(${SORT_RANK}, display_name, id) > (${after[0]}, ${after[1]}, ${after[2]})`,
   );
 
