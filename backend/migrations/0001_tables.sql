@@ -262,6 +262,26 @@ CREATE TABLE "lessons" (
 	CONSTRAINT "lessons_institute_id_id_unique" UNIQUE("institute_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "meeting_participants" (
+	"institute_id" uuid NOT NULL,
+	"meeting_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "meeting_participants_meeting_id_member_id_pk" PRIMARY KEY("meeting_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "meetings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"room_name" text NOT NULL,
+	"title" text,
+	"meeting_url" text,
+	"started_by" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	CONSTRAINT "meetings_institute_id_id_unique" UNIQUE("institute_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -274,6 +294,26 @@ CREATE TABLE "members" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "members_institute_id_id_unique" UNIQUE("institute_id","id"),
 	CONSTRAINT "members_email_institute_id_unique" UNIQUE("email","institute_id")
+);
+--> statement-breakpoint
+CREATE TABLE "accommodation_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"extra_time_min" integer NOT NULL,
+	"is_proctoring_waived" boolean NOT NULL,
+	"changed_by" uuid NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"message" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "mail_outbox" (
@@ -296,6 +336,20 @@ CREATE TABLE "papers" (
 	"are_results_held" boolean DEFAULT false NOT NULL,
 	"pages" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"original_key" text
+);
+--> statement-breakpoint
+CREATE TABLE "proctor_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" double precision,
+	"image_key" text,
+	"duration_sec" integer,
+	"at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "question_versions" (
@@ -475,10 +529,18 @@ ALTER TABLE "lesson_imports" ADD CONSTRAINT "lesson_imports_member_fk" FOREIGN K
 ALTER TABLE "lesson_imports" ADD CONSTRAINT "lesson_imports_lesson_fk" FOREIGN KEY ("institute_id","lesson_id") REFERENCES "public"."lessons"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_updated_by_fk" FOREIGN KEY ("institute_id","updated_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meeting_participants" ADD CONSTRAINT "meeting_participants_meeting_fk" FOREIGN KEY ("institute_id","meeting_id") REFERENCES "public"."meetings"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meeting_participants" ADD CONSTRAINT "meeting_participants_member_fk" FOREIGN KEY ("institute_id","member_id") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetings" ADD CONSTRAINT "meetings_started_by_fk" FOREIGN KEY ("institute_id","started_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accommodation_changes" ADD CONSTRAINT "accommodation_changes_assignment_fk" FOREIGN KEY ("institute_id","exam_id","member_id") REFERENCES "public"."exam_assignments"("institute_id","exam_id","member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accommodation_changes" ADD CONSTRAINT "accommodation_changes_changed_by_fk" FOREIGN KEY ("institute_id","changed_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "papers" ADD CONSTRAINT "papers_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "papers" ADD CONSTRAINT "papers_scheme_updated_by_fk" FOREIGN KEY ("institute_id","scheme_updated_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proctor_events" ADD CONSTRAINT "proctor_events_attempt_fk" FOREIGN KEY ("institute_id","attempt_id") REFERENCES "public"."attempts"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_question_fk" FOREIGN KEY ("institute_id","question_id") REFERENCES "public"."questions"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -518,9 +580,16 @@ CREATE INDEX "question_imports_created_at_index" ON "question_imports" USING btr
 CREATE INDEX "lesson_imports_lesson_id_index" ON "lesson_imports" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "lessons_institute_id_updated_at_id_index" ON "lessons" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "lessons_topic_id_updated_at_id_index" ON "lessons" USING btree ("topic_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "meeting_participants_order_index" ON "meeting_participants" USING btree ("meeting_id","joined_at","member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "meetings_live_unique" ON "meetings" USING btree ("institute_id") WHERE ended_at IS NULL;--> statement-breakpoint
 CREATE INDEX "members_institute_id_display_name_id_index" ON "members" USING btree ("institute_id","display_name","id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "accommodation_changes_exam_id_member_id_index" ON "accommodation_changes" USING btree ("exam_id","member_id");--> statement-breakpoint
+CREATE INDEX "announcements_exam_id_created_at_index" ON "announcements" USING btree ("exam_id","created_at");--> statement-breakpoint
 CREATE INDEX "mail_outbox_priority_send_at_index" ON "mail_outbox" USING btree ("priority","send_at");--> statement-breakpoint
+CREATE INDEX "proctor_events_attempt_index" ON "proctor_events" USING btree ("attempt_id","kind","at");--> statement-breakpoint
+CREATE INDEX "proctor_events_incident_index" ON "proctor_events" USING btree ("attempt_id") WHERE kind NOT IN ('location', 'snapshot');--> statement-breakpoint
+CREATE INDEX "proctor_events_retention_index" ON "proctor_events" USING btree ("institute_id","at") WHERE kind IN ('location', 'snapshot');--> statement-breakpoint
 CREATE INDEX "questions_institute_id_updated_at_id_index" ON "questions" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_id_updated_at_id_index" ON "questions" USING btree ("topic_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_institute_id_content_hash_index" ON "questions" USING btree ("institute_id","content_hash");--> statement-breakpoint

@@ -22,19 +22,28 @@ import { useJitteredInterval } from './useJitteredInterval';
 import { MONITOR_QUERY_KEY } from './useMonitor';
 
 /** Without `memberId`, adds the minutes to every open attempt. */
-export function useAddTime(examId: string, memberId?: string): UseMutationResult<AttemptCount, Error, number> {
+export function useAddTime(
+  examId: string,
+  memberId?: string,
+): UseMutationResult<AttemptCount, Error, number> {
   const apiClient = useApiClient();
-  return useIdempotentMutation(MONITOR_QUERY_KEY, (addedMin: number, id) => addExamTime(apiClient, examId, { id, memberId, addedMin }));
+  return useIdempotentMutation(MONITOR_QUERY_KEY, (addedMin: number, id) =>
+    addExamTime(apiClient, examId, { id, memberId, addedMin }),
+  );
 }
 
 export function useSaveAccommodation(key: CandidateKey): UseMutationResult<void, Error, Accommodation> {
   const apiClient = useApiClient();
-  return useIdempotentMutation(MONITOR_QUERY_KEY, (accommodation: Accommodation) => saveAccommodation(apiClient, key, accommodation));
+  return useIdempotentMutation(MONITOR_QUERY_KEY, (accommodation: Accommodation) =>
+    saveAccommodation(apiClient, key, accommodation),
+  );
 }
 
 export function useGrantAttempt(examId: string): UseMutationResult<void, Error, string> {
   const apiClient = useApiClient();
-  return useIdempotentMutation(MONITOR_QUERY_KEY, (memberId: string, id) => grantAttempt(apiClient, examId, { id, memberId }));
+  return useIdempotentMutation(MONITOR_QUERY_KEY, (memberId: string, id) =>
+    grantAttempt(apiClient, examId, { id, memberId }),
+  );
 }
 
 export function useEndAttempt(): UseMutationResult<void, Error, string> {
@@ -43,9 +52,14 @@ export function useEndAttempt(): UseMutationResult<void, Error, string> {
 }
 
 /** Without `attemptId`, accepts the late changes of every attempt. */
-export function useAcceptLateChanges(examId: string, attemptId?: string): UseMutationResult<AttemptCount, Error, void> {
+export function useAcceptLateChanges(
+  examId: string,
+  attemptId?: string,
+): UseMutationResult<AttemptCount, Error, void> {
   const apiClient = useApiClient();
-  return useIdempotentMutation<void, AttemptCount>(MONITOR_QUERY_KEY, () => acceptLateChanges(apiClient, examId, { attemptId }));
+  return useIdempotentMutation<void, AttemptCount>(MONITOR_QUERY_KEY, () =>
+    acceptLateChanges(apiClient, examId, { attemptId }),
+  );
 }
 
 export function useLateChanges(attemptId: string): UseQueryResult<LateChange[]> {
@@ -58,7 +72,9 @@ export function useLateChanges(attemptId: string): UseQueryResult<LateChange[]> 
 
 export function useCreateAnnouncement(examId: string): UseMutationResult<void, Error, string> {
   const apiClient = useApiClient();
-  return useIdempotentMutation(MONITOR_QUERY_KEY, (message: string, id) => createAnnouncement(apiClient, examId, { id, message }));
+  return useIdempotentMutation(MONITOR_QUERY_KEY, (message: string, id) =>
+    createAnnouncement(apiClient, examId, { id, message }),
+  );
 }
 
 export function useExamAnnouncements(examId: string): UseQueryResult<Announcement[]> {

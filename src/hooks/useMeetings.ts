@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { RequestBody } from '../lib/apiTypes';
 import {
@@ -60,7 +66,9 @@ export function useRoomAccess(meetingId: string): UseQueryResult<RoomAccess> {
     queryKey: ['meetings', meetingId, 'access'],
     // Joining changes the participant count, and a refusal means that the meeting has ended.
     queryFn: () =>
-      joinMeeting(apiClient, meetingId).finally(() => void queryClient.invalidateQueries({ queryKey: LIVE_MEETING_KEY })),
+      joinMeeting(apiClient, meetingId).finally(
+        () => void queryClient.invalidateQueries({ queryKey: LIVE_MEETING_KEY }),
+      ),
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -44,12 +44,17 @@ export function useMonitorSummary(examId: string): UseQueryResult<MonitorSummary
   });
 }
 
-export function useMonitoredCandidates(examId: string, search: string, filter: CandidateFilter): PagedQuery<MonitoredCandidate> {
+export function useMonitoredCandidates(
+  examId: string,
+  search: string,
+  filter: CandidateFilter,
+): PagedQuery<MonitoredCandidate> {
   const apiClient = useApiClient();
   return usePagedQuery({
     ...usePollingWhileFocused(),
     queryKey: [...MONITOR_QUERY_KEY, examId, 'candidates', search, filter],
-    fetchPage: (cursor) => listMonitoredCandidates(apiClient, examId, { search: search || undefined, filter, cursor }),
+    fetchPage: (cursor) =>
+      listMonitoredCandidates(apiClient, examId, { search: search || undefined, filter, cursor }),
     keepPreviousItems: true,
   });
 }

@@ -37,7 +37,11 @@ export function useLocationReports(reporter: ProctorReporter, isEnabled: boolean
       });
       // A slow fix can arrive after the attempt has been paused or submitted.
       if (isStopped) return;
-      await reporter.reportLocation({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy });
+      await reporter.reportLocation({
+        lat: coords.latitude,
+        lng: coords.longitude,
+        accuracyM: coords.accuracy,
+      });
     }
 
     const startReport = () => void reportLocation().catch(ignoreReportFailure);
@@ -70,7 +74,11 @@ export function useExitReports(reporter: ProctorReporter, isActive: boolean): vo
 }
 
 /** Reports once each time that `isRevoked` becomes true. */
-export function useRevocationReport(reporter: ProctorReporter, sensor: ProctoringSensor, isRevoked: boolean): void {
+export function useRevocationReport(
+  reporter: ProctorReporter,
+  sensor: ProctoringSensor,
+  isRevoked: boolean,
+): void {
   useEffect(() => {
     if (isRevoked) reporter.reportRevokedAccess(sensor).catch(ignoreReportFailure);
   }, [reporter, sensor, isRevoked]);

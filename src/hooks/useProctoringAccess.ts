@@ -57,7 +57,8 @@ export function useProctoringAccess(): Result {
 
   const query = useQuery({
     queryKey: QUERY_KEY,
-    queryFn: async () => combinePermissions(await getCameraPermission(), await Location.getForegroundPermissionsAsync()),
+    queryFn: async () =>
+      combinePermissions(await getCameraPermission(), await Location.getForegroundPermissionsAsync()),
     refetchInterval: RECHECK_INTERVAL_MS,
     refetchOnWindowFocus: 'always',
     refetchOnMount: 'always',

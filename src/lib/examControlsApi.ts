@@ -7,15 +7,27 @@ export type Announcement = Schemas['Announcement'];
 export type LateChange = Schemas['LateChange'];
 export type AttemptCount = ResponseBody<'addExamTime'>;
 
-export function saveAccommodation(apiClient: ApiClient, { examId, memberId }: CandidateKey, body: Accommodation): Promise<void> {
+export function saveAccommodation(
+  apiClient: ApiClient,
+  { examId, memberId }: CandidateKey,
+  body: Accommodation,
+): Promise<void> {
   return apiClient.put('/exams/{id}/accommodations/{memberId}', { path: { id: examId, memberId }, body });
 }
 
-export function addExamTime(apiClient: ApiClient, examId: string, body: RequestBody<'addExamTime'>): Promise<AttemptCount> {
+export function addExamTime(
+  apiClient: ApiClient,
+  examId: string,
+  body: RequestBody<'addExamTime'>,
+): Promise<AttemptCount> {
   return apiClient.post('/exams/{id}/time-grants', { path: { id: examId }, body });
 }
 
-export async function grantAttempt(apiClient: ApiClient, examId: string, body: RequestBody<'grantAttempt'>): Promise<void> {
+export async function grantAttempt(
+  apiClient: ApiClient,
+  examId: string,
+  body: RequestBody<'grantAttempt'>,
+): Promise<void> {
   await apiClient.post('/exams/{id}/attempt-grants', { path: { id: examId }, body });
 }
 
@@ -28,11 +40,19 @@ export async function listLateChanges(apiClient: ApiClient, attemptId: string): 
   return items;
 }
 
-export function acceptLateChanges(apiClient: ApiClient, examId: string, body: RequestBody<'acceptLateChanges'>): Promise<AttemptCount> {
+export function acceptLateChanges(
+  apiClient: ApiClient,
+  examId: string,
+  body: RequestBody<'acceptLateChanges'>,
+): Promise<AttemptCount> {
   return apiClient.post('/exams/{id}/late-changes/accept', { path: { id: examId }, body });
 }
 
-export function createAnnouncement(apiClient: ApiClient, examId: string, body: RequestBody<'createAnnouncement'>): Promise<void> {
+export function createAnnouncement(
+  apiClient: ApiClient,
+  examId: string,
+  body: RequestBody<'createAnnouncement'>,
+): Promise<void> {
   return apiClient.post('/exams/{id}/announcements', { path: { id: examId }, body });
 }
 
@@ -41,7 +61,13 @@ export async function listExamAnnouncements(apiClient: ApiClient, examId: string
   return items;
 }
 
-export async function listAttemptAnnouncements(apiClient: ApiClient, attemptId: string): Promise<Announcement[]> {
-  const { items } = await apiClient.get('/attempts/{id}/announcements', { path: { id: attemptId }, isRetryEnabled: false });
+export async function listAttemptAnnouncements(
+  apiClient: ApiClient,
+  attemptId: string,
+): Promise<Announcement[]> {
+  const { items } = await apiClient.get('/attempts/{id}/announcements', {
+    path: { id: attemptId },
+    isRetryEnabled: false,
+  });
   return items;
 }

@@ -41,5 +41,8 @@ export function listTimelineEntries(
   { examId, memberId }: CandidateKey,
   query: QueryParameters<'listTimelineEntries'>,
 ): Promise<Page<TimelineEntry>> {
-  return apiClient.get('/exams/{id}/monitor/candidates/{memberId}/timeline', { path: { id: examId, memberId }, query });
+  return apiClient.get('/exams/{id}/monitor/candidates/{memberId}/timeline', {
+    path: { id: examId, memberId },
+    query,
+  });
 }

@@ -30,7 +30,12 @@ type Options = {
 
 type StoredExit = { id: string; leftAtMs: number };
 
-export function createProctorReporter({ attemptId, uploadQueue, serverClock, createUuid }: Options): ProctorReporter {
+export function createProctorReporter({
+  attemptId,
+  uploadQueue,
+  serverClock,
+  createUuid,
+}: Options): ProctorReporter {
   const exitKey = `proctoring/exit/${attemptId}`;
 
   const createEventFields = (id = createUuid(), atMs = serverClock.getTimeMs()) => ({
@@ -44,7 +49,8 @@ export function createProctorReporter({ attemptId, uploadQueue, serverClock, cre
   }
 
   return {
-    reportLocation: (coordinates) => enqueueEvent({ ...createEventFields(), kind: 'location', ...coordinates }),
+    reportLocation: (coordinates) =>
+      enqueueEvent({ ...createEventFields(), kind: 'location', ...coordinates }),
 
     reportSnapshot: (image) => enqueueEvent({ ...createEventFields(), kind: 'snapshot' }, [image]),
 

@@ -19,7 +19,10 @@ describe('POST /meetings', () => {
   it('makes the meeting visible to candidates', async () => {
     const { candidate, meeting } = await createLiveMeeting();
 
-    expect((await candidate.get('/meetings/live')).body.meeting).toMatchObject({ id: meeting.id, state: 'live' });
+    expect((await candidate.get('/meetings/live')).body.meeting).toMatchObject({
+      id: meeting.id,
+      state: 'live',
+    });
   });
 
   it('starts one of several concurrent meetings and returns 409 for the rest', async () => {
@@ -49,18 +52,23 @@ describe('POST /meetings', () => {
     expect((await startMeeting(author)).status).toBe(403);
   });
 
-  it.each(['http://meet.example.org/a', 'tel:123', 'meet.example.org'])('refuses the meetingUrl %s', async (meetingUrl) => {
-    const { admin } = await createInstitute(server);
+  it.each(['http://meet.example.org/a', 'tel:123', 'meet.example.org'])(
+    'refuses the meetingUrl %s',
+    async (meetingUrl) => {
+      const { admin } = await createInstitute(server);
 
-    expect((await startMeeting(admin, { meetingUrl })).body.fields).toHaveProperty('meetingUrl');
-  });
+      expect((await startMeeting(admin, { meetingUrl })).body.fields).toHaveProperty('meetingUrl');
+    },
+  );
 });
 
 describe('joining', () => {
   it('gives each member the same room and their own token', async () => {
     const { admin, candidate, meeting } = await createLiveMeeting();
 
-    const [first, second] = await Promise.all([admin, candidate].map((member) => requireBody(member.post(`/meetings/${meeting.id}/join`))));
+    const [first, second] = await Promise.all(
+      [admin, candidate].map((member) => requireBody(member.post(`/meetings/${meeting.id}/join`))),
+    );
 
     expect([first.roomName, second.roomName]).toEqual([meeting.roomName, meeting.roomName]);
     expect(first.token).not.toBe(second.token);
@@ -77,7 +85,10 @@ describe('joining', () => {
 
     const response = await candidate.get(`/meetings/${meeting.id}/participants`);
 
-    expect(response.body.items.map((item) => item.displayName)).toEqual([classmate.displayName, candidate.displayName]);
+    expect(response.body.items.map((item) => item.displayName)).toEqual([
+      classmate.displayName,
+      candidate.displayName,
+    ]);
   });
 
   it('is counted on the meeting', async () => {
@@ -111,6 +122,8 @@ describe('access', () => {
   it('lets row-level security stop a candidate from ending a meeting', async () => {
     const { candidate } = await createLiveMeeting();
 
-    expect(await queryAsMember(server, candidate, 'UPDATE meetings SET ended_at = now() RETURNING id')).toEqual([]);
+    expect(
+      await queryAsMember(server, candidate, 'UPDATE meetings SET ended_at = now() RETURNING id'),
+    ).toEqual([]);
   });
 });

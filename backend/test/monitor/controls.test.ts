@@ -41,7 +41,9 @@ describe('accommodations', () => {
     await saveAccommodation(fixture, { extraTimeMin: 15 });
     await saveAccommodation(fixture, { extraTimeMin: 15 });
 
-    expect(await fixture.listTimeline()).toEqual([matchStaffEntry(fixture.admin, { kind: 'accommodation', extraTimeMin: 15 })]);
+    expect(await fixture.listTimeline()).toEqual([
+      matchStaffEntry(fixture.admin, { kind: 'accommodation', extraTimeMin: 15 }),
+    ]);
   });
 
   it('return 404 for a member who is not assigned', async () => {
@@ -57,8 +59,14 @@ describe('adding time', () => {
     const attempts = [fixture.attempt, await fixture.start(fixture.classmates[0])];
     return {
       ...fixture,
-      addTime: (body = {}) => fixture.admin.post(`/exams/${fixture.exam.id}/time-grants`, { id: randomUUID(), addedMin: 10, ...body }),
-      listRemainingMinutes: () => Promise.all(attempts.map(async (attempt) => (await attempt.getStatus()).remainingSec / 60)),
+      addTime: (body = {}) =>
+        fixture.admin.post(`/exams/${fixture.exam.id}/time-grants`, {
+          id: randomUUID(),
+          addedMin: 10,
+          ...body,
+        }),
+      listRemainingMinutes: () =>
+        Promise.all(attempts.map(async (attempt) => (await attempt.getStatus()).remainingSec / 60)),
     };
   }
 
@@ -92,14 +100,18 @@ describe('adding time', () => {
 
     await addTime();
 
-    expect(await listTimeline()).toContainEqual(matchStaffEntry(admin, { kind: 'timeAdded', durationSec: 600 }));
+    expect(await listTimeline()).toContainEqual(
+      matchStaffEntry(admin, { kind: 'timeAdded', durationSec: 600 }),
+    );
   });
 
   it("returns 404 for another institute's exam", async () => {
     const { exam } = await createMonitoredExam(server);
     const { admin } = await createInstitute(server);
 
-    expect((await admin.post(`/exams/${exam.id}/time-grants`, { id: randomUUID(), addedMin: 10 })).status).toBe(404);
+    expect(
+      (await admin.post(`/exams/${exam.id}/time-grants`, { id: randomUUID(), addedMin: 10 })).status,
+    ).toBe(404);
   });
 });
 
@@ -139,7 +151,12 @@ describe('late changes', () => {
     return {
       ...fixture,
       accept: (body = {}) => fixture.admin.post(`/exams/${fixture.exam.id}/late-changes/accept`, body),
-      listScores: () => Promise.all(attempts.map(async ({ id }) => (await requireBody(fixture.admin.get(`/attempts/${id}/result`))).score)),
+      listScores: () =>
+        Promise.all(
+          attempts.map(
+            async ({ id }) => (await requireBody(fixture.admin.get(`/attempts/${id}/result`))).score,
+          ),
+        ),
     };
   }
 
@@ -154,7 +171,9 @@ describe('late changes', () => {
 
     const response = await admin.get(`/attempts/${attempt.id}/late-changes`);
 
-    expect(response.body.items).toMatchObject([{ answerTexts: ['Mitochondrion'], receivedAt: server.clock.getInstant(0) }]);
+    expect(response.body.items).toMatchObject([
+      { answerTexts: ['Mitochondrion'], receivedAt: server.clock.getInstant(0) },
+    ]);
   });
 
   it('are accepted for everyone in one request', async () => {

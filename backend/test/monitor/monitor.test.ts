@@ -15,7 +15,8 @@ async function createMixedSitting() {
   await fixture.start(cy);
   await fixture.attempt.sendEvent({ kind: 'appExit', durationSec: 20 });
 
-  const getPage = (query = '') => requireBody(fixture.admin.get(`${fixture.monitorPath}/candidates?${query}`));
+  const getPage = (query = '') =>
+    requireBody(fixture.admin.get(`${fixture.monitorPath}/candidates?${query}`));
   const listNames = async (query = '') => (await getPage(query)).items.map((item) => item.displayName);
   return { ...fixture, getPage, listNames };
 }
@@ -26,7 +27,9 @@ describe('GET /live-exams', () => {
 
     const response = await admin.get('/live-exams');
 
-    expect(response.body.items).toMatchObject([{ id: exam.id, assignedCount: 4, inProgressCount: 2, submittedCount: 1 }]);
+    expect(response.body.items).toMatchObject([
+      { id: exam.id, assignedCount: 4, inProgressCount: 2, submittedCount: 1 },
+    ]);
   });
 
   it('keeps a closed exam while an attempt is open', async () => {
@@ -50,7 +53,13 @@ describe('the candidate list', () => {
 
     const response = await admin.get(monitorPath);
 
-    expect(response.body.counts).toMatchObject({ assigned: 4, flagged: 1, inProgress: 2, notStarted: 1, submitted: 1 });
+    expect(response.body.counts).toMatchObject({
+      assigned: 4,
+      flagged: 1,
+      inProgress: 2,
+      notStarted: 1,
+      submitted: 1,
+    });
   });
 
   it('puts flagged candidates first and finished ones last', async () => {
@@ -85,7 +94,11 @@ describe("a candidate's card", () => {
     const { getCard } = await createProctoredAttempt(server);
     server.clock.advanceSeconds(60);
 
-    expect((await getCard()).attempt).toMatchObject({ state: 'inProgress', questionNumber: 1, remainingSec: 29 * 60 });
+    expect((await getCard()).attempt).toMatchObject({
+      state: 'inProgress',
+      questionNumber: 1,
+      remainingSec: 29 * 60,
+    });
   });
 
   it('shows the newest location when an older one arrives later', async () => {
@@ -163,7 +176,9 @@ describe("a candidate's card", () => {
   });
 
   it('ignores a learn-mode attempt', async () => {
-    const { candidate, exam, getCard } = await createMonitoredExam(server, { learnModeAvailability: 'always' });
+    const { candidate, exam, getCard } = await createMonitoredExam(server, {
+      learnModeAvailability: 'always',
+    });
 
     await requireBody(candidate.post('/attempts', { id: randomUUID(), examId: exam.id, mode: 'learn' }));
 
@@ -214,6 +229,8 @@ describe("a candidate's timeline", () => {
 
     await attempt.getStatus();
 
-    expect(await listTimeline()).toContainEqual(expect.objectContaining({ kind: 'offlineGap', durationSec: 400 }));
+    expect(await listTimeline()).toContainEqual(
+      expect.objectContaining({ kind: 'offlineGap', durationSec: 400 }),
+    );
   });
 });

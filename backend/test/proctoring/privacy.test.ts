@@ -14,7 +14,11 @@ async function createAttemptWithCaptures() {
   await fixture.attempt.sendLocation();
   await fixture.attempt.sendSnapshot();
   await fixture.attempt.sendEvent({ kind: 'appExit', durationSec: 30 });
-  const [{ image_key: imageKey }] = await queryAsMember(server, fixture.admin, "SELECT image_key FROM proctor_events WHERE kind = 'snapshot'");
+  const [{ image_key: imageKey }] = await queryAsMember(
+    server,
+    fixture.admin,
+    "SELECT image_key FROM proctor_events WHERE kind = 'snapshot'",
+  );
   return { ...fixture, imageKey };
 }
 
@@ -36,7 +40,11 @@ describe('access to snapshots and locations', () => {
   let otherAdmin;
 
   function requestMonitorStatuses(member) {
-    const paths = [`${fixture.monitorPath}/candidates`, fixture.candidatePath, `${fixture.candidatePath}/timeline`];
+    const paths = [
+      `${fixture.monitorPath}/candidates`,
+      fixture.candidatePath,
+      `${fixture.candidatePath}/timeline`,
+    ];
     return Promise.all(paths.map(async (path) => (await member.get(path)).status));
   }
 
@@ -57,9 +65,12 @@ describe('access to snapshots and locations', () => {
     expect(await requestMonitorStatuses(otherAdmin)).toEqual([404, 404, 404]);
   });
 
-  it.each(['author', 'examiner', 'candidate'])('is hidden from the role %s by row-level security', async (role) => {
-    expect(await queryAsMember(server, fixture[role], 'SELECT id FROM proctor_events')).toEqual([]);
-  });
+  it.each(['author', 'examiner', 'candidate'])(
+    'is hidden from the role %s by row-level security',
+    async (role) => {
+      expect(await queryAsMember(server, fixture[role], 'SELECT id FROM proctor_events')).toEqual([]);
+    },
+  );
 
   it('is hidden from another institute by row-level security', async () => {
     expect(await queryAsMember(server, otherAdmin, 'SELECT id FROM proctor_events')).toEqual([]);
@@ -96,8 +107,13 @@ describe('retention', () => {
   });
 
   it("applies each institute's own period", async () => {
-    const [shortPeriod, defaultPeriod] = [await createAttemptWithCaptures(), await createAttemptWithCaptures()];
-    await requireBody(shortPeriod.admin.patch('/institute', { proctoringRetentionDays: 7 }));
+    const [shortPeriod, defaultPeriod] = [
+      await createAttemptWithCaptures(),
+      await createAttemptWithCaptures(),
+    ];
+    await requireBody(
+      shortPeriod.admin.patch('/institute', { name: 'Northfield Academy', proctoringRetentionDays: 7 }),
+    );
 
     await runJobsAfterDays(7);
 

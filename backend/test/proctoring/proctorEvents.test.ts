@@ -93,7 +93,9 @@ describe('POST /proctor-events', () => {
 
     await attempt.sendEvent({ kind: 'appExit', durationSec: 95 });
 
-    expect(await listTimeline()).toContainEqual(expect.objectContaining({ kind: 'appExit', durationSec: 95 }));
+    expect(await listTimeline()).toContainEqual(
+      expect.objectContaining({ kind: 'appExit', durationSec: 95 }),
+    );
   });
 
   it('applies no penalty for leaving the app', async () => {

@@ -6,7 +6,9 @@ import { addMember, createInstitute, createPublishedExam } from '../support/fact
 import type { TestServer } from '../support/testServer.js';
 
 export function createJpeg(width = 36, height = 48) {
-  return sharp({ create: { width, height, channels: 3, background: '#888888' } }).jpeg().toBuffer();
+  return sharp({ create: { width, height, channels: 3, background: '#888888' } })
+    .jpeg()
+    .toBuffer();
 }
 
 /** Starts an attempt and returns the requests that the candidate's phone can send for it. */
@@ -18,7 +20,8 @@ export async function startAttempt(server: TestServer, candidate: MemberClient, 
   return {
     ...attempt,
     sendEvent,
-    sendLocation: (overrides = {}) => sendEvent({ kind: 'location', lat: 59.3293, lng: 18.0686, accuracyM: 12, ...overrides }),
+    sendLocation: (overrides = {}) =>
+      sendEvent({ kind: 'location', lat: 59.3293, lng: 18.0686, accuracyM: 12, ...overrides }),
     sendSnapshot: async (overrides = {}, image?: Buffer) =>
       candidate
         .post('/proctor-events/snapshots')
@@ -39,10 +42,15 @@ export async function startAttempt(server: TestServer, candidate: MemberClient, 
 }
 
 /** A published, proctored 30-minute exam for the institute's candidate and one classmate per name. */
-export async function createMonitoredExam(server: TestServer, { classmateNames = [], ...examOverrides } = {}) {
+export async function createMonitoredExam(
+  server: TestServer,
+  { classmateNames = [], ...examOverrides } = {},
+) {
   const institute = await createInstitute(server);
   const { admin, candidate } = institute;
-  const classmates = await Promise.all(classmateNames.map((displayName) => addMember(institute, 'candidate', { displayName })));
+  const classmates = await Promise.all(
+    classmateNames.map((displayName) => addMember(institute, 'candidate', { displayName })),
+  );
   const candidateIds = [candidate, ...classmates].map((member) => member.id);
   const exam = await createPublishedExam(institute, { proctored: true, candidateIds, ...examOverrides });
   const monitorPath = `/exams/${exam.id}/monitor`;
@@ -56,7 +64,8 @@ export async function createMonitoredExam(server: TestServer, { classmateNames =
     candidatePath,
     start: (member = candidate) => startAttempt(server, member, exam.id),
     getCard: async () => (await requireBody(admin.get(candidatePath))).candidate,
-    listTimeline: async (query = '') => (await requireBody(admin.get(`${candidatePath}/timeline?${query}`))).items,
+    listTimeline: async (query = '') =>
+      (await requireBody(admin.get(`${candidatePath}/timeline?${query}`))).items,
   };
 }
 

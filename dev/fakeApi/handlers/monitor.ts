@@ -1,6 +1,11 @@
 import type { Announcement } from '../../../src/lib/examControlsApi';
 import { buildPage } from '../rows/institute';
-import { buildAnnouncement, buildCandidateDetail, buildMonitoredCandidate, buildMonitorSummary } from '../rows/monitor';
+import {
+  buildAnnouncement,
+  buildCandidateDetail,
+  buildMonitoredCandidate,
+  buildMonitorSummary,
+} from '../rows/monitor';
 import type { FakeHandlers } from '../types';
 
 export function createMonitorHandlers(): FakeHandlers {

@@ -74,7 +74,9 @@ export function buildMonitoredCandidate(overrides: Partial<MonitoredCandidate> =
   };
 }
 
-export function buildCandidateDetail(overrides: Partial<MonitoredCandidateDetail> = {}): MonitoredCandidateDetail {
+export function buildCandidateDetail(
+  overrides: Partial<MonitoredCandidateDetail> = {},
+): MonitoredCandidateDetail {
   return {
     exam: MONITORED_EXAM,
     candidate: buildMonitoredCandidate(),
@@ -90,7 +92,12 @@ export function buildTimelineEntry(overrides: Partial<TimelineEntry> = {}): Time
 }
 
 export function buildAnnouncement(overrides: Partial<Announcement> = {}): Announcement {
-  return { id: 'announcement-1', message: 'Question 4 should read "cell wall".', createdAt: SERVER_TIME, ...overrides };
+  return {
+    id: 'announcement-1',
+    message: 'Question 4 should read "cell wall".',
+    createdAt: SERVER_TIME,
+    ...overrides,
+  };
 }
 
 export function buildLateChange(overrides: Partial<LateChange> = {}): LateChange {

@@ -60,7 +60,10 @@ function JoinedRoom({ meeting, access }: Props & { access: RoomAccess }) {
     <>
       <Row wrap>
         <StatusPill tone="success" icon="meeting" label={t('meeting.live')} />
-        <Fact icon="clock" label={t('meeting.startedBy', { name: meeting.startedByName, time: formatTime(meeting.startedAt) })} />
+        <Fact
+          icon="clock"
+          label={t('meeting.startedBy', { name: meeting.startedByName, time: formatTime(meeting.startedAt) })}
+        />
       </Row>
       {VideoRoom ? (
         <VideoRoom {...access} displayName={member.displayName} />
@@ -76,7 +79,11 @@ function JoinedRoom({ meeting, access }: Props & { access: RoomAccess }) {
         </Card>
       )}
       {meetingUrl && (
-        <Button icon="link" label={t('meeting.openLink')} onPress={() => void Linking.openURL(meetingUrl).catch(showError)} />
+        <Button
+          icon="link"
+          label={t('meeting.openLink')}
+          onPress={() => void Linking.openURL(meetingUrl).catch(showError)}
+        />
       )}
       <SectionHeading title={t('meeting.joinedCount', { count: participantCount })} />
     </>
@@ -92,7 +99,10 @@ function JoinedRoom({ meeting, access }: Props & { access: RoomAccess }) {
           plain
           leading={<Avatar name={participant.displayName} />}
           title={participant.displayName}
-          subtitle={t('meeting.joinedAt', { role: t(`common.roles.${participant.role}`), time: formatTime(participant.joinedAt) })}
+          subtitle={t('meeting.joinedAt', {
+            role: t(`common.roles.${participant.role}`),
+            time: formatTime(participant.joinedAt),
+          })}
           trailing={participant.id === member.id && <StatusPill tone="primary" label={t('meeting.you')} />}
         />
       )}

@@ -24,13 +24,24 @@ export function StartMeetingCard() {
           icon="meeting"
           tone="success"
           title={t('meeting.banner')}
-          subtitle={[meeting.title, t('meeting.joinedCount', { count: meeting.participantCount })].filter(Boolean).join(' · ')}
+          subtitle={[meeting.title, t('meeting.joinedCount', { count: meeting.participantCount })]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={openRoom}
         />
       ) : (
-        <ListRow icon="meeting" title={t('meeting.start.action')} subtitle={t('meeting.start.hint')} onPress={() => setIsSheetVisible(true)} />
+        <ListRow
+          icon="meeting"
+          title={t('meeting.start.action')}
+          subtitle={t('meeting.start.hint')}
+          onPress={() => setIsSheetVisible(true)}
+        />
       )}
-      <StartMeetingSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} onStarted={openRoom} />
+      <StartMeetingSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onStarted={openRoom}
+      />
     </>
   );
 }

@@ -31,7 +31,15 @@ export function StartMeetingSheet({ visible, onClose, onStarted }: Props) {
       visible={visible}
       title={t('meeting.start.title')}
       onClose={onClose}
-      footer={<Button grow icon="meeting" label={t('meeting.start.confirm')} loading={startMeeting.isPending} onPress={() => void submitForm()} />}
+      footer={
+        <Button
+          grow
+          icon="meeting"
+          label={t('meeting.start.confirm')}
+          loading={startMeeting.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
     >
       <ErrorNotice error={startMeeting.error} />
       <FormTextField control={form.control} name="title" label={t('meeting.start.topic')} maxLength={200} />

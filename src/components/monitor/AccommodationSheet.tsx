@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useSaveAccommodation } from '../../hooks/useExamControls';
 import type { MonitoredCandidateDetail } from '../../lib/monitorApi';
-import { BottomSheet, Button, ErrorNotice, FormNumberField, FormSwitchRow, Notice, SegmentedControl, Text, useSnackbar } from '../ui';
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  FormNumberField,
+  FormSwitchRow,
+  Notice,
+  SegmentedControl,
+  Text,
+  useSnackbar,
+} from '../ui';
 
 const TIME_FACTORS = [1, 1.25, 1.5, 2];
 const MAX_EXTRA_TIME_MIN = 1440;
@@ -14,7 +24,9 @@ export function AccommodationSheet({ detail: { exam, candidate }, visible, onClo
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
   const saveAccommodation = useSaveAccommodation({ examId: exam.id, memberId: candidate.id });
-  const form = useForm({ values: { extraTimeMin: candidate.extraTimeMin, isProctoringWaived: candidate.isProctoringWaived } });
+  const form = useForm({
+    values: { extraTimeMin: candidate.extraTimeMin, isProctoringWaived: candidate.isProctoringWaived },
+  });
   const extraTimeMin = useWatch({ control: form.control, name: 'extraTimeMin' });
   const getExtraMinutes = (factor: number) => Math.ceil(exam.durationMin * (factor - 1));
 
@@ -32,7 +44,14 @@ export function AccommodationSheet({ detail: { exam, candidate }, visible, onClo
       visible={visible}
       title={t('monitor.accommodation.action')}
       onClose={onClose}
-      footer={<Button grow label={t('common.save')} loading={saveAccommodation.isPending} onPress={() => void submitForm()} />}
+      footer={
+        <Button
+          grow
+          label={t('common.save')}
+          loading={saveAccommodation.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
     >
       <ErrorNotice error={saveAccommodation.error} />
       {candidate.attempt ? (
@@ -42,15 +61,22 @@ export function AccommodationSheet({ detail: { exam, candidate }, visible, onClo
       )}
       <SegmentedControl
         label={t('monitor.accommodation.timeAllowed')}
-        options={TIME_FACTORS.map((value) => ({ value, label: t('monitor.accommodation.factor', { factor: value }) }))}
+        options={TIME_FACTORS.map((value) => ({
+          value,
+          label: t('monitor.accommodation.factor', { factor: value }),
+        }))}
         value={TIME_FACTORS.find((factor) => getExtraMinutes(factor) === extraTimeMin) ?? 0}
-        onChange={(factor) => form.setValue('extraTimeMin', getExtraMinutes(factor), { shouldValidate: true })}
+        onChange={(factor) =>
+          form.setValue('extraTimeMin', getExtraMinutes(factor), { shouldValidate: true })
+        }
       />
       <FormNumberField
         control={form.control}
         name="extraTimeMin"
         label={t('monitor.accommodation.extraMinutes')}
-        hint={t('monitor.accommodation.extraMinutesHint', { duration: t('common.minutes', { count: exam.durationMin }) })}
+        hint={t('monitor.accommodation.extraMinutesHint', {
+          duration: t('common.minutes', { count: exam.durationMin }),
+        })}
         min={0}
         max={MAX_EXTRA_TIME_MIN}
         integer

@@ -30,7 +30,11 @@ export function AddTimeSheet({ examId, candidate, openAttemptCount = 1, visible,
     addTime.mutate(addedMin, {
       onSuccess({ attemptCount }) {
         onClose();
-        showMessage(attemptCount > 0 ? t('monitor.addTime.added', { duration, count: attemptCount }) : t('monitor.addTime.nobody'));
+        showMessage(
+          attemptCount > 0
+            ? t('monitor.addTime.added', { duration, count: attemptCount })
+            : t('monitor.addTime.nobody'),
+        );
       },
     });
   }
@@ -38,9 +42,21 @@ export function AddTimeSheet({ examId, candidate, openAttemptCount = 1, visible,
   return (
     <BottomSheet
       visible={visible}
-      title={candidate ? t('monitor.addTime.titleFor', { name: candidate.displayName }) : t('monitor.addTime.title')}
+      title={
+        candidate
+          ? t('monitor.addTime.titleFor', { name: candidate.displayName })
+          : t('monitor.addTime.title')
+      }
       onClose={onClose}
-      footer={<Button grow icon="timer" label={t('monitor.addTime.confirm', { duration })} loading={addTime.isPending} onPress={submitGrant} />}
+      footer={
+        <Button
+          grow
+          icon="timer"
+          label={t('monitor.addTime.confirm', { duration })}
+          loading={addTime.isPending}
+          onPress={submitGrant}
+        />
+      }
     >
       <ErrorNotice error={addTime.error} />
       <Text color="textSecondary">
@@ -54,7 +70,14 @@ export function AddTimeSheet({ examId, candidate, openAttemptCount = 1, visible,
       />
       <Row justify="space-between">
         <Text variant="label">{t('monitor.addTime.amount')}</Text>
-        <Stepper label={t('monitor.addTime.amount')} value={addedMin} min={1} max={MAX_ADDED_MIN} formatValue={formatMinutes} onChange={setAddedMin} />
+        <Stepper
+          label={t('monitor.addTime.amount')}
+          value={addedMin}
+          min={1}
+          max={MAX_ADDED_MIN}
+          formatValue={formatMinutes}
+          onChange={setAddedMin}
+        />
       </Row>
     </BottomSheet>
   );

@@ -31,7 +31,15 @@ export function AnnouncementSheet({ examId, visible, onClose }: Props) {
       visible={visible}
       title={t('monitor.announce.title')}
       onClose={onClose}
-      footer={<Button grow icon="send" label={t('monitor.announce.send')} loading={createAnnouncement.isPending} onPress={() => void submitForm()} />}
+      footer={
+        <Button
+          grow
+          icon="send"
+          label={t('monitor.announce.send')}
+          loading={createAnnouncement.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
     >
       <ErrorNotice error={createAnnouncement.error} />
       <FormTextField

@@ -28,26 +28,50 @@ export function CandidateActions({ detail, onOpenResult }: Props) {
       confirmLabel: t('monitor.end.action'),
       destructive: true,
     });
-    if (isConfirmed) endAttempt.mutate(attemptId, { onSuccess: () => showMessage(t('monitor.end.done')), onError: showError });
+    if (isConfirmed)
+      endAttempt.mutate(attemptId, {
+        onSuccess: () => showMessage(t('monitor.end.done')),
+        onError: showError,
+      });
   }
 
   async function confirmGrant() {
     const isClosed = Date.parse(exam.closesAt) <= Date.parse(serverTime);
-    const sentences = [t('monitor.grant.message'), isKeyReleased && t('monitor.grant.keySeen'), isClosed && t('monitor.grant.examClosed')];
+    const sentences = [
+      t('monitor.grant.message'),
+      isKeyReleased && t('monitor.grant.keySeen'),
+      isClosed && t('monitor.grant.examClosed'),
+    ];
     const isConfirmed = await confirm({
       title: t('monitor.grant.title', { name }),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('monitor.grant.confirm'),
     });
-    if (isConfirmed) grantAttempt.mutate(candidate.id, { onSuccess: () => showMessage(t('monitor.grant.done', { name })), onError: showError });
+    if (isConfirmed)
+      grantAttempt.mutate(candidate.id, {
+        onSuccess: () => showMessage(t('monitor.grant.done', { name })),
+        onError: showError,
+      });
   }
 
   function listActions(): [MenuItem, ...MenuItem[]] {
-    const accommodate: MenuItem = { label: t('monitor.accommodation.action'), icon: 'settings', onPress: () => setOpenSheet('accommodation') };
-    const grant: MenuItem = { label: t('monitor.grant.action'), icon: 'repeat', onPress: () => void confirmGrant() };
+    const accommodate: MenuItem = {
+      label: t('monitor.accommodation.action'),
+      icon: 'settings',
+      onPress: () => setOpenSheet('accommodation'),
+    };
+    const grant: MenuItem = {
+      label: t('monitor.grant.action'),
+      icon: 'repeat',
+      onPress: () => void confirmGrant(),
+    };
     if (!attempt) return [accommodate];
     if (attempt.finalizedAt) {
-      return [{ label: t('monitor.viewResult'), icon: 'results', onPress: () => onOpenResult(attempt.id) }, grant, accommodate];
+      return [
+        { label: t('monitor.viewResult'), icon: 'results', onPress: () => onOpenResult(attempt.id) },
+        grant,
+        accommodate,
+      ];
     }
     return [
       { label: t('monitor.addTime.action'), icon: 'timer', onPress: () => setOpenSheet('addTime') },
@@ -69,7 +93,12 @@ export function CandidateActions({ detail, onOpenResult }: Props) {
     <>
       <Button grow {...mainAction} loading={endAttempt.isPending || grantAttempt.isPending} />
       {otherActions.length > 0 && <OverflowMenu items={otherActions} />}
-      <AddTimeSheet examId={exam.id} candidate={candidate} visible={openSheet === 'addTime'} onClose={closeSheet} />
+      <AddTimeSheet
+        examId={exam.id}
+        candidate={candidate}
+        visible={openSheet === 'addTime'}
+        onClose={closeSheet}
+      />
       <AccommodationSheet detail={detail} visible={openSheet === 'accommodation'} onClose={closeSheet} />
     </>
   );

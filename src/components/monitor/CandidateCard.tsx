@@ -64,7 +64,10 @@ export function CandidateCard({ candidate, isExamProctored, serverTime, isDetail
           />
         )}
         {attempt && !attempt.finalizedAt && (isDetailed || !lastLocation) && (
-          <Fact icon="phone" label={t('monitor.card.lastSeen', { time: formatPastTime(attempt.lastSeenAt, serverTime) })} />
+          <Fact
+            icon="phone"
+            label={t('monitor.card.lastSeen', { time: formatPastTime(attempt.lastSeenAt, serverTime) })}
+          />
         )}
         {accommodation ? <Fact icon="timer" color="primary" label={accommodation} /> : null}
         {otherPills.length > 0 && (

@@ -23,7 +23,12 @@ export function CandidateFilters({ counts, filter, onFilterChange, onSearch }: P
   return (
     <>
       <SearchField placeholder={t('monitor.search')} onSearch={onSearch} />
-      <FilterChips<CandidateFilter> label={t('monitor.filterLabel')} options={options} value={filter} onChange={onFilterChange} />
+      <FilterChips<CandidateFilter>
+        label={t('monitor.filterLabel')}
+        options={options}
+        value={filter}
+        onChange={onFilterChange}
+      />
     </>
   );
 }

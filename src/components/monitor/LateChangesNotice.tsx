@@ -5,7 +5,20 @@ import { useAcceptLateChanges, useLateChanges } from '../../hooks/useExamControl
 import type { LateChange } from '../../lib/examControlsApi';
 import { summarizeRichText } from '../../lib/richText/summarizeRichText';
 import { formatDateTime } from '../../utils/dates';
-import { BottomSheet, Button, Card, ErrorNotice, Fact, ListSkeleton, Notice, QueryView, Stack, StatusPill, Text, useSnackbar } from '../ui';
+import {
+  BottomSheet,
+  Button,
+  Card,
+  ErrorNotice,
+  Fact,
+  ListSkeleton,
+  Notice,
+  QueryView,
+  Stack,
+  StatusPill,
+  Text,
+  useSnackbar,
+} from '../ui';
 
 type Props = { examId: string; attemptId: string; changeCount: number };
 
@@ -36,7 +49,15 @@ export function LateChangesNotice({ examId, attemptId, changeCount }: Props) {
         visible={isSheetVisible}
         title={t('monitor.flags.lateChanges')}
         onClose={() => setIsSheetVisible(false)}
-        footer={<Button grow icon="check" label={t('monitor.late.accept')} loading={acceptLateChanges.isPending} onPress={acceptChanges} />}
+        footer={
+          <Button
+            grow
+            icon="check"
+            label={t('monitor.late.accept')}
+            loading={acceptLateChanges.isPending}
+            onPress={acceptChanges}
+          />
+        }
       >
         <ErrorNotice error={acceptLateChanges.error} />
         <Text color="textSecondary">{t('monitor.late.hint')}</Text>
@@ -50,7 +71,9 @@ function PendingChanges({ attemptId }: { attemptId: string }) {
   return (
     <QueryView query={useLateChanges(attemptId)} skeleton={<ListSkeleton rowCount={2} />}>
       {(changes) =>
-        changes.filter((change) => !change.acceptedAt).map((change) => <LateChangeCard key={change.questionId} change={change} />)
+        changes
+          .filter((change) => !change.acceptedAt)
+          .map((change) => <LateChangeCard key={change.questionId} change={change} />)
       }
     </QueryView>
   );
@@ -58,7 +81,10 @@ function PendingChanges({ attemptId }: { attemptId: string }) {
 
 function LateChangeCard({ change }: { change: LateChange }) {
   const { t } = useTranslation();
-  const answer = change.answerTexts.filter(Boolean).map((text) => summarizeRichText(text)).join(' · ');
+  const answer = change.answerTexts
+    .filter(Boolean)
+    .map((text) => summarizeRichText(text))
+    .join(' · ');
 
   return (
     <Card>

@@ -15,11 +15,22 @@ export function LiveExamList() {
   function renderContent() {
     if (query.data?.length) return query.data.map((exam) => <LiveExamRow key={exam.id} exam={exam} />);
     if (query.data) {
-      return <ListRow icon="monitor" tone="neutral" title={t('monitor.liveExams.empty')} subtitle={t('monitor.liveExams.emptyHint')} />;
+      return (
+        <ListRow
+          icon="monitor"
+          tone="neutral"
+          title={t('monitor.liveExams.empty')}
+          subtitle={t('monitor.liveExams.emptyHint')}
+        />
+      );
     }
     if (!query.isError) return <ListSkeleton rowCount={1} />;
     return (
-      <Notice tone="danger" message={getErrorMessage(query.error)} action={{ label: t('common.retry'), onPress: () => void query.refetch() }} />
+      <Notice
+        tone="danger"
+        message={getErrorMessage(query.error)}
+        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+      />
     );
   }
 
@@ -28,7 +39,13 @@ export function LiveExamList() {
       <SectionHeading title={t('monitor.liveExams.title')} />
       {renderContent()}
       {query.hasNextPage && (
-        <Button compact variant="text" label={t('monitor.liveExams.showMore')} loading={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+        <Button
+          compact
+          variant="text"
+          label={t('monitor.liveExams.showMore')}
+          loading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
       )}
     </>
   );
@@ -48,7 +65,12 @@ function LiveExamRow({ exam }: { exam: LiveExam }) {
       onPress={() => navigation.navigate('LiveMonitor', { examId: exam.id })}
     >
       <View style={styles.progress}>
-        <ProgressBar tone="success" height={4} label={t('monitor.filters.submitted')} progress={submittedCount / Math.max(assignedCount, 1)} />
+        <ProgressBar
+          tone="success"
+          height={4}
+          label={t('monitor.filters.submitted')}
+          progress={submittedCount / Math.max(assignedCount, 1)}
+        />
       </View>
     </ListRow>
   );

@@ -23,9 +23,11 @@ type Props = {
 };
 
 function describeWindow({ exam, serverTime }: MonitorSummary): string {
-  const formatInstant = (instant: string) => (isSameDay(instant, serverTime) ? formatTime(instant) : formatDateTime(instant));
+  const formatInstant = (instant: string) =>
+    isSameDay(instant, serverTime) ? formatTime(instant) : formatDateTime(instant);
   const nowMs = Date.parse(serverTime);
-  if (nowMs < Date.parse(exam.opensAt)) return i18n.t('monitor.window.opens', { time: formatInstant(exam.opensAt) });
+  if (nowMs < Date.parse(exam.opensAt))
+    return i18n.t('monitor.window.opens', { time: formatInstant(exam.opensAt) });
   const phase = nowMs < Date.parse(exam.closesAt) ? 'closes' : 'closed';
   return i18n.t(`monitor.window.${phase}`, { time: formatInstant(exam.closesAt) });
 }
@@ -33,7 +35,9 @@ function describeWindow({ exam, serverTime }: MonitorSummary): string {
 export function MonitorSummaryHeader({ summary, isStale, filter, onFilterChange }: Props) {
   const { t } = useTranslation();
   const { exam, counts, serverTime } = summary;
-  const freshness = isStale ? t('monitor.notUpdated', { time: formatTime(serverTime) }) : t('monitor.updated');
+  const freshness = isStale
+    ? t('monitor.notUpdated', { time: formatTime(serverTime) })
+    : t('monitor.updated');
 
   return (
     <>
@@ -55,7 +59,9 @@ export function MonitorSummaryHeader({ summary, isStale, filter, onFilterChange 
           />
         ))}
       </Row>
-      {counts.withLateChanges > 0 && <AcceptAllNotice examId={exam.id} candidateCount={counts.withLateChanges} />}
+      {counts.withLateChanges > 0 && (
+        <AcceptAllNotice examId={exam.id} candidateCount={counts.withLateChanges} />
+      )}
     </>
   );
 }

@@ -24,15 +24,35 @@ export function SnapshotViewer({ entries, entryId, onEntryChange }: Props) {
   const title = t('monitor.timeline.snapshotAt', { time: formatTime(snapshot.at) });
   const footer = (
     <>
-      <Button grow variant="secondary" icon="back" label={t('monitor.timeline.earlier')} disabled={!earlier} onPress={() => onEntryChange(earlier?.id ?? null)} />
-      <Button grow variant="secondary" trailingIcon="forward" label={t('monitor.timeline.later')} disabled={!later} onPress={() => onEntryChange(later?.id ?? null)} />
+      <Button
+        grow
+        variant="secondary"
+        icon="back"
+        label={t('monitor.timeline.earlier')}
+        disabled={!earlier}
+        onPress={() => onEntryChange(earlier?.id ?? null)}
+      />
+      <Button
+        grow
+        variant="secondary"
+        trailingIcon="forward"
+        label={t('monitor.timeline.later')}
+        disabled={!later}
+        onPress={() => onEntryChange(later?.id ?? null)}
+      />
     </>
   );
 
   return (
     <BottomSheet visible scroll={false} title={title} footer={footer} onClose={() => onEntryChange(null)}>
       <ZoomView key={snapshot.id} style={styles.viewport}>
-        <SnapshotImage imageUrl={snapshot.imageUrl} label={title} recyclingKey={snapshot.id} contentFit="contain" style={styles.image} />
+        <SnapshotImage
+          imageUrl={snapshot.imageUrl}
+          label={title}
+          recyclingKey={snapshot.id}
+          contentFit="contain"
+          style={styles.image}
+        />
       </ZoomView>
     </BottomSheet>
   );

@@ -52,7 +52,11 @@ export function TimelineRow({ entry, previousEntry, isLast, onEnlarge }: Props) 
             </Text>
           ) : null}
           {entry.imageUrl && (
-            <Touchable aria-label={t('monitor.timeline.enlarge', { time })} onPress={onEnlarge} style={styles.snapshotButton}>
+            <Touchable
+              aria-label={t('monitor.timeline.enlarge', { time })}
+              onPress={onEnlarge}
+              style={styles.snapshotButton}
+            >
               <SnapshotImage
                 imageUrl={entry.imageUrl}
                 label={t('monitor.timeline.snapshotAt', { time })}
@@ -70,7 +74,13 @@ export function TimelineRow({ entry, previousEntry, isLast, onEnlarge }: Props) 
 const useStyles = createThemedStyles((colors) => ({
   rail: { alignSelf: 'stretch', alignItems: 'center' },
   // Extends across the list's separator to the next row's icon.
-  connector: { position: 'absolute', top: ICON_SIZE, bottom: -spacing.md, width: 2, backgroundColor: colors.border },
+  connector: {
+    position: 'absolute',
+    top: ICON_SIZE,
+    bottom: -spacing.md,
+    width: 2,
+    backgroundColor: colors.border,
+  },
   content: { flex: 1, paddingTop: spacing.xs },
   title: { flex: 1 },
   time: { paddingTop: 2 },

@@ -28,7 +28,8 @@ export function getFlagPill(flag: MonitorFlag, candidate: MonitoredCandidate): P
 
 export function describeProgress({ attempt }: MonitoredCandidate, serverTime: string): string | null {
   if (!attempt) return null;
-  if (attempt.finalizedAt) return i18n.t('monitor.card.finished', { time: formatPastTime(attempt.finalizedAt, serverTime) });
+  if (attempt.finalizedAt)
+    return i18n.t('monitor.card.finished', { time: formatPastTime(attempt.finalizedAt, serverTime) });
   if (attempt.state === 'expired') return i18n.t('monitor.card.awaitingAnswers');
   return i18n.t('monitor.card.progress', {
     number: attempt.questionNumber,
@@ -37,7 +38,13 @@ export function describeProgress({ attempt }: MonitoredCandidate, serverTime: st
   });
 }
 
-export function describeAccommodation({ extraTimeMin = 0, isProctoringWaived }: { extraTimeMin?: number; isProctoringWaived?: boolean }): string {
+export function describeAccommodation({
+  extraTimeMin = 0,
+  isProctoringWaived,
+}: {
+  extraTimeMin?: number;
+  isProctoringWaived?: boolean;
+}): string {
   const parts = [
     extraTimeMin > 0 && i18n.t('monitor.card.extraTime', { duration: formatDuration(extraTimeMin * 60) }),
     isProctoringWaived && i18n.t('monitor.card.waived'),

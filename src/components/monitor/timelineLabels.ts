@@ -43,14 +43,18 @@ function describeArrival({ kind, at, receivedAt }: TimelineEntry): string | null
   // An exit is always reported after it has ended.
   if (!receivedAt || kind === 'appExit') return null;
   const delaySec = (Date.parse(receivedAt) - Date.parse(at)) / 1000;
-  return delaySec > LATE_ARRIVAL_SEC ? i18n.t('monitor.timeline.arrivedLater', { duration: formatDuration(delaySec) }) : null;
+  return delaySec > LATE_ARRIVAL_SEC
+    ? i18n.t('monitor.timeline.arrivedLater', { duration: formatDuration(delaySec) })
+    : null;
 }
 
 export function getEntryDetails(entry: TimelineEntry): string {
   const parts = [
     entry.message,
-    entry.kind === 'accommodation' && (describeAccommodation(entry) || i18n.t('monitor.timeline.accommodationRemoved')),
-    entry.accuracyM !== undefined && i18n.t('monitor.timeline.accuracy', { metres: Math.round(entry.accuracyM) }),
+    entry.kind === 'accommodation' &&
+      (describeAccommodation(entry) || i18n.t('monitor.timeline.accommodationRemoved')),
+    entry.accuracyM !== undefined &&
+      i18n.t('monitor.timeline.accuracy', { metres: Math.round(entry.accuracyM) }),
     describeArrival(entry),
     entry.actorName && i18n.t('monitor.timeline.actor', { name: entry.actorName }),
   ];

@@ -37,7 +37,11 @@ export function AnnouncementBanner({ attemptId }: Props) {
   return (
     <>
       {unreadMessage ? (
-        <Notice tone="warning" icon="announce" action={{ label: t('monitor.announcement.read'), onPress: showList }}>
+        <Notice
+          tone="warning"
+          icon="announce"
+          action={{ label: t('monitor.announcement.read'), onPress: showList }}
+        >
           <Text variant="captionStrong" color="warning">
             {title}
           </Text>

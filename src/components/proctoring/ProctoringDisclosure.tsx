@@ -15,7 +15,10 @@ const TOPICS = [
 export function ProctoringDisclosure() {
   const { t } = useTranslation();
   const institute = useInstitute();
-  const values = { institute: institute.name, days: t('monitor.check.days', { count: institute.proctoringRetentionDays }) };
+  const values = {
+    institute: institute.name,
+    days: t('monitor.check.days', { count: institute.proctoringRetentionDays }),
+  };
 
   return (
     <Card>

@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { useDevice } from '../../hooks/useAppServices';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { PROCTORING_SENSORS, useProctoringAccess } from '../../hooks/useProctoringAccess';
-import { useExitReports, useLocationReports, useProctorReporter, useRevocationReport } from '../../hooks/useProctorReports';
+import {
+  useExitReports,
+  useLocationReports,
+  useProctorReporter,
+  useRevocationReport,
+} from '../../hooks/useProctorReports';
 import { createThemedStyles, spacing } from '../../theme';
 import { Icon, Notice, Row, Text } from '../ui';
 import { PeriodicSnapshots } from './PeriodicSnapshots';
@@ -37,7 +42,8 @@ function MonitoringIndicator({ attemptId, isActive }: Omit<Props, 'isProctored'>
   const reporter = useProctorReporter(attemptId);
   const { access, requestAccess } = useProctoringAccess();
   const isCapturing = useIsAppActive() && isActive;
-  const missingSensors = isActive && access ? PROCTORING_SENSORS.filter((sensor) => access[sensor] !== 'granted') : [];
+  const missingSensors =
+    isActive && access ? PROCTORING_SENSORS.filter((sensor) => access[sensor] !== 'granted') : [];
 
   useLocationReports(reporter, isCapturing && access?.location === 'granted');
   useExitReports(reporter, isActive);
@@ -62,7 +68,10 @@ function MonitoringIndicator({ attemptId, isActive }: Omit<Props, 'isProctored'>
         <Notice
           tone="warning"
           message={t(`monitor.session.revoked.${missingSensor}`)}
-          action={{ label: t('monitor.session.turnOn'), onPress: needsSettings ? () => void openSettings() : requestAccess }}
+          action={{
+            label: t('monitor.session.turnOn'),
+            onPress: needsSettings ? () => void openSettings() : requestAccess,
+          }}
         />
       )}
     </>

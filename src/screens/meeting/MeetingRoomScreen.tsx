@@ -30,7 +30,13 @@ export function MeetingRoomScreen({ navigation }: StackScreenProps<'MeetingRoom'
     <>
       <Button grow variant="secondary" icon="hangUp" label={t('meeting.leave')} onPress={leaveRoom} />
       {role === 'admin' && (
-        <Button grow variant="danger" label={t('meeting.end.action')} loading={endMeeting.isPending} onPress={() => void confirmEnd(liveMeeting.id)} />
+        <Button
+          grow
+          variant="danger"
+          label={t('meeting.end.action')}
+          loading={endMeeting.isPending}
+          onPress={() => void confirmEnd(liveMeeting.id)}
+        />
       )}
     </>
   );

@@ -21,10 +21,16 @@ export function CandidateTimelineScreen({ navigation, route }: StackScreenProps<
   const detailQuery = useMonitoredCandidate(route.params);
   const timelineQuery = useTimeline(route.params, filter);
   const entries = timelineQuery.data ?? [];
-  const filterOptions = FILTERS.map((value) => ({ value, label: t(`monitor.timeline.filters.${value ?? 'all'}`) }));
+  const filterOptions = FILTERS.map((value) => ({
+    value,
+    label: t(`monitor.timeline.filters.${value ?? 'all'}`),
+  }));
 
   const footer = detailQuery.data && (
-    <CandidateActions detail={detailQuery.data} onOpenResult={(attemptId) => navigation.navigate('AttemptResult', { attemptId })} />
+    <CandidateActions
+      detail={detailQuery.data}
+      onOpenResult={(attemptId) => navigation.navigate('AttemptResult', { attemptId })}
+    />
   );
 
   return (
@@ -36,12 +42,26 @@ export function CandidateTimelineScreen({ navigation, route }: StackScreenProps<
             extraData={timelineQuery.data}
             header={
               <>
-                <CandidateCard isDetailed candidate={candidate} isExamProctored={exam.proctored} serverTime={serverTime} />
+                <CandidateCard
+                  isDetailed
+                  candidate={candidate}
+                  isExamProctored={exam.proctored}
+                  serverTime={serverTime}
+                />
                 {lateChangeAttemptId && (
-                  <LateChangesNotice examId={exam.id} attemptId={lateChangeAttemptId} changeCount={candidate.lateChangeCount} />
+                  <LateChangesNotice
+                    examId={exam.id}
+                    attemptId={lateChangeAttemptId}
+                    changeCount={candidate.lateChangeCount}
+                  />
                 )}
                 {exam.proctored && candidate.attempt && (
-                  <FilterChips label={t('monitor.timeline.filterLabel')} options={filterOptions} value={filter} onChange={setFilter} />
+                  <FilterChips
+                    label={t('monitor.timeline.filterLabel')}
+                    options={filterOptions}
+                    value={filter}
+                    onChange={setFilter}
+                  />
                 )}
               </>
             }
@@ -49,7 +69,9 @@ export function CandidateTimelineScreen({ navigation, route }: StackScreenProps<
               <EmptyState
                 icon="history"
                 title={t('monitor.timeline.empty')}
-                message={t(candidate.attempt ? 'monitor.timeline.emptyFiltered' : 'monitor.timeline.emptyBeforeStart')}
+                message={t(
+                  candidate.attempt ? 'monitor.timeline.emptyFiltered' : 'monitor.timeline.emptyBeforeStart',
+                )}
               />
             }
             renderItem={(entry, index) => (

@@ -26,7 +26,13 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
 
   const footer = summaryQuery.data && (
     <>
-      <Button grow variant="secondary" icon="announce" label={t('monitor.announce.action')} onPress={() => setOpenSheet('announcement')} />
+      <Button
+        grow
+        variant="secondary"
+        icon="announce"
+        label={t('monitor.announce.action')}
+        onPress={() => setOpenSheet('announcement')}
+      />
       <Button
         grow
         variant="secondary"
@@ -53,7 +59,12 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
                   filter={filter}
                   onFilterChange={setFilter}
                 />
-                <CandidateFilters counts={summary.counts} filter={filter} onFilterChange={setFilter} onSearch={setSearch} />
+                <CandidateFilters
+                  counts={summary.counts}
+                  filter={filter}
+                  onFilterChange={setFilter}
+                  onSearch={setSearch}
+                />
               </>
             }
             emptyState={
@@ -61,7 +72,9 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
                 icon={emptyReason === 'flagged' ? 'success' : 'members'}
                 tone={emptyReason === 'flagged' ? 'success' : 'primary'}
                 title={t(`monitor.empty.${emptyReason}`)}
-                action={filter && { label: t('monitor.empty.showEveryone'), onPress: () => setFilter(undefined) }}
+                action={
+                  filter && { label: t('monitor.empty.showEveryone'), onPress: () => setFilter(undefined) }
+                }
               />
             }
             renderItem={(candidate) => (
@@ -76,7 +89,12 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
         )}
       </QueryView>
       <AnnouncementSheet examId={examId} visible={openSheet === 'announcement'} onClose={closeSheet} />
-      <AddTimeSheet examId={examId} openAttemptCount={openAttemptCount} visible={openSheet === 'addTime'} onClose={closeSheet} />
+      <AddTimeSheet
+        examId={examId}
+        openAttemptCount={openAttemptCount}
+        visible={openSheet === 'addTime'}
+        onClose={closeSheet}
+      />
     </ScreenLayout>
   );
 }

@@ -29,7 +29,9 @@ export function ProctoringCheckScreen({ navigation, route }: StackScreenProps<'P
   const openAttemptId = exam?.openAttemptId ?? null;
 
   function openPlayer() {
-    startAttempt.mutate(examId, { onSuccess: (attemptId) => navigation.replace('ExamPlayer', { attemptId }) });
+    startAttempt.mutate(examId, {
+      onSuccess: (attemptId) => navigation.replace('ExamPlayer', { attemptId }),
+    });
   }
 
   function renderActions() {
@@ -47,8 +49,10 @@ export function ProctoringCheckScreen({ navigation, route }: StackScreenProps<'P
         </>
       );
     }
-    if (!isGranted) return <Button grow label={t('monitor.check.allow')} loading={isRequesting} onPress={requestAccess} />;
-    if (purpose === 'rehearsal') return <Button grow label={t('common.done')} onPress={() => navigation.goBack()} />;
+    if (!isGranted)
+      return <Button grow label={t('monitor.check.allow')} loading={isRequesting} onPress={requestAccess} />;
+    if (purpose === 'rehearsal')
+      return <Button grow label={t('common.done')} onPress={() => navigation.goBack()} />;
     return (
       <Button
         grow

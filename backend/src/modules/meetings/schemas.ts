@@ -5,7 +5,10 @@ import { ALL_ROLES } from '../members/roles.js';
 export const meetingInputSchema = z.object({
   id: idSchema,
   title: nameSchema.nullish(),
-  meetingUrl: z.url({ protocol: /^https$/, normalize: true }).max(2000).nullish(),
+  meetingUrl: z
+    .url({ protocol: /^https$/, normalize: true })
+    .max(2000)
+    .nullish(),
 });
 
 export const meetingSchema = z
@@ -24,7 +27,9 @@ export const meetingSchema = z
 
 export const liveMeetingSchema = z.object({ meeting: meetingSchema.nullable() });
 
-export const roomAccessSchema = z.object({ roomName: z.string(), token: z.string() }).meta({ id: 'RoomAccess' });
+export const roomAccessSchema = z
+  .object({ roomName: z.string(), token: z.string() })
+  .meta({ id: 'RoomAccess' });
 
 const participantSchema = z
   .object({ id: z.uuid(), displayName: z.string(), role: z.enum(ALL_ROLES), joinedAt: instantSchema })

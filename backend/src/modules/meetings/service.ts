@@ -12,7 +12,10 @@ import { meetingParticipants, meetings } from './tables.js';
 const participantCursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 async function findMeeting(context: MemberContext, condition: SQL): Promise<Meeting | null> {
-  const participantCount = context.transaction.$count(meetingParticipants, eq(meetingParticipants.meetingId, meetings.id));
+  const participantCount = context.transaction.$count(
+    meetingParticipants,
+    eq(meetingParticipants.meetingId, meetings.id),
+  );
   const [row] = await context.transaction
     .select({ ...getTableColumns(meetings), startedByName: members.displayName, participantCount })
     .from(meetings)
@@ -50,7 +53,11 @@ export async function startMeeting(context: MemberContext, input: MeetingInput):
 
   const meeting = await findMeeting(context, eq(meetings.id, input.id));
   if (!meeting) {
-    throw new ApiError(409, 'meeting_already_live', `institute ${actor.instituteId} already has a live meeting`);
+    throw new ApiError(
+      409,
+      'meeting_already_live',
+      `institute ${actor.instituteId} already has a live meeting`,
+    );
   }
   return meeting;
 }
@@ -71,7 +78,11 @@ export async function joinMeeting(context: MemberContext, meetingId: string): Pr
     .values({ instituteId: actor.instituteId, meetingId, memberId: actor.memberId, joinedAt: now })
     .onConflictDoNothing();
 
-  const token = signRoomToken(dependencies.config.SIGNING_SECRET, { roomName, memberId: actor.memberId }, now);
+  const token = signRoomToken(
+    dependencies.config.SIGNING_SECRET,
+    { roomName, memberId: actor.memberId },
+    now,
+  );
   return { roomName, token };
 }
 

@@ -18,7 +18,9 @@ export const meetings = pgTable(
   },
   (table) => [
     unique('meetings_institute_id_id_unique').on(table.instituteId, table.id),
-    uniqueIndex('meetings_live_unique').on(table.instituteId).where(sql`ended_at IS NULL`),
+    uniqueIndex('meetings_live_unique')
+      .on(table.instituteId)
+      .where(sql`ended_at IS NULL`),
     referenceMember('meetings_started_by_fk', table.instituteId, table.startedBy),
   ],
 );

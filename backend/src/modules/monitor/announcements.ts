@@ -9,7 +9,11 @@ import { announcements } from './tables.js';
 
 const MAX_LISTED_ANNOUNCEMENTS = 50;
 
-const announcementColumns = { id: announcements.id, message: announcements.message, createdAt: announcements.createdAt };
+const announcementColumns = {
+  id: announcements.id,
+  message: announcements.message,
+  createdAt: announcements.createdAt,
+};
 
 // Every player polls this, so it is one prepared statement that also checks the attempt.
 const getAttemptAnnouncementsQuery = definePreparedQuery((transaction) =>
@@ -23,7 +27,11 @@ const getAttemptAnnouncementsQuery = definePreparedQuery((transaction) =>
     .prepare('select_attempt_announcements'),
 );
 
-export async function createAnnouncement(context: MemberContext, examId: string, input: AnnouncementInput): Promise<void> {
+export async function createAnnouncement(
+  context: MemberContext,
+  examId: string,
+  input: AnnouncementInput,
+): Promise<void> {
   const { transaction, actor, now } = context;
   await requireMonitoredExam(context, examId);
   await transaction
@@ -42,7 +50,10 @@ export async function listExamAnnouncements(context: MemberContext, examId: stri
     .limit(MAX_LISTED_ANNOUNCEMENTS);
 }
 
-export async function listAttemptAnnouncements({ transaction }: MemberContext, attemptId: string): Promise<Announcement[]> {
+export async function listAttemptAnnouncements(
+  { transaction }: MemberContext,
+  attemptId: string,
+): Promise<Announcement[]> {
   const rows = await getAttemptAnnouncementsQuery(transaction).execute({ attemptId });
   if (rows.length === 0) throw createNotFoundError('attempt', attemptId);
   return rows.flatMap((row) => row.announcement ?? []);

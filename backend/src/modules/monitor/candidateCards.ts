@@ -12,7 +12,10 @@ type AttemptDetails = Pick<MonitoredCandidate, 'attempt' | 'lastLocation' | 'las
 
 const NOT_STARTED: AttemptDetails = { attempt: null, lastLocation: null, lastSnapshot: null };
 
-function selectLastCapture<Kind extends (typeof CAPTURE_KINDS)[number]>(transaction: Transaction, kind: Kind) {
+function selectLastCapture<Kind extends (typeof CAPTURE_KINDS)[number]>(
+  transaction: Transaction,
+  kind: Kind,
+) {
   const { at, lat, lng, imageKey } = proctorEvents;
   return transaction
     .select({ at, lat, lng, imageKey })
@@ -47,7 +50,9 @@ async function loadAttemptDetails(
           location && location.lat !== null && location.lng !== null
             ? { lat: location.lat, lng: location.lng, at: location.at }
             : null,
-        lastSnapshot: snapshot?.imageKey ? { imageUrl: signFileUrl(snapshot.imageKey), at: snapshot.at } : null,
+        lastSnapshot: snapshot?.imageKey
+          ? { imageUrl: signFileUrl(snapshot.imageKey), at: snapshot.at }
+          : null,
       };
       return [attempt.id, details];
     }),

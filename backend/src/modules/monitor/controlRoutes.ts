@@ -42,7 +42,12 @@ export const controlRoutes: Route[] = [
     response: attemptCountSchema,
     handle: async (context, { params, body }) => {
       await requireMonitoredExam(context, params.id);
-      return addAttemptTime(context, { grantId: body.id, examId: params.id, memberId: body.memberId, addedSec: body.addedMin * 60 });
+      return addAttemptTime(context, {
+        grantId: body.id,
+        examId: params.id,
+        memberId: body.memberId,
+        addedSec: body.addedMin * 60,
+      });
     },
   }),
   defineRoute({

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, instantSchema, pageQuerySchema, searchSchema } from '../../http/schemas.js';
+import {
+  createPageSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  searchSchema,
+} from '../../http/schemas.js';
 import { attemptEvents } from '../attempts/tables.js';
 import { ATTEMPT_STATES } from '../attempts/timer.js';
 import { PROCTOR_EVENT_KINDS } from '../proctoring/tables.js';
@@ -14,7 +20,13 @@ export const MONITOR_FLAGS = [
   'appExit',
   'deviceSwitch',
 ] as const;
-export const CANDIDATE_FILTERS = ['flagged', 'inProgress', 'notStarted', 'submitted', 'accommodated'] as const;
+export const CANDIDATE_FILTERS = [
+  'flagged',
+  'inProgress',
+  'notStarted',
+  'submitted',
+  'accommodated',
+] as const;
 const TIMELINE_FILTERS = ['snapshots', 'locations', 'activity'] as const;
 
 export const candidateParamsSchema = z.object({ id: idSchema, memberId: idSchema });

@@ -7,7 +7,12 @@ import { readAssignment } from '../attempts/assignments.js';
 import { attempts } from '../attempts/tables.js';
 import { matchMemberSearch } from '../members/queries.js';
 import { buildCandidateCards } from './candidateCards.js';
-import { FILTER_CONDITIONS, selectCandidateStatuses, SORT_RANK, type CandidateStatus } from './candidateStatuses.js';
+import {
+  FILTER_CONDITIONS,
+  selectCandidateStatuses,
+  SORT_RANK,
+  type CandidateStatus,
+} from './candidateStatuses.js';
 import { requireMonitoredExam } from './monitoredExams.js';
 import type { CandidateDetail, CandidateQuery, MonitoredCandidate, MonitorSummary } from './schemas.js';
 
@@ -72,7 +77,10 @@ export async function getMonitoredCandidate(
 ): Promise<CandidateDetail> {
   const { transaction, now } = context;
   const exam = await requireMonitoredExam(context, examId);
-  const [candidate] = await buildCandidateCards(context, await findStatuses(context, examId, sql`id = ${memberId}`, 1));
+  const [candidate] = await buildCandidateCards(
+    context,
+    await findStatuses(context, examId, sql`id = ${memberId}`, 1),
+  );
   if (!candidate) throw createNotFoundError(`assignment to exam ${examId} of member`, memberId);
 
   const { release } = await readAssignment(context, { examId, memberId });

@@ -35,7 +35,12 @@ export const accommodationChanges = pgTable(
   },
   (table) => [
     index().on(table.examId, table.memberId),
-    referenceAssignment('accommodation_changes_assignment_fk', table.instituteId, table.examId, table.memberId).onDelete('cascade'),
+    referenceAssignment(
+      'accommodation_changes_assignment_fk',
+      table.instituteId,
+      table.examId,
+      table.memberId,
+    ).onDelete('cascade'),
     referenceMember('accommodation_changes_changed_by_fk', table.instituteId, table.changedBy),
   ],
 );

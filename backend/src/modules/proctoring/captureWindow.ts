@@ -14,7 +14,10 @@ export function clampCaptureTime(at: Date, startedAt: Date, now: Date): Date {
 }
 
 /** True when `at` precedes whatever stopped the attempt, so that a queued upload may arrive at any later time. */
-export function isWithinCaptureWindow({ deadlineAt, finalizedAt, pausedAt }: CaptureWindow, at: Date): boolean {
+export function isWithinCaptureWindow(
+  { deadlineAt, finalizedAt, pausedAt }: CaptureWindow,
+  at: Date,
+): boolean {
   return [deadlineAt, finalizedAt, pausedAt].every(
     (stoppedAt) => stoppedAt === null || at.getTime() <= stoppedAt.getTime() + CLOCK_TOLERANCE_MS,
   );

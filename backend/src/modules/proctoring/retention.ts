@@ -14,7 +14,11 @@ type Capture = { id: string; imageKey: string | null };
 const captureColumns = { id: proctorEvents.id, imageKey: proctorEvents.imageKey };
 
 /** Removes the files first, so that a failure leaves rows from which the next run finds them again. */
-async function deleteCaptures(transaction: Transaction, fileStorage: FileStorage, captures: Capture[]): Promise<void> {
+async function deleteCaptures(
+  transaction: Transaction,
+  fileStorage: FileStorage,
+  captures: Capture[],
+): Promise<void> {
   for (const { imageKey } of captures) {
     if (imageKey) await fileStorage.remove(imageKey);
   }
@@ -28,7 +32,10 @@ export async function deleteMemberCaptures(
   fileStorage: FileStorage,
   memberIds: readonly string[],
 ): Promise<void> {
-  const attemptIds = transaction.select({ id: attempts.id }).from(attempts).where(isAnyOf(attempts.memberId, memberIds));
+  const attemptIds = transaction
+    .select({ id: attempts.id })
+    .from(attempts)
+    .where(isAnyOf(attempts.memberId, memberIds));
   const captures = await transaction
     .select(captureColumns)
     .from(proctorEvents)
@@ -45,7 +52,9 @@ export function deleteExpiredCaptures({ database, clock, fileStorage }: Dependen
     const expired = transaction
       .select(captureColumns)
       .from(proctorEvents)
-      .where(and(eq(proctorEvents.instituteId, institutes.id), isCapture, sql`${proctorEvents.at} <= ${cutoff}`))
+      .where(
+        and(eq(proctorEvents.instituteId, institutes.id), isCapture, sql`${proctorEvents.at} <= ${cutoff}`),
+      )
       .orderBy(proctorEvents.at)
       .limit(BATCH_SIZE)
       .for('update', { skipLocked: true })

@@ -49,7 +49,11 @@ const getInsertEventQuery = definePreparedQuery((transaction) =>
     .prepare('insert_proctor_event'),
 );
 
-async function findPauseStart(context: MemberContext, examId: string, attemptId: string): Promise<Date | null> {
+async function findPauseStart(
+  context: MemberContext,
+  examId: string,
+  attemptId: string,
+): Promise<Date | null> {
   // Candidates cannot read attempt events.
   const [row] = await context.dependencies.database.owner
     .select({ pausedAt: max(attemptEvents.at) })
