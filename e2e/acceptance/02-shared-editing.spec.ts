@@ -1,7 +1,12 @@
 import { expectNoSeriousViolations } from '../support/accessibility';
 import { expect, restartApp, test } from '../support/fixtures';
 
-test('an author sees who last edited their question', async ({ page, institute, openApp, openSecondPhone }) => {
+test('an author sees who last edited their question', async ({
+  page,
+  institute,
+  openApp,
+  openSecondPhone,
+}) => {
   const firstAuthor = await institute.addMember('author', 'Amara Okafor');
   const secondAuthor = await institute.addMember('author', 'Ben Carter');
 

@@ -35,7 +35,10 @@ test('two authors who edit at once both keep their text', async ({ page, institu
 
   await openApp(admin, { screen: 'QuestionEditor', params: { questionId: question.id } });
   await page.getByRole('textbox', { name: 'Question', exact: true }).fill('Which organelle builds proteins?');
-  await author.api.put('/questions/{id}', { path, body: { ...question, explanation: 'Ribosomes read mRNA.' } });
+  await author.api.put('/questions/{id}', {
+    path,
+    body: { ...question, explanation: 'Ribosomes read mRNA.' },
+  });
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Keep these choices' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
@@ -50,7 +53,12 @@ test('two authors who edit at once both keep their text', async ({ page, institu
 test.describe('with the author in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
-  test('a candidate in India sees the closing time chosen across a daylight-saving change', async ({ page, browser, institute, openApp }) => {
+  test('a candidate in India sees the closing time chosen across a daylight-saving change', async ({
+    page,
+    browser,
+    institute,
+    openApp,
+  }) => {
     const { admin } = institute;
     const candidate = await institute.addMember('candidate', 'Asha Rao');
     const question = await createQuestion(admin, { topicId: await createTopic(admin, 'Cell biology') });

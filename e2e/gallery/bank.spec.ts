@@ -32,7 +32,12 @@ test('question bank', async ({ page, gallery, openApp }) => {
 
 test('topics', async ({ page, gallery, openApp }) => {
   const account = await demoAccount('author');
-  await gallery.captureStates('topics', { account, screen: 'Topics', path: '/topics', emptyBody: EMPTY_PAGE });
+  await gallery.captureStates('topics', {
+    account,
+    screen: 'Topics',
+    path: '/topics',
+    emptyBody: EMPTY_PAGE,
+  });
 
   await openApp(account, { screen: 'Topics' });
   await expect(page.getByRole('button', { name: 'Rename Genetics' })).toBeVisible();
@@ -51,7 +56,13 @@ test('question editor', async ({ page, gallery, openApp }) => {
   for (const type of ['single', 'multi', 'fill', 'dragdrop'] as const) {
     const { items } = await account.api.get('/questions', { query: { type, limit: 1 } });
     const params = { questionId: items[0]?.id };
-    if (type === 'single') await gallery.captureStates('editor', { account, screen: 'QuestionEditor', params, path: `/questions/${params.questionId}` });
+    if (type === 'single')
+      await gallery.captureStates('editor', {
+        account,
+        screen: 'QuestionEditor',
+        params,
+        path: `/questions/${params.questionId}`,
+      });
 
     await openApp(account, { screen: 'QuestionEditor', params });
     await page.getByRole('button', { name: /^Topic:/ }).waitFor();
@@ -70,7 +81,10 @@ test('version conflict', async ({ page, gallery, institute, openApp }) => {
 
   await openApp(institute.admin, { screen: 'QuestionEditor', params: { questionId: question.id } });
   await page.getByRole('textbox', { name: 'Question', exact: true }).fill('Which organelle builds proteins?');
-  await author.api.put('/questions/{id}', { path: { id: question.id }, body: { ...question, options: [...question.options, 'Vacuole'] } });
+  await author.api.put('/questions/{id}', {
+    path: { id: question.id },
+    body: { ...question, options: [...question.options, 'Vacuole'] },
+  });
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Ben Carter changed this too')).toBeVisible();
   await gallery.capture('editor-conflict');

@@ -7,7 +7,12 @@ async function findExamParams({ api }: Account, search: string): Promise<{ examI
 
 test('exam list', async ({ page, gallery, openApp }) => {
   const account = await demoAccount('author');
-  await gallery.captureStates('list', { account, screen: 'ExamList', path: '/exams', emptyBody: { items: [], nextCursor: null } });
+  await gallery.captureStates('list', {
+    account,
+    screen: 'ExamList',
+    path: '/exams',
+    emptyBody: { items: [], nextCursor: null },
+  });
 
   await openApp(account, { screen: 'ExamList' });
   await expect(page.getByText('Biology practice')).toBeVisible();
@@ -17,9 +22,18 @@ test('exam list', async ({ page, gallery, openApp }) => {
 test('exam detail', async ({ page, gallery, openApp }) => {
   const account = await demoAccount('admin');
   const openExamParams = await findExamParams(account, 'Biology midterm');
-  await gallery.captureStates('detail', { account, screen: 'ExamDetail', params: openExamParams, path: `/exams/${openExamParams.examId}` });
+  await gallery.captureStates('detail', {
+    account,
+    screen: 'ExamDetail',
+    params: openExamParams,
+    path: `/exams/${openExamParams.examId}`,
+  });
 
-  for (const [phase, title] of Object.entries({ draft: 'Genetics unit test', closed: 'Biology basics', open: 'Biology midterm' })) {
+  for (const [phase, title] of Object.entries({
+    draft: 'Genetics unit test',
+    closed: 'Biology basics',
+    open: 'Biology midterm',
+  })) {
     await openApp(account, { screen: 'ExamDetail', params: await findExamParams(account, title) });
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await gallery.capture(`detail-${phase}`);
@@ -51,10 +65,16 @@ test('exam builder', async ({ page, gallery, openApp }) => {
   await page.getByRole('button', { name: /^Change the time/ }).click();
   await gallery.capture('builder-time');
 
-  await openApp(account, { screen: 'ExamBuilder', params: await findExamParams(account, 'Genetics unit test') });
+  await openApp(account, {
+    screen: 'ExamBuilder',
+    params: await findExamParams(account, 'Genetics unit test'),
+  });
   await captureSheet('builder-checklist', 'Publish');
 
-  await openApp(account, { screen: 'ExamBuilder', params: { ...(await findExamParams(account, 'Biology basics')), isCopy: true } });
+  await openApp(account, {
+    screen: 'ExamBuilder',
+    params: { ...(await findExamParams(account, 'Biology basics')), isCopy: true },
+  });
   await expect(page.getByText(/can already see/)).toBeVisible();
   await gallery.capture('builder-questions');
   await page.getByRole('radio', { name: 'Always' }).scrollIntoViewIfNeeded();

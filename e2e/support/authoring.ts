@@ -12,10 +12,22 @@ export async function createTopic({ api }: Account, name: string): Promise<strin
 }
 
 /** Creates a single-choice question worth one mark, unless `input` says otherwise. */
-export function createQuestion({ api }: Account, input: Partial<QuestionInput> & { topicId: string }): Promise<Question> {
+export function createQuestion(
+  { api }: Account,
+  input: Partial<QuestionInput> & { topicId: string },
+): Promise<Question> {
   return api.put('/questions/{id}', {
     path: { id: randomUUID() },
-    body: { version: 0, type: 'single', stem: 'Where are proteins assembled?', options: ['Lysosome', 'Ribosome'], correct: 1, explanation: '', marks: 1, ...input },
+    body: {
+      version: 0,
+      type: 'single',
+      stem: 'Where are proteins assembled?',
+      options: ['Lysosome', 'Ribosome'],
+      correct: 1,
+      explanation: '',
+      marks: 1,
+      ...input,
+    },
   });
 }
 

@@ -1,7 +1,21 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import * as examsApi from '../lib/examsApi';
-import type { Exam, ExamFilters, ExamInput, ExamSummary, ExamWithQuestions } from '../lib/examsApi';
+import type {
+  Exam,
+  ExamFilters,
+  ExamInput,
+  ExamSummary,
+  ExamWithQuestions,
+  ExposedQuestion,
+  ExposureQuery,
+} from '../lib/examsApi';
 import { listCandidateIds } from '../lib/membersApi';
 import { useApiClient } from './useAppServices';
 import { useAuthoringMutation, type AuthoringMutation } from './useAuthoringMutation';
@@ -33,6 +47,20 @@ export function useExamForEditing(examId: string): UseQueryResult<ExamWithQuesti
     queryFn: ({ signal }) => examsApi.getExamWithQuestions(apiClient, examId, signal),
     gcTime: 0,
     staleTime: Infinity,
+  });
+}
+
+/** The questions whose key these candidates can already see through another exam. */
+export function useExposedQuestions(query: ExposureQuery): UseQueryResult<ExposedQuestion[]> {
+  const apiClient = useApiClient();
+  const hasCandidates = query.candidateIds.length > 0 || query.groupIds.length > 0;
+  const canBeExposed = hasCandidates && query.questionIds.length > 0;
+
+  return useQuery({
+    queryKey: ['exams', 'exposedQuestions', query],
+    queryFn: ({ signal }) => (canBeExposed ? examsApi.listExposedQuestions(apiClient, query, signal) : []),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
   });
 }
 

@@ -7,6 +7,8 @@ export type ExamSummary = Schemas['ExamSummary'];
 export type ExamInput = RequestBody<'saveExam'>;
 export type ExamFilters = Pick<QueryParameters<'listExams'>, 'search' | 'status' | 'kind'>;
 export type ExamWithQuestions = { exam: Exam; questions: Question[] };
+export type ExposureQuery = Required<RequestBody<'listExposedQuestions'>>;
+export type ExposedQuestion = ResponseBody<'listExposedQuestions'>['items'][number];
 export type PublishBlocker = Exam['publishBlockers'][number];
 
 export const MAX_EXAM_QUESTION_COUNT = 500;
@@ -32,6 +34,14 @@ export async function getExamWithQuestions(
   const exam = await getExam(apiClient, id, signal);
   const { items } = await apiClient.get('/exams/{id}/questions', { path: { id }, signal });
   return { exam, questions: items };
+}
+
+export async function listExposedQuestions(
+  apiClient: ApiClient,
+  body: ExposureQuery,
+  signal?: AbortSignal,
+): Promise<ExposedQuestion[]> {
+  return (await apiClient.post('/exams/exposed-questions', { body, signal })).items;
 }
 
 export function saveExam(apiClient: ApiClient, id: string, body: ExamInput): Promise<Exam> {

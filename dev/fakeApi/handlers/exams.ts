@@ -19,6 +19,7 @@ export function createExamsHandlers(): FakeHandlers {
     listExamQuestions: ({ path }) => ({
       items: storeExam(path.id).questionIds.map((id) => buildQuestion({ id })),
     }),
+    listExposedQuestions: () => ({ items: [] }),
     saveExam: ({ path, body }) =>
       storeExam(path.id, { ...body, totalMarks: body.totalMarks ?? 0, version: body.version + 1 }),
     addExamQuestions: ({ path, body }) =>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useExposedQuestions } from '../../hooks/useExams';
 import { moveItem } from '../../utils/arrays';
 import { formatNumber } from '../../utils/numbers';
 import { Button, Notice, Row, SectionHeading, Stack, Text } from '../ui';
@@ -18,9 +19,19 @@ type Props = { control: Control<ExamFormValues>; examId: string; isLocked: boole
 export function ExamQuestionsField({ control, examId, isLocked }: Props) {
   const { t } = useTranslation();
   const { value: questions, onChange } = useController({ control, name: 'questions' }).field;
+  const audience = useWatch({ control, name: 'audience' });
   const [openSheet, setOpenSheet] = useState<'picker' | 'random' | null>(null);
   const [visibleCount, setVisibleCount] = useState(VISIBLE_COUNT_STEP);
 
+  const exposedQuery = useExposedQuestions({
+    examId,
+    questionIds: questions.map(({ id }) => id).sort(),
+    ...audience,
+  });
+  const exposingExamTitles = new Map(
+    exposedQuery.data?.map(({ questionId, examTitle }) => [questionId, examTitle]),
+  );
+  const exposedCount = questions.filter(({ id }) => exposingExamTitles.has(id)).length;
   const totalMarks = Number(formatNumber(questions.reduce((sum, { marks }) => sum + marks, 0)));
   const sheetProps = { value: questions, onChange, onClose: () => setOpenSheet(null) };
 
@@ -37,6 +48,21 @@ export function ExamQuestionsField({ control, examId, isLocked }: Props) {
           ? `${t('common.questions', { count: questions.length })} · ${t('common.marks', { count: totalMarks })}`
           : t('exams.builder.noQuestions')}
       </Text>
+      {exposedCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="show"
+          title={t('exams.builder.exposed', { count: exposedCount })}
+          message={t('exams.builder.exposedMessage')}
+        />
+      )}
+      {exposedQuery.isError && (
+        <Notice
+          tone="neutral"
+          message={t('exams.builder.exposedCheckFailed')}
+          action={{ label: t('common.retry'), onPress: exposedQuery.refetch }}
+        />
+      )}
 
       {questions.slice(0, visibleCount).map((question, index) => (
         <PickedQuestionCard
@@ -45,6 +71,7 @@ export function ExamQuestionsField({ control, examId, isLocked }: Props) {
           index={index}
           isLast={index === questions.length - 1}
           isLocked={isLocked}
+          exposingExamTitle={exposingExamTitles.get(question.id)}
           onMove={(toIndex) => moveQuestion(index, toIndex)}
           onRemove={() => onChange(questions.filter(({ id }) => id !== question.id))}
         />
