@@ -9,6 +9,7 @@ import {
   saveGroup,
   type Group,
 } from '../lib/groupsApi';
+import { listCandidateIds } from '../lib/membersApi';
 import { useApiClient } from './useAppServices';
 import { useRosterMutation } from './useMembers';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
@@ -24,6 +25,14 @@ export function useGroups(): PagedQuery<Group> {
 export function useGroup(groupId: string): UseQueryResult<Group> {
   const apiClient = useApiClient();
   return useQuery({ queryKey: ['groups', 'detail', groupId], queryFn: () => getGroup(apiClient, groupId) });
+}
+
+export function useGroupMemberIds(groupId: string): UseQueryResult<Set<string>> {
+  const apiClient = useApiClient();
+  return useQuery({
+ queryKey: ['groups', 'memberIds', groupId],
+ queryFn: async () => new Set(await listCandidateIds(apiClient, { groupId })),
+});
 }
 
 export function useSaveGroup(): UseMutationResult<Group, Error, Pick<Group, 'id' | 'name'>> {

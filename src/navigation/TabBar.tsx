@@ -14,7 +14,7 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
   const activeRouteName = state.routes[state.index]?.name;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ label, icon, routeNames }) => {
         const isActive = routeNames.some((routeName) => routeName === activeRouteName);
         const color = isActive ? 'primary' : 'textSecondary';

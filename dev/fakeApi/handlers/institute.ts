@@ -1,7 +1,7 @@
 import type { Institute, Member } from '../../../src/lib/apiTypes';
 import type { Group } from '../../../src/lib/groupsApi';
 import { buildMe } from '../rows/auth';
-import { buildGroup, buildInstitute, buildMember, buildPage } from '../rows/institute';
+import { buildGroup, buildInstitute, buildMember, buildPage, buildRosterImport, buildRosterRow } from '../rows/institute';
 import type { FakeHandlers, FakeSession } from '../types';
 
 export function createInstituteHandlers(session: FakeSession): FakeHandlers {
@@ -57,5 +57,9 @@ export function createInstituteHandlers(session: FakeSession): FakeHandlers {
     saveGroup: ({ path, body }) => storeGroup(path.id, body),
     changeGroupMembers: ({ path }) => storeGroup(path.id),
     deleteGroup: ({ path }) => void groups.delete(path.id),
+
+    createRosterImport: () => buildRosterImport(),
+    listRosterImportRows: () => buildPage([buildRosterRow()]),
+    commitRosterImport: () => ({ invitedCount: 1, existingCount: 0, errorCount: 0 }),
   };
 }

@@ -1,5 +1,6 @@
 import type { Institute, Member, Page } from '../../../src/lib/apiTypes';
 import type { Group } from '../../../src/lib/groupsApi';
+import type { RosterImport, RosterRow } from '../../../src/lib/rosterApi';
 
 export function buildPage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
@@ -31,4 +32,12 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
 
 export function buildGroup(overrides: Partial<Group> = {}): Group {
   return { id: 'group', name: 'Year 11', memberCount: 0, ...overrides };
+}
+
+export function buildRosterImport(overrides: Partial<RosterImport> = {}): RosterImport {
+  return { id: 'roster-import', newCount: 1, existingCount: 0, errorCount: 0, newGroupCount: 0, newGroupNames: [], ignoredColumns: [], ...overrides };
+}
+
+export function buildRosterRow(overrides: Partial<RosterRow> = {}): RosterRow {
+  return { id: 1, line: 2, status: 'new', email: 'mei@northfield.example', displayName: 'Mei Tanaka', rollNumber: null, role: 'candidate', groupNames: [], errorCode: null, ...overrides };
 }

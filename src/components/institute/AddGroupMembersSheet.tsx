@@ -4,27 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useApiClient } from '../../hooks/useAppServices';
-import { useChangeGroupMembers } from '../../hooks/useGroups';
+import { useChangeGroupMembers, useGroupMemberIds } from '../../hooks/useGroups';
 import { useMembers } from '../../hooks/useMembers';
 import { listCandidateIds } from '../../lib/membersApi';
 import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/arrays';
-import { BottomSheet, Button, EmptyState, ErrorNotice, QueryList, SearchField, Stack } from '../ui';
+import { BottomSheet, Button, EmptyState, ErrorNotice, QueryList, SearchField, Stack, StatusPill } from '../ui';
 import { MemberRow } from './MemberRow';
 
 type Props = { groupId: string; onClose: () => void };
 
-/** Mount it to open it. Adding a candidate who is already in the group changes nothing. */
+/** Mount it to open it. */
 export function AddGroupMembersSheet({ groupId, onClose }: Props) {
   const { t } = useTranslation();
   const apiClient = useApiClient();
   const [search, setSearch] = useState<string>();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const candidatesQuery = useMembers({ role: 'candidate', search });
+  const groupMemberIds = useGroupMemberIds(groupId).data;
   const changeMembers = useChangeGroupMembers(groupId);
   const selectAll = useMutation({
     mutationFn: () => listCandidateIds(apiClient, { search }),
-    onSuccess: (ids) => setSelectedIds((previousIds) => [...new Set([...previousIds, ...ids])]),
+    onSuccess: (ids) => setSelectedIds((previousIds) => [...new Set([...previousIds, ...ids.filter((id) => !groupMemberIds?.has(id))])]),
   });
 
   return (
@@ -64,14 +65,13 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
       </Stack>
       <QueryList
         query={candidatesQuery}
-        extraData={selectedIds}
-        renderItem={(member) => (
+        extraData={[selectedIds, groupMemberIds]}
+        renderItem={(member) => groupMemberIds?.has(member.id) ? <MemberRow member={member} trailing={<StatusPill tone="success" icon="check" label={t('institute.groups.inGroup')} />} /> : (
           <MemberRow
             member={member}
             checked={selectedIds.includes(member.id)}
             onPress={() => setSelectedIds(toggleItem(selectedIds, member.id))}
-          />
-        )}
+          />)}
         emptyState={
           <EmptyState
             icon="members"

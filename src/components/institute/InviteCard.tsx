@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ALL_ROLES } from '../../lib/roles';
 import { FormEmailField } from '../auth/CredentialFields';
 import { FormErrorNotice } from '../auth/FormErrorNotice';
-import { Button, Card, FilterChips, Text } from '../ui';
+import { Button, Card, Text } from '../ui';
+import { RoleChips } from './RoleChips';
 import { useInviteForm } from './useInviteForm';
 
 export function InviteCard() {
@@ -20,12 +20,7 @@ export function InviteCard() {
         label={t('institute.invite.byEmail')}
         returnKeyType="done"
       />
-      <FilterChips
-        label={t('institute.member.role')}
-        options={ALL_ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) }))}
-        value={roleField.value}
-        onChange={roleField.onChange}
-      />
+      <RoleChips label={t('institute.member.role')} value={roleField.value} onChange={roleField.onChange} />
       <Text variant="caption" color="textSecondary">
         {t(`institute.roleDescriptions.${roleField.value}`)}
       </Text>

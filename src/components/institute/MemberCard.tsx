@@ -14,7 +14,7 @@ export function MemberCard({ member, action }: Props) {
         <Avatar name={member.displayName} size={56} />
         <View style={styles.texts}>
           <Text variant="heading">{member.displayName}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="caption" color="textSecondary" selectable>
             {member.email}
           </Text>
           <MemberPills member={member} />

@@ -6,7 +6,7 @@ import { ALL_ROLES } from '../../lib/roles';
 import type { IconName } from '../../theme';
 import { FormEmailField } from '../auth/CredentialFields';
 import { FormNameField } from '../auth/FormNameField';
-import { ChoiceCards, FormTextField } from '../ui';
+import { ChoiceCards, FormTextField, SectionHeading } from '../ui';
 
 const MAX_ROLL_NUMBER_LENGTH = 50;
 const ROLE_ICONS: Record<Role, IconName> = {
@@ -53,6 +53,7 @@ export function MemberFields({ control, isEmailEditable, isNameOptional }: Props
         autoCorrect={false}
         maxLength={MAX_ROLL_NUMBER_LENGTH}
       />
+      <SectionHeading title={t('institute.member.role')} />
       <ChoiceCards
         label={t('institute.member.role')}
         options={ALL_ROLES.map((role) => ({

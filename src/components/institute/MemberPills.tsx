@@ -12,7 +12,7 @@ const ROLE_TONES: Record<Role, Tone> = {
   candidate: 'neutral',
 };
 
-type Props = { member: Member };
+type Props = { member: Pick<Member, 'role' | 'rollNumber'> & Partial<Pick<Member, 'status'>> };
 
 export function MemberPills({ member: { role, status, rollNumber } }: Props) {
   const { t } = useTranslation();

@@ -6,6 +6,8 @@ import { MemberDetailScreen } from '../../screens/institute/MemberDetailScreen';
 import { MemberEditScreen } from '../../screens/institute/MemberEditScreen';
 import { MemberInviteScreen } from '../../screens/institute/MemberInviteScreen';
 import { MembersScreen } from '../../screens/institute/MembersScreen';
+import { RosterImportScreen } from '../../screens/institute/RosterImportScreen';
+import { RosterPreviewScreen } from '../../screens/institute/RosterPreviewScreen';
 import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 const roles = ['admin'] as const;
@@ -20,5 +22,7 @@ export const instituteArea: AreaScreens = {
     defineStackScreen({ name: 'MemberEdit', component: MemberEditScreen, roles }),
     defineStackScreen({ name: 'MemberInvite', component: MemberInviteScreen, roles }),
     defineStackScreen({ name: 'Members', component: MembersScreen, roles }),
+    defineStackScreen({ name: 'RosterImport', component: RosterImportScreen, roles }),
+    defineStackScreen({ name: 'RosterPreview', component: RosterPreviewScreen, roles }),
   ],
 };

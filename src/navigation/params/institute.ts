@@ -1,4 +1,6 @@
 import type { Member, Role } from '../../lib/apiTypes';
+import type { Group } from '../../lib/groupsApi';
+import type { RosterImport } from '../../lib/rosterApi';
 
 export type InstituteParamList = {
   Members: { role?: Role } | undefined;
@@ -7,6 +9,7 @@ export type InstituteParamList = {
   MemberEdit: { member: Member };
   Groups: undefined;
   GroupDetail: { groupId: string };
-  RosterImport: { groupId?: string } | undefined;
+  RosterImport: { group?: Group } | undefined;
+  RosterPreview: { rosterImport: RosterImport };
   InstituteSettings: undefined;
 };

@@ -2,12 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { MemberOverview } from '../../components/institute/MemberOverview';
-import { IconButton, ListRow, ScreenLayout, SectionHeading } from '../../components/ui';
+import { HeroCard, IconButton, ListRow, ScreenLayout, SectionHeading } from '../../components/ui';
+import { useMemberCounts } from '../../hooks/useMembers';
 import type { TabScreenProps } from '../../navigation/types';
 
 export function AdminHomeScreen({ navigation }: TabScreenProps<'AdminHome'>) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const hasNoCandidates = useMemberCounts().data?.candidate === 0;
 
   return (
     <ScreenLayout
@@ -22,6 +24,9 @@ export function AdminHomeScreen({ navigation }: TabScreenProps<'AdminHome'>) {
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      {hasNoCandidates && (
+<HeroCard eyebrow={t('institute.home.firstStep')} title={t('institute.home.firstStepTitle')} facts={[{ icon: 'spreadsheet', label: t('institute.home.fromFile') }, { icon: 'paste', label: t('institute.home.fromText') }]} action={{ label: t('institute.home.firstStepAction'), onPress: () => navigation.navigate('RosterImport') }} />
+)}
       <MemberOverview />
 
       <SectionHeading title={t('institute.home.classes')} />

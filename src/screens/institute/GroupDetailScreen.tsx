@@ -48,7 +48,7 @@ export function GroupDetailScreen({ navigation, route }: StackScreenProps<'Group
         group && (
           <GroupMenu
             group={group}
-            onImport={() => navigation.navigate('RosterImport', { groupId })}
+            onImport={() => navigation.navigate('RosterImport', { group })}
             onDeleted={() => navigation.goBack()}
           />
         )
