@@ -61,6 +61,37 @@ test('member', async ({ page, institute: { admin }, openApp, gallery }) => {
   await gallery.captureStates('member', { account: admin, ...route, path: `/members/${id}` });
 });
 
+test('roster import', async ({ page, institute, openApp, gallery }) => {
+  await openApp(institute.admin, { screen: 'RosterImport' });
+  await gallery.capture('roster-source');
+
+  await page.getByText('Paste text', { exact: true }).click();
+  await page
+    .getByLabel('Addresses, one on each line')
+    .fill(
+      [
+        'Email,Name,Roll number,Group,Locker',
+        'mei@riverside.example,田中 芽衣,1201,Year 12,4',
+        'omar@riverside.example,Omar Haddad,1202,Year 12,9',
+        'tomas.riverside.example,Tomas Lind,1203,Year 12,2',
+        'omar@riverside.example,Omar Haddad,1202,Year 12,9',
+      ].join('\n'),
+    );
+  await gallery.capture('roster-paste');
+
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await expect(page.getByText('Line 4')).toBeVisible();
+  await gallery.capture('roster-errors');
+
+  await page.getByRole('button', { name: 'New: 2' }).click();
+  await expect(page.getByText('Omar Haddad')).toBeVisible();
+  await gallery.capture('roster-new');
+
+  await page.getByRole('button', { name: 'Invite 2 people' }).click();
+  await expect(page.getByText('2 invites are on their way')).toBeVisible();
+  await gallery.capture('roster-done');
+});
+
 test('groups', async ({ page, openApp, gallery }) => {
   const account = await demoAccount('admin');
   await openApp(account, { screen: 'Groups' });

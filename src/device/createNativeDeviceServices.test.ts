@@ -10,7 +10,10 @@ import { createNativeDeviceServices } from './createNativeDeviceServices';
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly', setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly',
+  setItemAsync: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const device = createNativeDeviceServices('https://api.test/');
@@ -24,7 +27,9 @@ it('removes a trailing slash from the API address', () => {
 it('stores a token for this device only', async () => {
   await device.tokenStorage.set('key', 'token');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'token', { keychainAccessible: 'thisDeviceOnly' });
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'token', {
+    keychainAccessible: 'thisDeviceOnly',
+  });
 });
 
 it('appends an upload as a file URI part', async () => {
@@ -49,7 +54,10 @@ it('shares a printed PDF under its file name', async () => {
 
   await device.sharePdf({ html: '<p>Result</p>', fileName: 'Midterm.pdf' });
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/Midterm\.pdf$/), expect.objectContaining({ mimeType: 'application/pdf' }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/Midterm\.pdf$/),
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
 });
 
 describe('the file cache', () => {

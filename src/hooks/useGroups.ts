@@ -30,9 +30,9 @@ export function useGroup(groupId: string): UseQueryResult<Group> {
 export function useGroupMemberIds(groupId: string): UseQueryResult<Set<string>> {
   const apiClient = useApiClient();
   return useQuery({
- queryKey: ['groups', 'memberIds', groupId],
- queryFn: async () => new Set(await listCandidateIds(apiClient, { groupId })),
-});
+    queryKey: ['groups', 'memberIds', groupId],
+    queryFn: async () => new Set(await listCandidateIds(apiClient, { groupId })),
+  });
 }
 
 export function useSaveGroup(): UseMutationResult<Group, Error, Pick<Group, 'id' | 'name'>> {

@@ -1,6 +1,6 @@
-import type { LocalFile } from '../device/types';
 import type { ApiClient } from './apiClient';
 import type { Page, QueryParameters, Role, Schemas } from './apiTypes';
+import { toMultipartContent, type ImportSource } from './importsApi';
 
 // One transaction creates up to 20,000 members and their assignments.
 const COMMIT_TIMEOUT_MS = 60_000;
@@ -9,16 +9,24 @@ export type RosterImport = Schemas['RosterImport'];
 export type RosterRow = Schemas['RosterRow'];
 export type RosterImportResult = Schemas['RosterImportResult'];
 
-export type RosterInput = { source: { file: LocalFile } | { text: string }; defaultRole: Role; groupId?: string };
+export type RosterInput = { source: ImportSource; defaultRole: Role; groupId?: string };
 
-export function createRosterImport(apiClient: ApiClient, { source, defaultRole, groupId }: RosterInput): Promise<RosterImport> {
+export function createRosterImport(
+  apiClient: ApiClient,
+  { source, defaultRole, groupId }: RosterInput,
+  onProgress: (fraction: number) => void,
+): Promise<RosterImport> {
   return apiClient.upload('post', '/roster-imports', {
-    fields: { defaultRole, ...(groupId && { groupId }), ...('text' in source && source) },
-    files: 'file' in source ? { file: [source.file] } : {},
+    ...toMultipartContent(source, { defaultRole, ...(groupId && { groupId }) }),
+    onProgress,
   });
 }
 
-export function listRosterRows(apiClient: ApiClient, id: string, query: QueryParameters<'listRosterImportRows'>): Promise<Page<RosterRow>> {
+export function listRosterRows(
+  apiClient: ApiClient,
+  id: string,
+  query: QueryParameters<'listRosterImportRows'>,
+): Promise<Page<RosterRow>> {
   return apiClient.get('/roster-imports/{id}/rows', { path: { id }, query });
 }
 

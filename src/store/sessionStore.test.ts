@@ -39,7 +39,10 @@ describe('restoring', () => {
 
     const { services } = await createTestServices({ role: null, fakeApi, device });
 
-    expect(services.sessionStore.getState()).toMatchObject({ status: 'signedIn', me: { member: { id: MEMBER_ID } } });
+    expect(services.sessionStore.getState()).toMatchObject({
+      status: 'signedIn',
+      me: { member: { id: MEMBER_ID } },
+    });
   });
 
   it('ignores a keychain token that outlived an uninstall', async () => {
@@ -117,7 +120,9 @@ describe('signing out', () => {
     fakeApi.clearResponse('countMembers');
 
     await waitFor(() => expect(fakeApi.getRequests('signOut')).toMatchObject([{ token: FAKE_TOKEN }]));
-    expect(new Set(fakeApi.getRequests('countMembers').map(({ token }) => token))).toEqual(new Set([FAKE_TOKEN]));
+    expect(new Set(fakeApi.getRequests('countMembers').map(({ token }) => token))).toEqual(
+      new Set([FAKE_TOKEN]),
+    );
   });
 
   it('discards a retained token that the server rejects', async () => {

@@ -5,6 +5,7 @@ import { logOut } from '../lib/accountsApi';
 import { createApiClient } from '../lib/apiClient';
 import { isApiError } from '../lib/apiError';
 import { getBackoffDelayMs } from '../utils/backoff';
+import { createTaskQueue } from '../utils/taskQueue';
 import type { MemberData } from './memberData';
 
 /** The same key holds the member ID in AsyncStorage and the token in secure storage, which cannot list keys. */
@@ -22,7 +23,7 @@ export function createRetainedSessions(device: DeviceServices, memberData: Membe
   let isStarted = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let lastPass = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   /** Resolves to whether the token is no longer needed. */
   async function deliverAndRevoke(token: string, memberId: string | null): Promise<boolean> {
@@ -63,13 +64,12 @@ export function createRetainedSessions(device: DeviceServices, memberData: Membe
   }
 
   function deliver(): Promise<void> {
-    lastPass = lastPass.then(async () => {
+    return enqueueTask(async () => {
       clearTimeout(retryTimer);
       const isComplete = await releaseSessions().catch(() => false);
       failureCount = isComplete ? 0 : failureCount + 1;
       if (isStarted && !isComplete) retryTimer = setTimeout(deliver, getBackoffDelayMs(failureCount));
     });
-    return lastPass;
   }
 
   return {

@@ -1,7 +1,14 @@
 import type { Institute, Member } from '../../../src/lib/apiTypes';
 import type { Group } from '../../../src/lib/groupsApi';
 import { buildMe } from '../rows/auth';
-import { buildGroup, buildInstitute, buildMember, buildPage, buildRosterImport, buildRosterRow } from '../rows/institute';
+import {
+  buildGroup,
+  buildInstitute,
+  buildMember,
+  buildPage,
+  buildRosterImport,
+  buildRosterRow,
+} from '../rows/institute';
 import type { FakeHandlers, FakeSession } from '../types';
 
 export function createInstituteHandlers(session: FakeSession): FakeHandlers {

@@ -35,9 +35,29 @@ export function buildGroup(overrides: Partial<Group> = {}): Group {
 }
 
 export function buildRosterImport(overrides: Partial<RosterImport> = {}): RosterImport {
-  return { id: 'roster-import', newCount: 1, existingCount: 0, errorCount: 0, newGroupCount: 0, newGroupNames: [], ignoredColumns: [], ...overrides };
+  return {
+    id: 'roster-import',
+    newCount: 1,
+    existingCount: 0,
+    errorCount: 0,
+    newGroupCount: 0,
+    newGroupNames: [],
+    ignoredColumns: [],
+    ...overrides,
+  };
 }
 
 export function buildRosterRow(overrides: Partial<RosterRow> = {}): RosterRow {
-  return { id: 1, line: 2, status: 'new', email: 'mei@northfield.example', displayName: 'Mei Tanaka', rollNumber: null, role: 'candidate', groupNames: [], errorCode: null, ...overrides };
+  return {
+    id: 1,
+    line: 2,
+    status: 'new',
+    email: 'mei@northfield.example',
+    displayName: 'Mei Tanaka',
+    rollNumber: null,
+    role: 'candidate',
+    groupNames: [],
+    errorCode: null,
+    ...overrides,
+  };
 }

@@ -9,7 +9,16 @@ import { useMembers } from '../../hooks/useMembers';
 import { listCandidateIds } from '../../lib/membersApi';
 import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/arrays';
-import { BottomSheet, Button, EmptyState, ErrorNotice, QueryList, SearchField, Stack, StatusPill } from '../ui';
+import {
+  BottomSheet,
+  Button,
+  EmptyState,
+  ErrorNotice,
+  QueryList,
+  SearchField,
+  Stack,
+  StatusPill,
+} from '../ui';
 import { MemberRow } from './MemberRow';
 
 type Props = { groupId: string; onClose: () => void };
@@ -25,7 +34,10 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
   const changeMembers = useChangeGroupMembers(groupId);
   const selectAll = useMutation({
     mutationFn: () => listCandidateIds(apiClient, { search }),
-    onSuccess: (ids) => setSelectedIds((previousIds) => [...new Set([...previousIds, ...ids.filter((id) => !groupMemberIds?.has(id))])]),
+    onSuccess: (ids) =>
+      setSelectedIds((previousIds) => [
+        ...new Set([...previousIds, ...ids.filter((id) => !groupMemberIds?.has(id))]),
+      ]),
   });
 
   return (
@@ -66,12 +78,20 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
       <QueryList
         query={candidatesQuery}
         extraData={[selectedIds, groupMemberIds]}
-        renderItem={(member) => groupMemberIds?.has(member.id) ? <MemberRow member={member} trailing={<StatusPill tone="success" icon="check" label={t('institute.groups.inGroup')} />} /> : (
-          <MemberRow
-            member={member}
-            checked={selectedIds.includes(member.id)}
-            onPress={() => setSelectedIds(toggleItem(selectedIds, member.id))}
-          />)}
+        renderItem={(member) =>
+          groupMemberIds?.has(member.id) ? (
+            <MemberRow
+              member={member}
+              trailing={<StatusPill tone="success" icon="check" label={t('institute.groups.inGroup')} />}
+            />
+          ) : (
+            <MemberRow
+              member={member}
+              checked={selectedIds.includes(member.id)}
+              onPress={() => setSelectedIds(toggleItem(selectedIds, member.id))}
+            />
+          )
+        }
         emptyState={
           <EmptyState
             icon="members"

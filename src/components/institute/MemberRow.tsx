@@ -4,7 +4,10 @@ import type { Member } from '../../lib/apiTypes';
 import { Avatar, ListRow } from '../ui';
 import { MemberPills } from './MemberPills';
 
-type Props = { member: Member } & Pick<ComponentProps<typeof ListRow>, 'onPress' | 'actions' | 'checked' | 'trailing'>;
+type Props = { member: Member } & Pick<
+  ComponentProps<typeof ListRow>,
+  'onPress' | 'actions' | 'checked' | 'trailing'
+>;
 
 export function MemberRow({ member, ...rowProps }: Props) {
   return (

@@ -14,7 +14,13 @@ export function RoleChips({ label, value, onChange }: Props) {
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.chips}>
       {ALL_ROLES.map((role) => (
-        <FilterChip key={role} role="radio" label={t(`common.roles.${role}`)} selected={role === value} onPress={() => onChange(role)} />
+        <FilterChip
+          key={role}
+          role="radio"
+          label={t(`common.roles.${role}`)}
+          selected={role === value}
+          onPress={() => onChange(role)}
+        />
       ))}
     </Row>
   );

@@ -12,7 +12,12 @@ export function RosterRowCard({ row }: Props) {
 
   if (errorCode) {
     return (
-      <ListRow icon="warning" tone="danger" title={t('institute.roster.line', { line })} subtitle={email || displayName || undefined}>
+      <ListRow
+        icon="warning"
+        tone="danger"
+        title={t('institute.roster.line', { line })}
+        subtitle={email || displayName || undefined}
+      >
         <Text variant="caption" color="danger">
           {t(`institute.roster.rowErrors.${errorCode}`)}
         </Text>
@@ -21,7 +26,11 @@ export function RosterRowCard({ row }: Props) {
   }
 
   return (
-    <ListRow leading={<Avatar name={displayName ?? email} />} title={displayName ?? email} subtitle={displayName ? email : undefined}>
+    <ListRow
+      leading={<Avatar name={displayName ?? email} />}
+      title={displayName ?? email}
+      subtitle={displayName ? email : undefined}
+    >
       {/* An existing member keeps their role and roll number, so the row's values would mislead. */}
       {status === 'new' && <MemberPills member={{ role: row.role, rollNumber: row.rollNumber }} />}
       {groupNames.length > 0 && <Fact icon="group" label={groupNames.join(', ')} />}

@@ -7,7 +7,6 @@ import { MemberEditScreen } from '../../screens/institute/MemberEditScreen';
 import { MemberInviteScreen } from '../../screens/institute/MemberInviteScreen';
 import { MembersScreen } from '../../screens/institute/MembersScreen';
 import { RosterImportScreen } from '../../screens/institute/RosterImportScreen';
-import { RosterPreviewScreen } from '../../screens/institute/RosterPreviewScreen';
 import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
 const roles = ['admin'] as const;
@@ -23,6 +22,5 @@ export const instituteArea: AreaScreens = {
     defineStackScreen({ name: 'MemberInvite', component: MemberInviteScreen, roles }),
     defineStackScreen({ name: 'Members', component: MembersScreen, roles }),
     defineStackScreen({ name: 'RosterImport', component: RosterImportScreen, roles }),
-    defineStackScreen({ name: 'RosterPreview', component: RosterPreviewScreen, roles }),
   ],
 };

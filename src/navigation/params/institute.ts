@@ -1,6 +1,5 @@
 import type { Member, Role } from '../../lib/apiTypes';
 import type { Group } from '../../lib/groupsApi';
-import type { RosterImport } from '../../lib/rosterApi';
 
 export type InstituteParamList = {
   Members: { role?: Role } | undefined;
@@ -10,6 +9,5 @@ export type InstituteParamList = {
   Groups: undefined;
   GroupDetail: { groupId: string };
   RosterImport: { group?: Group } | undefined;
-  RosterPreview: { rosterImport: RosterImport };
   InstituteSettings: undefined;
 };

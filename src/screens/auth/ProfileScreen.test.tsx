@@ -6,7 +6,12 @@ import { renderScreen } from '../../../test/render';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ProfileScreen } from './ProfileScreen';
 
-const INVITE = { memberId: 'invite', instituteName: 'Harbour School', role: 'examiner', isInvite: true } as const;
+const INVITE = {
+  memberId: 'invite',
+  instituteName: 'Harbour School',
+  role: 'examiner',
+  isInvite: true,
+} as const;
 
 describe('profile', () => {
   it('shows the new name after a rename', async () => {
@@ -28,7 +33,9 @@ describe('profile', () => {
   });
 
   it('continues with the token of an accepted invite', async () => {
-    const { services } = await renderScreen(ProfileScreen, { me: buildMe('author', { memberships: [INVITE] }) });
+    const { services } = await renderScreen(ProfileScreen, {
+      me: buildMe('author', { memberships: [INVITE] }),
+    });
 
     await pressButton('Accept');
 
@@ -66,7 +73,9 @@ describe('profile', () => {
 });
 
 describe('changing the password', () => {
-  const meAfterCodeSignIn = buildMe('candidate', { user: { ...buildMe().user, isCurrentPasswordRequired: false } });
+  const meAfterCodeSignIn = buildMe('candidate', {
+    user: { ...buildMe().user, isCurrentPasswordRequired: false },
+  });
 
   it('needs no current password after a sign-in by code', async () => {
     await renderScreen(ChangePasswordScreen, { me: meAfterCodeSignIn });
@@ -79,7 +88,11 @@ describe('changing the password', () => {
 
   it('asks for the current password when the reset period has ended', async () => {
     const { fakeApi } = await renderScreen(ChangePasswordScreen, { me: meAfterCodeSignIn });
-    fakeApi.setError('changePassword', { status: 400, code: 'invalid_input', fields: { currentPassword: 'wrong_password' } });
+    fakeApi.setError('changePassword', {
+      status: 400,
+      code: 'invalid_input',
+      fields: { currentPassword: 'wrong_password' },
+    });
 
     await typeInto('New password', 'quiet river lantern');
     await pressButton('Save password');

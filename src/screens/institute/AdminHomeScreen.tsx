@@ -2,6 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { MemberOverview } from '../../components/institute/MemberOverview';
+import { StartMeetingCard } from '../../components/meeting/StartMeetingCard';
+import { LiveExamList } from '../../components/monitor/LiveExamList';
 import { HeroCard, IconButton, ListRow, ScreenLayout, SectionHeading } from '../../components/ui';
 import { useMemberCounts } from '../../hooks/useMembers';
 import type { TabScreenProps } from '../../navigation/types';
@@ -25,8 +27,21 @@ export function AdminHomeScreen({ navigation }: TabScreenProps<'AdminHome'>) {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       {hasNoCandidates && (
-<HeroCard eyebrow={t('institute.home.firstStep')} title={t('institute.home.firstStepTitle')} facts={[{ icon: 'spreadsheet', label: t('institute.home.fromFile') }, { icon: 'paste', label: t('institute.home.fromText') }]} action={{ label: t('institute.home.firstStepAction'), onPress: () => navigation.navigate('RosterImport') }} />
-)}
+        <HeroCard
+          eyebrow={t('institute.home.firstStep')}
+          title={t('institute.home.firstStepTitle')}
+          facts={[
+            { icon: 'spreadsheet', label: t('institute.home.fromFile') },
+            { icon: 'paste', label: t('institute.home.fromText') },
+          ]}
+          action={{
+            label: t('institute.home.firstStepAction'),
+            onPress: () => navigation.navigate('RosterImport'),
+          }}
+        />
+      )}
+      <LiveExamList />
+      <StartMeetingCard />
       <MemberOverview />
 
       <SectionHeading title={t('institute.home.classes')} />

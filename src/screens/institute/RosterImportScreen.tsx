@@ -1,50 +1,95 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getImportErrorMessage } from '../../components/imports/importErrorMessage';
 import { ImportSourcePicker } from '../../components/imports/ImportSourcePicker';
 import { RoleChips } from '../../components/institute/RoleChips';
-import { Notice, ScreenLayout, Stack, Text } from '../../components/ui';
-import { useCreateRosterImport } from '../../hooks/useRosterImport';
+import { RosterPreview } from '../../components/institute/RosterPreview';
+import { EmptyState, FieldFrame, Notice, ScreenLayout } from '../../components/ui';
+import { useCommitRosterImport, useCreateRosterImport } from '../../hooks/useRosterImport';
 import type { Role } from '../../lib/apiTypes';
-import type { RosterInput } from '../../lib/rosterApi';
+import type { ImportSource } from '../../lib/importsApi';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function RosterImportScreen({ navigation, route }: StackScreenProps<'RosterImport'>) {
   const group = route.params?.group;
   const { t } = useTranslation();
   const [defaultRole, setDefaultRole] = useState<Role>('candidate');
-  const createImport = useCreateRosterImport();
+  const [source, setSource] = useState<ImportSource>();
+  const [uploadProgress, setUploadProgress] = useState(0);
+  const createImport = useCreateRosterImport(setUploadProgress);
+  const commitImport = useCommitRosterImport();
 
-  function previewSource(source: RosterInput['source']) {
-    createImport.mutate(
-      { source, defaultRole, groupId: group?.id },
-      { onSuccess: (rosterImport) => navigation.navigate('RosterPreview', { rosterImport }) },
+  function previewSource(newSource: ImportSource) {
+    setSource(newSource);
+    setUploadProgress(0);
+    createImport.mutate({ source: newSource, defaultRole, groupId: group?.id });
+  }
+
+  function returnToSource() {
+    createImport.reset();
+    commitImport.reset();
+  }
+
+  // The back swipe and Android's back button return from the preview to the source.
+  usePreventRemove(createImport.isSuccess && !commitImport.isSuccess, returnToSource);
+
+  if (commitImport.isSuccess) {
+    const { invitedCount, errorCount } = commitImport.data;
+    return (
+      <ScreenLayout headerTitle={t('institute.roster.title')}>
+        <EmptyState
+          icon="success"
+          tone="success"
+          title={
+            invitedCount > 0
+              ? t('institute.roster.invited', { count: invitedCount })
+              : t('institute.roster.imported')
+          }
+          message={
+            errorCount > 0
+              ? t('institute.roster.leftOut', { count: errorCount })
+              : t('institute.roster.nextStep')
+          }
+          action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+          secondaryAction={
+            errorCount > 0 ? { label: t('institute.roster.importAgain'), onPress: returnToSource } : undefined
+          }
+        />
+      </ScreenLayout>
+    );
+  }
+
+  if (createImport.isSuccess) {
+    return (
+      <RosterPreview rosterImport={createImport.data} commitImport={commitImport} onBack={returnToSource} />
     );
   }
 
   return (
-    <ScreenLayout
+    <ImportSourcePicker
       headerTitle={t('institute.roster.title')}
-      belowHeader={createImport.error && <Notice tone="danger" message={getImportErrorMessage(createImport.error)} />}
+      fileHint={t('institute.roster.fileHint')}
+      pasteLabel={t('institute.roster.pasteLabel')}
+      pastePlaceholder={t('institute.roster.pastePlaceholder')}
+      initialSource={source}
+      isLoading={createImport.isPending}
+      uploadProgress={uploadProgress}
+      error={createImport.error}
+      onSubmit={previewSource}
     >
-      <Text color="textSecondary">{t('institute.roster.message')}</Text>
       {group ? (
         <Notice icon="group" message={t('institute.roster.joinsGroup', { name: group.name })} />
       ) : (
-        <Stack gap="xs">
-          <Text variant="captionStrong" color="textSecondary">
-            {t('institute.roster.defaultRole')}
-          </Text>
-          <RoleChips label={t('institute.roster.defaultRole')} value={defaultRole} onChange={setDefaultRole} />
-        </Stack>
+        <FieldFrame label={t('institute.roster.defaultRole')}>
+          <RoleChips
+            label={t('institute.roster.defaultRole')}
+            value={defaultRole}
+            onChange={setDefaultRole}
+          />
+        </FieldFrame>
       )}
-      <ImportSourcePicker
-        pasteLabel={t('institute.roster.pasteLabel')}
-        pastePlaceholder={t('institute.roster.pastePlaceholder')}
-        isLoading={createImport.isPending}
-        onSubmit={previewSource}
-      />
-    </ScreenLayout>
+      <Notice tone="neutral" message={t('institute.roster.previewFirst')} />
+    </ImportSourcePicker>
   );
 }

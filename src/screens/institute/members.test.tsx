@@ -23,7 +23,11 @@ describe('inviting from the home screen', () => {
 
   it('shows a duplicate email beside the field', async () => {
     const { fakeApi } = await renderScreen(AdminHomeScreen, { role });
-    fakeApi.setError('inviteMember', { status: 409, code: 'member_exists', fields: { email: 'member_exists' } });
+    fakeApi.setError('inviteMember', {
+      status: 409,
+      code: 'member_exists',
+      fields: { email: 'member_exists' },
+    });
 
     await typeInto('Invite by email', 'mei@northfield.example');
     await pressButton('Send invite');
@@ -84,7 +88,11 @@ describe('a member', () => {
     await typeInto('Email', 'tomas.lind@northfield.example');
     await pressButton('Save');
 
-    await waitFor(() => expect(fakeApi.getRequests('updateMember')).toMatchObject([{ body: { email: 'tomas.lind@northfield.example' } }]));
+    await waitFor(() =>
+      expect(fakeApi.getRequests('updateMember')).toMatchObject([
+        { body: { email: 'tomas.lind@northfield.example' } },
+      ]),
+    );
   });
 
   it('has no email field once active', async () => {

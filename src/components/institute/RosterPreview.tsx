@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RosterRowCard } from '../../components/institute/RosterRowCard';
-import { Button, EmptyState, ErrorNotice, Notice, QueryList, Row, ScreenLayout, StatTile, Text, useSnackbar } from '../../components/ui';
-import { useCommitRosterImport, useRosterRows } from '../../hooks/useRosterImport';
+import { useRosterRows, type useCommitRosterImport } from '../../hooks/useRosterImport';
 import type { RosterImport, RosterRow } from '../../lib/rosterApi';
-import type { StackScreenProps } from '../../navigation/types';
 import { formatNumber } from '../../utils/numbers';
+import { Button, EmptyState, ErrorNotice, Notice, QueryList, Row, ScreenLayout, StatTile, Text } from '../ui';
+import { RosterRowCard } from './RosterRowCard';
 
 const STATUS_TILES = [
   { status: 'new', tone: 'success' },
@@ -14,45 +13,41 @@ const STATUS_TILES = [
   { status: 'error', tone: 'danger' },
 ] as const;
 
-/** The preview and the screen that chose its source. */
-const IMPORT_SCREEN_COUNT = 2;
+type Props = {
+  rosterImport: RosterImport;
+  commitImport: ReturnType<typeof useCommitRosterImport>;
+  onBack: () => void;
+};
 
 function getInitialStatus({ errorCount, newCount }: RosterImport): RosterRow['status'] {
   if (errorCount > 0) return 'error';
   return newCount > 0 ? 'new' : 'existing';
 }
 
-export function RosterPreviewScreen({ navigation, route }: StackScreenProps<'RosterPreview'>) {
-  const { rosterImport } = route.params;
+export function RosterPreview({ rosterImport, commitImport, onBack }: Props) {
   const { id, newCount, existingCount, newGroupCount, newGroupNames, ignoredColumns } = rosterImport;
   const { t } = useTranslation();
-  const { showMessage } = useSnackbar();
   const [selectedStatus, setSelectedStatus] = useState(getInitialStatus(rosterImport));
   const rowsQuery = useRosterRows(id, selectedStatus);
-  const commitImport = useCommitRosterImport();
-
-  function commit() {
-    commitImport.mutate(id, {
-      onSuccess({ invitedCount }) {
-        showMessage(invitedCount > 0 ? t('institute.roster.invited', { count: invitedCount }) : t('institute.roster.imported'));
-        navigation.pop(IMPORT_SCREEN_COUNT);
-      },
-    });
-  }
 
   return (
     <ScreenLayout
       scroll={false}
+      onBack={onBack}
       headerTitle={t('institute.roster.previewTitle')}
       belowHeader={commitImport.error && <ErrorNotice error={commitImport.error} />}
       footer={
         <Button
           grow
           icon="send"
-          label={newCount > 0 ? t('institute.roster.invite', { count: newCount }) : t('institute.roster.updateGroups')}
+          label={
+            newCount > 0
+              ? t('institute.roster.invite', { count: newCount })
+              : t('institute.roster.updateGroups')
+          }
           disabled={newCount + existingCount === 0}
           loading={commitImport.isPending}
-          onPress={commit}
+          onPress={() => commitImport.mutate(id)}
         />
       }
     >
@@ -72,8 +67,20 @@ export function RosterPreviewScreen({ navigation, route }: StackScreenProps<'Ros
                 />
               ))}
             </Row>
-            {newGroupCount > 0 && <Notice icon="group" title={t('institute.roster.newGroups', { count: newGroupCount })} message={newGroupNames.join(', ')} />}
-            {ignoredColumns.length > 0 && <Notice tone="warning" title={t('institute.roster.ignoredColumns')} message={ignoredColumns.join(', ')} />}
+            {newGroupCount > 0 && (
+              <Notice
+                icon="group"
+                title={t('institute.roster.newGroups', { count: newGroupCount })}
+                message={newGroupNames.join(', ')}
+              />
+            )}
+            {ignoredColumns.length > 0 && (
+              <Notice
+                tone="warning"
+                title={t('institute.roster.ignoredColumns')}
+                message={ignoredColumns.join(', ')}
+              />
+            )}
             <Text variant="caption" color="textSecondary">
               {t(`institute.roster.statusHints.${selectedStatus}`)}
             </Text>
