@@ -13,6 +13,8 @@ export type QuestionDraft = Pick<
   'type' | 'stem' | 'options' | 'correct' | 'marks'
 > & {
   topic: string;
+  explanation?: string;
+  flashCard?: string;
 };
 
 export const SINGLE_QUESTION: QuestionDraft = {
@@ -64,7 +66,7 @@ export async function publishExamForCandidate(
 
   const questionIds: string[] = [];
   for (const { topic, ...question } of questions) {
-    const body = { ...question, version: 0, explanation: '', topicId: topicIds.get(topic) };
+    const body = { explanation: '', ...question, version: 0, topicId: topicIds.get(topic) };
     const path = { id: randomUUID() };
     await api.put('/questions/{id}', { path, body: body as RequestBody<'saveQuestion'> });
     questionIds.push(path.id);

@@ -11,7 +11,7 @@ import {
 import type { AnswerQueue, ChangeSender } from '../sync/answerQueue';
 import { assertAttemptStatus, sendChanges, type AttemptChange } from '../sync/attemptChanges';
 import type { AttemptStorage, AttemptSummary } from '../sync/attemptStorage';
-import { isStaleStatus } from '../sync/attemptTimer';
+import { mergeStatus } from '../sync/attemptTimer';
 import { createDeliveryScheduler } from '../sync/deliveryScheduler';
 import type { ServerClock } from '../sync/serverClock';
 
@@ -33,7 +33,7 @@ export type AttemptSyncState = {
   loadAttempt: (attemptId: string) => Promise<Attempt>;
   recordChange: (change: AttemptChange) => void;
   /** Sends a request, and applies its response to the server clock and the stored attempt. */
-  requestStatus: (attemptId: string, request: StatusRequest<AttemptStatus>) => Promise<AttemptStatus>;
+  requestStatus: (attemptId: string, request: StatusRequest<AttemptStatus>) => Promise<void>;
   refreshStatus: (attemptId: string) => Promise<void>;
   /** Delivers the queue without waiting for a backoff, refreshes open attempts and removes finished ones. */
   synchronize: () => void;
@@ -100,14 +100,14 @@ export function createAttemptSyncStore(dependencies: Dependencies): AttemptSyncS
     }
 
     async function requestStatus(attemptId: string, request: StatusRequest<AttemptStatus>) {
-      const status = await sendRequest(request);
+      const receivedStatus = await sendRequest(request);
       const summary = get().summaries[attemptId];
-      if (!summary || isStaleStatus(status, summary.status)) return status;
+      if (!summary) return;
+      const status = mergeStatus(summary.status, receivedStatus);
       setSummary({ ...summary, status });
       if (hasStatusChanged(status, summary.status)) {
         await storage.saveSummary({ ...summary, status }).catch(ignoreCacheFailure);
       }
-      return status;
     }
 
     return {
@@ -160,10 +160,7 @@ export function createAttemptSyncStore(dependencies: Dependencies): AttemptSyncS
 
       // A failure shows as isServerReachable, and the next poll repeats the request.
       refreshStatus: (attemptId) =>
-        requestStatus(attemptId, (client) => getAttemptStatus(client, attemptId)).then(
-          () => undefined,
-          () => undefined,
-        ),
+        requestStatus(attemptId, (client) => getAttemptStatus(client, attemptId)).catch(() => undefined),
 
       synchronize() {
         scheduler.deliverNow();

@@ -12,10 +12,17 @@ export function getRemainingGraceMs(status: AttemptStatus, serverTimeMs: number)
   return status.graceEndsAt ? Math.max(0, Date.parse(status.graceEndsAt) - serverTimeMs) : 0;
 }
 
-/** Responses can arrive out of order; the timer version and then the server time decide. */
-export function isStaleStatus(status: AttemptStatus, knownStatus: AttemptStatus): boolean {
-  if (status.timerVersion !== knownStatus.timerVersion) return status.timerVersion < knownStatus.timerVersion;
-  return Date.parse(status.serverTime) < Date.parse(knownStatus.serverTime);
+/** Responses can arrive out of order, so one with an older timerVersion changes nothing. */
+export function mergeStatus(knownStatus: AttemptStatus, status: AttemptStatus): AttemptStatus {
+  if (status.timerVersion < knownStatus.timerVersion) return knownStatus;
+  if (status.timerVersion > knownStatus.timerVersion) return status;
+  // remainingSec is rounded up, so the earlier of two deadlines of one version is the more exact.
+  const isMoreExact = getDeadlineMs(status) < getDeadlineMs(knownStatus);
+  return {
+    ...(isMoreExact ? status : knownStatus),
+    deviceEpoch: Math.max(status.deviceEpoch, knownStatus.deviceEpoch),
+    lateChangeCount: Math.max(status.lateChangeCount, knownStatus.lateChangeCount),
+  };
 }
 
 type PhaseInput = {
@@ -38,4 +45,8 @@ export function getAttemptPhase(input: PhaseInput): AttemptPhase {
 function getCountdownStartMs({ state, serverTime, resumesAt }: AttemptStatus): number {
   if (state !== 'paused') return Date.parse(serverTime);
   return resumesAt ? Date.parse(resumesAt) : Infinity;
+}
+
+function getDeadlineMs(status: AttemptStatus): number {
+  return getCountdownStartMs(status) + (status.remainingSec ?? 0) * 1000;
 }

@@ -13,17 +13,17 @@ export function ExamRow({ exam }: { exam: CandidateExam }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPaper = exam.kind === 'paper';
-  const subtitleParts = [
+  const subtitleLines = [
     isPaper && t('player.home.paperExam'),
+    exam.canLearn && t('player.home.learnMode', { count: exam.questionCount }),
     describeState(exam, t),
-    exam.canLearn && t('player.home.learnMode'),
   ];
 
   return (
     <ListRow
       {...getAppearance(exam)}
       title={exam.title}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate(isPaper ? 'PaperExam' : 'ExamIntroduction', { examId: exam.id })}
     />
   );

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CandidateExam } from '../../lib/attemptsApi';
-import { formatDateTime } from '../../utils/dates';
+import { formatDateTime, formatTime } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
 import { HeroCard } from '../ui';
 
 export function FeaturedExamCard({ exam }: { exam: CandidateExam }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closingTime = isToday(exam.closesAt) ? formatTime(exam.closesAt) : formatDateTime(exam.closesAt);
 
   return (
     <HeroCard
       eyebrow={
-        exam.openAttemptId
-          ? t('player.home.inProgress')
-          : t('player.home.openUntil', { time: formatDateTime(exam.closesAt) })
+        exam.openAttemptId ? t('player.home.inProgress') : t('player.home.openUntil', { time: closingTime })
       }
       title={exam.title}
       facts={[

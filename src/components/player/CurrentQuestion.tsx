@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDisplayPrefs } from '../../hooks/useDisplayPrefs';
@@ -6,9 +7,11 @@ import { selectCurrentQuestion, type AttemptStore } from '../../store/attemptSto
 import { FontScaleProvider } from '../../theme';
 import { QuestionScrollView } from '../question/QuestionScrollView';
 import { QuestionView } from '../question/QuestionView';
+import { Text } from '../ui';
 import { PlayerNotices } from './PlayerNotices';
 
 export function CurrentQuestion({ store }: { store: AttemptStore }): ReactElement | null {
+  const { t } = useTranslation();
   const { fontSize } = useDisplayPrefs();
   const { attempt, setAnswer } = store.getState();
   const question = useStore(store, selectCurrentQuestion);
@@ -18,6 +21,12 @@ export function CurrentQuestion({ store }: { store: AttemptStore }): ReactElemen
   return (
     <QuestionScrollView key={question.id}>
       <PlayerNotices store={store} />
+      <Text variant="caption" color="textSecondary">
+        {t('player.questionDetails', {
+          type: t(`common.questionTypes.${question.type}`),
+          marks: t('common.marks', { count: question.marks }),
+        })}
+      </Text>
       <FontScaleProvider fontSize={fontSize}>
         <QuestionView
           question={question}

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useInstitute } from '../../hooks/useSession';
 import type { AttemptStore } from '../../store/attemptStore';
+import { AnnouncementBanner } from '../proctoring/AnnouncementBanner';
+import { ProctoringSession } from '../proctoring/ProctoringSession';
 import { Button, ScreenLayout, useDiscardGuard } from '../ui';
 import { CurrentQuestion } from './CurrentQuestion';
 import { FinalizedView } from './FinalizedView';
@@ -28,6 +31,8 @@ export function ExamPlayer({ store, onLeave, onContinueHere, onShowResult }: Pro
   const { attempt } = store.getState();
   const phase = useStore(store, (state) => state.phase);
   const isAnswering = phase === 'answering';
+  // Without a logo the institute's name takes the width that the controls leave.
+  const hasRoomForTitle = useInstitute().logoUrl !== null || !isAnswering;
   const [overlay, setOverlay] = useState<PlayerOverlay | null>(null);
 
   useDiscardGuard(isAnswering, {
@@ -73,11 +78,17 @@ export function ExamPlayer({ store, onLeave, onContinueHere, onShowResult }: Pro
       hideOfflineNotice
       scroll={!isAnswering}
       onBack={isAnswering ? null : undefined}
-      headerTitle={attempt.examTitle}
+      headerTitle={hasRoomForTitle ? attempt.examTitle : undefined}
       headerRight={
         isAnswering && <PlayerControls store={store} onOpenDisplaySettings={() => openOverlay('display')} />
       }
-      belowHeader={<>{isAnswering && <PlayerProgress store={store} />}</>}
+      belowHeader={
+        <>
+          {isAnswering && <PlayerProgress store={store} />}
+          <ProctoringSession attemptId={attempt.id} isProctored={attempt.proctored} isActive={isAnswering} />
+          {phase !== 'finalized' && <AnnouncementBanner attemptId={attempt.id} />}
+        </>
+      }
       footer={footer}
     >
       {content}

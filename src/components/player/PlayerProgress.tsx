@@ -9,10 +9,9 @@ import { SaveStatePill } from './SaveStatePill';
 
 export function PlayerProgress({ store }: { store: AttemptStore }): ReactElement {
   const { t } = useTranslation();
-  const { questions } = store.getState().attempt;
   const questionIndex = useStore(store, (state) => state.currentQuestionIndex);
   const answeredCount = useStore(store, selectAnsweredCount);
-  const total = questions.length;
+  const total = store.getState().attempt.questions.length;
 
   return (
     <>
@@ -22,11 +21,7 @@ export function PlayerProgress({ store }: { store: AttemptStore }): ReactElement
       />
       <Row justify="space-between">
         <Text variant="captionStrong" color="textSecondary" style={styles.position}>
-          {t('player.position', {
-            number: questionIndex + 1,
-            total,
-            marks: t('common.marks', { count: questions[questionIndex]?.marks ?? 0 }),
-          })}
+          {t('player.position', { number: questionIndex + 1, total })}
         </Text>
         <SaveStatePill store={store} />
       </Row>

@@ -63,6 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.background,
     color: colors.text,
+    outlineColor: colors.primary,
   },
   active: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

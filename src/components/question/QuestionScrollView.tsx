@@ -82,5 +82,5 @@ export function QuestionScrollView({ children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
 });

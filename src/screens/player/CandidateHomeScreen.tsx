@@ -7,6 +7,8 @@ import { FeaturedExamCard } from '../../components/home/FeaturedExamCard';
 import { groupExams } from '../../components/home/groupExams';
 import { LatestResultSection } from '../../components/home/LatestResultSection';
 import { StoredAttemptCard } from '../../components/home/StoredAttemptCard';
+import { MyLessonsSection } from '../../components/lessons/MyLessonsSection';
+import { MeetingBanner } from '../../components/meeting/MeetingBanner';
 import { Button, EmptyState, ListSkeleton, QueryView, ScreenLayout, Skeleton } from '../../components/ui';
 import { useMyExams } from '../../hooks/useMyExams';
 import { useMember } from '../../hooks/useSession';
@@ -33,6 +35,7 @@ export function CandidateHomeScreen(): ReactElement {
       title={t(`player.home.greetings.${getDayPeriod(new Date())}`, { name: firstName })}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <MeetingBanner />
       {storedAttempts.map((attempt) => (
         <StoredAttemptCard key={attempt.id} attempt={attempt} />
       ))}
@@ -47,6 +50,7 @@ export function CandidateHomeScreen(): ReactElement {
       <ExamSection title={t('player.home.open')} exams={open} />
       <ExamSection title={t('player.home.upcoming')} exams={upcoming} />
       <LatestResultSection />
+      <MyLessonsSection />
       <ExamSection title={t('player.home.past')} exams={past} collapsedCount={COLLAPSED_PAST_EXAM_COUNT} />
       {examsQuery.hasNextPage && (
         <Button
