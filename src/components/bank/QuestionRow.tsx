@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Question } from '../../lib/questionsApi';
 import { summarizeRichText } from '../../lib/richText/summarizeRichText';
 import { formatRelativeTime } from '../../utils/dates';
-import { ListRow, Text } from '../ui';
+import { IconTile, ListRow, Text } from '../ui';
 import { QUESTION_TYPE_ICONS } from './questionTypes';
 
 type Props = { question: Question; checked?: boolean; onPress: () => void; onLongPress?: () => void };
@@ -19,7 +19,8 @@ export function QuestionRow({ question, ...rowProps }: Props) {
   return (
     <ListRow
       {...rowProps}
-      icon={QUESTION_TYPE_ICONS[question.type]}
+      titleLines={3}
+      leading={<IconTile icon={QUESTION_TYPE_ICONS[question.type]} size={36} />}
       title={summarizeRichText(question.stem)}
       subtitle={details.join(' · ')}
     >

@@ -2,7 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTopics } from '../../hooks/useTopics';
-import { BottomSheet, Button, ListRow, ListSkeleton, QueryView, SearchField, Stack, Text } from '../ui';
+import {
+  BottomSheet,
+  Button,
+  ChoiceCards,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  SearchField,
+  Stack,
+  Text,
+} from '../ui';
 import { TopicNameForm } from './TopicNameForm';
 
 const SEARCH_THRESHOLD = 8;
@@ -54,6 +64,7 @@ export function TopicSheet({ title, selectedIds, onSelect, onClose, isMultiple }
       <QueryView query={topicsQuery} skeleton={<ListSkeleton rowCount={3} />}>
         {(topics) => {
           const matches = topics.filter((topic) => topic.name.toLowerCase().includes(search.toLowerCase()));
+          const visibleTopics = matches.slice(0, MAX_VISIBLE_TOPICS);
           return (
             <Stack gap="sm">
               {topics.length > SEARCH_THRESHOLD && (
@@ -64,14 +75,23 @@ export function TopicSheet({ title, selectedIds, onSelect, onClose, isMultiple }
                   {t(search ? 'bank.topics.noMatches' : 'bank.topics.emptyMessage')}
                 </Text>
               )}
-              {matches.slice(0, MAX_VISIBLE_TOPICS).map((topic) => (
-                <ListRow
-                  key={topic.id}
-                  title={topic.name}
-                  checked={selectedIds.includes(topic.id)}
-                  onPress={() => onSelect(topic.id)}
+              {isMultiple ? (
+                visibleTopics.map(({ id, name }) => (
+                  <ListRow
+                    key={id}
+                    title={name}
+                    checked={selectedIds.includes(id)}
+                    onPress={() => onSelect(id)}
+                  />
+                ))
+              ) : (
+                <ChoiceCards
+                  label={title}
+                  options={visibleTopics.map(({ id, name }) => ({ value: id, label: name }))}
+                  value={selectedIds[0]}
+                  onChange={onSelect}
                 />
-              ))}
+              )}
               {matches.length > MAX_VISIBLE_TOPICS && (
                 <Text variant="caption" color="textSecondary">
                   {t('bank.topics.searchForMore')}

@@ -11,6 +11,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { useRegisterModal } from './ModalBackground';
 import { Text } from './Text';
 
 const ENTER_DURATION_MS = 200;
@@ -33,6 +34,7 @@ type Props = {
 export function BottomSheet({ visible, ...sheetProps }: Props) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  useRegisterModal(visible);
   if (!visible) return null;
 
   return (

@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { radius, spacing } from '../../theme';
 import { Button } from './Button';
 import { Stack } from './Layout';
+import { useRegisterModal } from './ModalBackground';
 import { Text } from './Text';
 
 export type ConfirmOptions = {
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   onCancel,
 }: Props) {
   const { t } = useTranslation();
+  useRegisterModal(visible);
   // Portals stack in mount order, so mounting on demand places the dialog above an open sheet.
   if (!visible) return null;
 

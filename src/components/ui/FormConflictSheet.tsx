@@ -30,13 +30,20 @@ export function FormConflictSheet<Values extends FieldValues>({
   onClose,
 }: Props<Values>) {
   const myValues = form.getValues();
-  const fields = sections.map(({ label, describe }) => ({
-    name: label,
-    label,
-    mine: describe(myValues),
-    theirs: describe(theirValues),
-    original: describe(originalValues),
-  }));
+  const fields = sections.map(({ label, keys, describe }) => {
+    // Compares values, because different values can have the same description.
+    const isEditedByMe = keys.some(
+      (key) => JSON.stringify(myValues[key]) !== JSON.stringify(originalValues[key]),
+    );
+    const mine = describe(myValues);
+    return {
+      name: label,
+      label,
+      mine,
+      theirs: describe(theirValues),
+      original: isEditedByMe ? undefined : mine,
+    };
+  });
 
   function mergeValues(theirLabels: string[]) {
     const theirKeys = sections

@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { getFieldErrorMessages } from '../../i18n/errorMessages';
-import { parseDecimal } from '../../utils/numbers';
+import { formatNumber, parseDecimal } from '../../utils/numbers';
 import { DateTimeField } from './DateTimeField';
 import { SwitchRow } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
@@ -65,6 +65,7 @@ export function FormNumberField<Values extends FieldValues, Name extends FieldPa
     if (number === null || number === undefined) return required ? t('common.validation.required') : true;
     if (Number.isNaN(number)) return t('common.validation.number');
     if (integer && !Number.isInteger(number)) return t('common.validation.integer');
+    if (Number(formatNumber(number)) !== number) return t('common.validation.decimals');
     if (min !== undefined && number < min) return t('common.validation.min', { min });
     if (max !== undefined && number > max) return t('common.validation.max', { max });
     return true;

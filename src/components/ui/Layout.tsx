@@ -1,11 +1,11 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, useTheme, type SpacingName } from '../../theme';
 
 type StackProps = ViewProps & { gap?: SpacingName };
 
 export function Stack({ gap = 'md', style, ...viewProps }: StackProps) {
-  return <View style={[{ gap: spacing[gap] }, style]} {...viewProps} />;
+  return <View style={[gapStyles[gap], style]} {...viewProps} />;
 }
 
 type RowProps = StackProps & {
@@ -28,3 +28,12 @@ export function Divider() {
   const { colors } = useTheme();
   return <View style={{ height: 1, backgroundColor: colors.border }} />;
 }
+
+const gapStyles = StyleSheet.create({
+  xs: { gap: spacing.xs },
+  sm: { gap: spacing.sm },
+  md: { gap: spacing.md },
+  lg: { gap: spacing.lg },
+  xl: { gap: spacing.xl },
+  xxl: { gap: spacing.xxl },
+});

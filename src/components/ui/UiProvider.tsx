@@ -1,11 +1,13 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { PaperProvider, Portal, Snackbar } from 'react-native-paper';
 
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { radius, useTheme } from '../../theme';
 import type { Action } from './Button';
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+import { ModalBackground } from './ModalBackground';
 import { paperSettings } from './paperSettings';
 
 const SNACKBAR_DURATION_MS = 4000;
@@ -49,27 +51,31 @@ export function UiProvider({ children }: { children: ReactNode }) {
   return (
     <OverlayContext value={overlays}>
       <PaperProvider theme={paperTheme} settings={paperSettings}>
-        {children}
-        {confirmRequest && (
-          <ConfirmDialog
-            visible
-            {...confirmRequest.options}
-            onConfirm={() => settleConfirmRequest(true)}
-            onCancel={() => settleConfirmRequest(false)}
-          />
-        )}
+        <ModalBackground>
+          {children}
+          {confirmRequest && (
+            <ConfirmDialog
+              visible
+              {...confirmRequest.options}
+              onConfirm={() => settleConfirmRequest(true)}
+              onCancel={() => settleConfirmRequest(false)}
+            />
+          )}
+        </ModalBackground>
         {message && (
           <Portal key={message.text}>
-            <Snackbar
-              visible
-              duration={SNACKBAR_DURATION_MS}
-              onDismiss={() => setMessage(null)}
-              action={message.action && { label: message.action.label, onPress: message.action.onPress }}
-              wrapperStyle={styles.snackbarWrapper}
-              style={styles.snackbar}
-            >
-              {message.text}
-            </Snackbar>
+            <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+              <Snackbar
+                visible
+                duration={SNACKBAR_DURATION_MS}
+                onDismiss={() => setMessage(null)}
+                action={message.action && { label: message.action.label, onPress: message.action.onPress }}
+                wrapperStyle={styles.snackbarWrapper}
+                style={styles.snackbar}
+              >
+                {message.text}
+              </Snackbar>
+            </KeyboardStickyView>
           </Portal>
         )}
       </PaperProvider>

@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeApi, type FakeApi } from '../../../dev/fakeApi';
+import { buildQuestion } from '../../../dev/fakeApi/rows/bank';
+import { buildExam } from '../../../dev/fakeApi/rows/exams';
+import { renderScreen } from '../../../test/render';
+import type { Exam } from '../../lib/examsApi';
+import { ExamBuilderScreen } from './ExamBuilderScreen';
+
+async function openBuilder(overrides: Partial<Exam> = {}, fakeApi = createFakeApi()): Promise<FakeApi> {
+  const exam = buildExam(overrides);
+  fakeApi.setResponse('getExam', exam);
+  fakeApi.setResponse('listExamQuestions', { items: exam.questionIds.map((id) => buildQuestion({ id })) });
+  await renderScreen(ExamBuilderScreen, { role: 'author', fakeApi, params: { examId: exam.id } });
+  await screen.findByLabelText('Title');
+  return fakeApi;
+}
+
+async function saveDraftAndGetBody(fakeApi: FakeApi) {
+  fireEvent.press(screen.getByText('Save draft'));
+  await screen.findByText('Draft saved');
+  return fakeApi.getRequests('saveExam').at(-1)?.body;
+}
+
+it('releases no key unless the author chooses mode rules', async () => {
+  const { fakeApi } = await renderScreen(ExamBuilderScreen, { role: 'author' });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Cells quiz');
+
+  expect(await saveDraftAndGetBody(fakeApi)).toMatchObject({
+    answerRelease: null,
+    learnModeAvailability: null,
+  });
+});
+
+it('sets both release fields from the chosen mode rules', async () => {
+  const fakeApi = await openBuilder();
+
+  fireEvent.press(screen.getByText('Practice'));
+
+  expect(await saveDraftAndGetBody(fakeApi)).toMatchObject({
+    answerRelease: 'afterSubmit',
+    learnModeAvailability: 'always',
+  });
+});
+
+it('saves the questions in their new order', async () => {
+  const fakeApi = await openBuilder({ questionIds: ['first', 'second'] });
+
+  fireEvent.press(screen.getByLabelText('Move question 2 up'));
+
+  expect(await saveDraftAndGetBody(fakeApi)).toMatchObject({ questionIds: ['second', 'first'] });
+});
+
+it('excludes the picked questions from a random draw', async () => {
+  const fakeApi = await openBuilder({ questionIds: ['picked'] });
+
+  fireEvent.press(screen.getByText('Random'));
+  fireEvent.press(await screen.findByText('Choose a topic'));
+  fireEvent.press(await screen.findByText('Cell biology'));
+  fireEvent.press(screen.getByText('Add questions'));
+
+  await screen.findByText(/only 1 question left/);
+  expect(fakeApi.getRequests('sampleQuestions')).toMatchObject([
+    { body: { topicId: 'topic-1', excludedIds: ['picked'] } },
+  ]);
+});
+
+it('selects all candidates, including those on pages that are not loaded', async () => {
+  const fakeApi = await openBuilder({ candidateIds: [] });
+  fakeApi.setResponse('listCandidateIds', { ids: ['first', 'second'] });
+
+  fireEvent.press(screen.getByText('Choose people or groups'));
+  fireEvent.press(await screen.findByText('Select all'));
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+});
+
+it('points out a question whose key the candidates can already see', async () => {
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse('listExposedQuestions', {
+    items: [{ questionId: 'question-1', examId: 'exam-2', examTitle: 'Biology practice', candidateCount: 1 }],
+  });
+
+  await openBuilder({}, fakeApi);
+
+  expect(await screen.findByText('Answer visible through Biology practice')).toBeOnTheScreen();
+});
+
+it('lists what blocks publishing', async () => {
+  const fakeApi = await openBuilder();
+  fakeApi.setResponse('saveExam', buildExam({ publishBlockers: ['no_candidates'] }));
+
+  fireEvent.press(screen.getByText('Publish'));
+
+  expect(await screen.findByText('Choose at least one candidate')).toBeOnTheScreen();
+});
+
+it('asks before allowing another attempt after the answers were released', async () => {
+  await openBuilder({ status: 'closed', hasReleasedAnswers: true });
+
+  fireEvent.press(screen.getByLabelText('Increase Attempts'));
+  fireEvent.press(screen.getByText('Save changes'));
+
+  expect(await screen.findByText('Extend anyway')).toBeOnTheScreen();
+});
+
+it('fixes the question list once a candidate has started', async () => {
+  await openBuilder({ status: 'published', isLocked: true });
+
+  expect(screen.queryByText('Pick questions')).toBeNull();
+});
+
+it("merges both authors' edits after a version conflict", async () => {
+  const fakeApi = await openBuilder();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Cells quiz');
+  fakeApi.setError('saveExam', { status: 409, code: 'version_conflict' });
+  fakeApi.setResponse('getExam', buildExam({ version: 2, durationMin: 90 }));
+  fireEvent.press(screen.getByText('Save draft'));
+
+  fireEvent.press(await screen.findByText('Keep these choices'));
+
+  fakeApi.clearResponse('saveExam');
+  expect(await saveDraftAndGetBody(fakeApi)).toMatchObject({
+    version: 2,
+    title: 'Cells quiz',
+    durationMin: 90,
+  });
+});

@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeApi } from '../../../dev/fakeApi';
+import { buildExam } from '../../../dev/fakeApi/rows/exams';
+import { renderScreen } from '../../../test/render';
+import type { Role } from '../../lib/apiTypes';
+import type { Exam } from '../../lib/examsApi';
+import { ExamDetailScreen } from './ExamDetailScreen';
+
+const OPEN_EXAM = { status: 'published', isOpen: true } as const;
+
+async function openDetail(role: Role, overrides: Partial<Exam>) {
+  const exam = buildExam(overrides);
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse('getExam', exam);
+  const result = await renderScreen(ExamDetailScreen, { role, fakeApi, params: { examId: exam.id } });
+  await screen.findByText(exam.title);
+  return result;
+}
+
+it("opens an open exam's live monitor for an administrator", async () => {
+  const { navigation } = await openDetail('admin', OPEN_EXAM);
+
+  fireEvent.press(screen.getByText('Live monitor'));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'LiveMonitor', params: { examId: 'exam-1' } });
+});
+
+it('offers an author no live monitor', async () => {
+  await openDetail('author', OPEN_EXAM);
+
+  expect(screen.queryByText('Live monitor')).toBeNull();
+});
+
+it("opens a paper exam's hand-ins", async () => {
+  const { navigation } = await openDetail('author', { ...OPEN_EXAM, kind: 'paper' });
+
+  fireEvent.press(screen.getByText('Hand-ins'));
+
+  expect(navigation.getCurrentRoute()?.name).toBe('PaperHandIns');
+});
+
+it('closes an exam early after a confirmation', async () => {
+  await openDetail('author', OPEN_EXAM);
+
+  fireEvent.press(screen.getByLabelText('More actions'));
+  fireEvent.press(await screen.findByText('Close early'));
+  fireEvent.press(await screen.findByText('Close now'));
+
+  expect(await screen.findByText('Exam closed')).toBeOnTheScreen();
+});
+
+it('goes back after deleting a draft', async () => {
+  const { navigation } = await openDetail('author', { status: 'draft' });
+
+  fireEvent.press(screen.getByLabelText('More actions'));
+  fireEvent.press(await screen.findByText('Delete'));
+  await screen.findByText('Delete “Biology midterm”?');
+  fireEvent.press(screen.getByText('Delete'));
+
+  await screen.findByText('Exam deleted');
+  expect(navigation.getCurrentRoute()?.name).toBe('Previous');
+});
