@@ -45,6 +45,7 @@ export function usePageDraft(examId: string, candidateId: string): PageDraft {
     queryKey,
     queryFn: () => readPageDraft(device.files, draftDirectory),
     staleTime: Infinity,
+    gcTime: 0,
   });
   const write = useMutation({
     scope,

@@ -33,7 +33,7 @@ function validatePaperFiles(files: PageFile[]): void {
   if (totalBytes > MAX_PAPER_BYTES) {
     throw new ApiError(
       413,
-      'file_too_large',
+      'paper_too_large',
       `files have ${totalBytes} bytes, the limit is ${MAX_PAPER_BYTES}`,
     );
   }
