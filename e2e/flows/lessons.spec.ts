@@ -15,20 +15,28 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 }
 
 async function createTopic({ admin }: TestInstitute): Promise<string> {
-  const topic = await admin.api.put('/topics/{id}', { path: { id: randomUUID() }, body: { name: 'Geometry' } });
+  const topic = await admin.api.put('/topics/{id}', {
+    path: { id: randomUUID() },
+    body: { name: 'Geometry' },
+  });
   return topic.id;
 }
 
-async function createImportedLesson(institute: TestInstitute, sections: LessonSection[]) {
+async function createImportedLesson(institute: TestInstitute, contents: Omit<LessonSection, 'id'>[]) {
   const candidate = await institute.addMember('candidate', 'Asha Rao');
   const lessonPath = { id: randomUUID() };
+  const sections = contents.map((content) => ({ id: randomUUID(), ...content }));
   const body = { version: 0, title: 'Circles', topicId: await createTopic(institute), sections };
   await institute.admin.api.put('/lessons/{id}', { path: lessonPath, body });
   await candidate.api.put('/my/lessons/{id}', { path: lessonPath });
   return { candidate, lessonPath, body };
 }
 
-test('a lesson with an image and a formula is written, imported and read offline', async ({ page, institute, openApp }) => {
+test('a lesson with an image and a formula is written, imported and read offline', async ({
+  page,
+  institute,
+  openApp,
+}) => {
   await createTopic(institute);
   await openApp(await institute.addMember('author', 'Mei Tanaka'), { screen: 'LessonLibrary' });
   await pressButton(page, 'New lesson');
@@ -58,12 +66,16 @@ test('a lesson with an image and a formula is written, imported and read offline
   await pressButton(page, /^Circles/);
 
   await expect(page.getByLabel('The area is π r²')).toBeVisible();
-  await expect(page.locator('[role=img] svg path').first()).toBeVisible();
+  await expect(page.locator('[role=math] svg path').first()).toBeVisible();
   await expect(page.getByAltText('A tick')).toHaveJSProperty('naturalWidth', 1024);
   await expectNoSeriousViolations(page);
 });
 
-test('a 200,000-character lesson renders only what is near the screen and reopens where it was left', async ({ page, institute, openApp }) => {
+test('a 200,000-character lesson renders only what is near the screen and reopens where it was left', async ({
+  page,
+  institute,
+  openApp,
+}) => {
   const sections = Array.from({ length: 100 }, (_item, index) => ({
     title: `Part ${index + 1}`,
     body: `${'A radius joins the centre to the edge. '.repeat(13).slice(0, 498)}\n\n`.repeat(4),
@@ -76,7 +88,10 @@ test('a 200,000-character lesson renders only what is near the screen and reopen
 
   await pressButton(page, 'Contents and text size');
   await pressButton(page, /Part 60$/);
-  await expect(page.getByRole('progressbar', { name: 'Reading progress' })).toHaveAttribute('aria-valuenow', /^(59|60)/);
+  await expect(page.getByRole('progressbar', { name: 'Reading progress' })).toHaveAttribute(
+    'aria-valuenow',
+    /^(59|60)/,
+  );
   await pressButton(page, 'Back');
   await expect(page.getByText(/^(59|60)%$/)).toBeVisible();
   await restartApp(page);
@@ -86,11 +101,16 @@ test('a 200,000-character lesson renders only what is near the screen and reopen
 });
 
 test("an imported lesson follows its author's edit", async ({ page, institute, openApp }) => {
-  const { candidate, lessonPath, body } = await createImportedLesson(institute, [{ title: '', body: 'Pi is 3.' }]);
+  const { candidate, lessonPath, body } = await createImportedLesson(institute, [
+    { title: '', body: 'Pi is 3.' },
+  ]);
   await openApp(candidate);
   await expect(page.getByRole('button', { name: /^Circles/ })).toBeVisible();
-  const sections = [{ title: '', body: 'Pi is about 3.14.' }];
-  await institute.admin.api.put('/lessons/{id}', { path: lessonPath, body: { ...body, version: 1, sections } });
+  const sections = [{ id: randomUUID(), title: '', body: 'Pi is about 3.14.' }];
+  await institute.admin.api.put('/lessons/{id}', {
+    path: lessonPath,
+    body: { ...body, version: 1, sections },
+  });
 
   await pressButton(page, /^Circles/);
 

@@ -27,9 +27,17 @@ test('library', async ({ page, gallery, openApp }) => {
 
 test('library states', async ({ page, gallery, institute, openApp }) => {
   const emptyBody = { items: [], nextCursor: null };
-  await gallery.captureStates('library', { account: await demoAccount('author'), screen: 'LessonLibrary', path: '/lessons', emptyBody });
+  await gallery.captureStates('library', {
+    account: await demoAccount('author'),
+    screen: 'LessonLibrary',
+    path: '/lessons',
+    emptyBody,
+  });
 
-  await openApp(await institute.addMember('candidate', 'Asha Rao'), { screen: 'LessonLibrary', params: { view: 'saved' } });
+  await openApp(await institute.addMember('candidate', 'Asha Rao'), {
+    screen: 'LessonLibrary',
+    params: { view: 'saved' },
+  });
   await expect(page.getByText('Nothing in My Lessons yet')).toBeVisible();
   await gallery.capture('my-lessons-empty');
 });
@@ -53,7 +61,12 @@ test('reader', async ({ page, gallery, openApp }) => {
 
 test('reader states', async ({ gallery }) => {
   const params = { lessonId: await findLessonId('quadratic') };
-  await gallery.captureStates('reader', { account: await demoAccount('candidate'), screen: 'LessonReader', params, path: /^\/lessons\// });
+  await gallery.captureStates('reader', {
+    account: await demoAccount('candidate'),
+    screen: 'LessonReader',
+    params,
+    path: /^\/lessons\//,
+  });
 });
 
 test('editor', async ({ page, gallery, openApp }) => {
@@ -70,10 +83,11 @@ test('editor', async ({ page, gallery, openApp }) => {
   await gallery.capture('editor-preview');
   await pressButton(page, 'Close');
   await pressButton(page, 'Edit section 1');
+  await page.getByRole('switch', { name: 'More formatting' }).click();
   await gallery.capture('editor-section');
   await pressButton(page, 'Add a formula');
   await pressButton(page, 'Fraction');
-  await expect(page.getByRole('img', { name: 'a/b' })).toBeVisible();
+  await expect(page.getByRole('math', { name: 'a/b' })).toBeVisible();
   await gallery.capture('editor-formula');
   await pressButton(page, 'Close');
   await pressButton(page, 'Add an image');
@@ -86,8 +100,14 @@ test('editor conflict', async ({ page, gallery, openApp }) => {
   const lesson = await account.api.get('/lessons/{id}', { path: { id } });
   await openApp(account, { screen: 'LessonEditor', params: { lessonId: id } });
   await page.getByLabel('Title', { exact: true }).fill('Punnett squares');
-  const current = { ...lesson, updatedByName: 'Omar Haddad', sections: [...lesson.sections, { title: 'Test crosses', body: 'Cross with tt.' }] };
-  await page.route(`**/lessons/${id}`, (route) => route.fulfill({ status: 409, json: { code: 'version_conflict', current } }));
+  const current = {
+    ...lesson,
+    updatedByName: 'Omar Haddad',
+    sections: [...lesson.sections, { id: 'new', title: 'Test crosses', body: 'Cross with tt.' }],
+  };
+  await page.route(`**/lessons/${id}`, (route) =>
+    route.fulfill({ status: 409, json: { code: 'version_conflict', current } }),
+  );
   await pressButton(page, 'Save');
   await expect(page.getByText('Omar Haddad changed this too')).toBeVisible();
   await gallery.capture('editor-conflict');

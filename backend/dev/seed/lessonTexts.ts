@@ -2,7 +2,7 @@ import type { LessonSection } from '../../src/modules/lessons/tables.js';
 import type { SeedDiagrams } from './diagrams.js';
 import type { SeedTopicName } from './seedContext.js';
 
-type SeedLesson = { title: string; topicName: SeedTopicName; sections: LessonSection[] };
+type SeedLesson = { title: string; topicName: SeedTopicName; sections: Omit<LessonSection, 'id'>[] };
 
 const { raw } = String;
 

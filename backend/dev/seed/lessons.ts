@@ -84,11 +84,16 @@ export async function seedLessons(context: SeedContext): Promise<void> {
   const diagrams = await uploadDiagrams(author);
   const lessons = listSeedLessons(diagrams);
 
-  for (const [index, { topicName, ...content }] of lessons.entries()) {
+  for (const [index, { title, topicName, sections }] of lessons.entries()) {
     const ageInDays = lessons.length - index;
     server.clock.setTime(new Date(now.getTime() - ageInDays * DAY_MS));
     const lesson = await requireBody(
-      author.put(`/lessons/${randomUUID()}`, { version: 0, topicId: topicIds[topicName], ...content }),
+      author.put(`/lessons/${randomUUID()}`, {
+        version: 0,
+        topicId: topicIds[topicName],
+        title,
+        sections: sections.map((section) => ({ id: randomUUID(), ...section })),
+      }),
     );
     if (ageInDays <= 2) await requireBody(candidate.put(`/my/lessons/${lesson.id}`));
   }

@@ -19,9 +19,20 @@ beforeEach(async () => {
   institute = await createInstitute(server);
 });
 
+function buildSection(body: string) {
+  return { id: randomUUID(), title: '', body };
+}
+
+const DEFAULT_SECTIONS = [buildSection('Ribosomes assemble proteins.')];
+
 function buildLessonBody(overrides = {}) {
-  const sections = [{ title: 'Organelles', body: 'Ribosomes assemble proteins.' }];
-  return { version: 0, title: 'Inside the cell', topicId: institute.topicId, sections, ...overrides };
+  return {
+    version: 0,
+    title: 'Inside the cell',
+    topicId: institute.topicId,
+    sections: DEFAULT_SECTIONS,
+    ...overrides,
+  };
 }
 
 function putLesson(overrides = {}, id = randomUUID(), member = institute.author) {
@@ -35,10 +46,7 @@ async function listTitles(path: string, member = institute.candidate): Promise<s
 
 describe('PUT /lessons/:id', () => {
   it('stores the sections in order', async () => {
-    const sections = [
-      { title: 'B', body: 'first' },
-      { title: 'A', body: 'second' },
-    ];
+    const sections = [buildSection('first'), buildSection('second')];
     const lesson = await requireBody(putLesson({ sections }));
 
     const response = await institute.candidate.get(`/lessons/${lesson.id}`);
@@ -49,7 +57,7 @@ describe('PUT /lessons/:id', () => {
   it('returns the formulas and images of the sections', async () => {
     const image = await uploadImage(institute.author);
 
-    const lesson = await requireBody(putLesson({ sections: [{ body: `$x^2$ ${image.reference}` }] }));
+    const lesson = await requireBody(putLesson({ sections: [buildSection(`$x^2$ ${image.reference}`)] }));
 
     expect(lesson.assets).toMatchObject({
       formulas: [{ tex: 'x^2' }],
@@ -99,15 +107,15 @@ describe('PUT /lessons/:id', () => {
   });
 
   it('refuses an invalid formula', async () => {
-    expect((await putLesson({ sections: [{ body: '$\\frac{1$' }] })).body.code).toBe('invalid_formula');
+    expect((await putLesson({ sections: [buildSection('$\\frac{1$')] })).body.code).toBe('invalid_formula');
   });
 
   it('accepts a lesson at the length limit', async () => {
-    expect((await putLesson({ sections: [{ body: '细'.repeat(MAX_LESSON_LENGTH) }] })).status).toBe(200);
+    expect((await putLesson({ sections: [buildSection('细'.repeat(MAX_LESSON_LENGTH))] })).status).toBe(200);
   });
 
   it('refuses sections that together exceed the length limit', async () => {
-    const sections = [{ body: 'a'.repeat(MAX_LESSON_LENGTH) }, { body: 'a' }];
+    const sections = [buildSection('a'.repeat(MAX_LESSON_LENGTH)), buildSection('a')];
 
     expect((await putLesson({ sections })).body.code).toBe('lesson_too_long');
   });
@@ -133,7 +141,7 @@ describe('PUT /lessons/:id', () => {
 describe('GET /lessons', () => {
   it('searches the text of the sections', async () => {
     await requireBody(putLesson());
-    await requireBody(putLesson({ title: 'Leaves', sections: [{ body: 'Chlorophyll absorbs light.' }] }));
+    await requireBody(putLesson({ title: 'Leaves', sections: [buildSection('Chlorophyll absorbs light.')] }));
 
     expect(await listTitles('/lessons?search=CHLORO')).toEqual(['Leaves']);
   });

@@ -28,7 +28,7 @@ export function buildLesson(overrides: Partial<Lesson> = {}): Lesson {
     readingTimeMin: 3,
     updatedByName: 'Mei Tanaka',
     updatedAt: '2030-03-04T09:00:00.000Z',
-    sections: [{ title: 'Organelles', body: 'Ribosomes assemble proteins.' }],
+    sections: [{ id: 'section-1', title: 'Organelles', body: 'Ribosomes assemble proteins.' }],
     assets: { formulas: [], images: [] },
     ...overrides,
   };

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useContentPreview } from '../../hooks/useContentPreview';
 import { formatFormula } from '../../lib/contentTokens';
 import { insertText } from '../../lib/richText/textEdits';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
-import { BottomSheet, Button, Row, Skeleton, SwitchRow, Text, TextField, Touchable } from '../ui';
+import { BottomSheet, Button, Skeleton, SwitchRow, Text, TextField, Touchable } from '../ui';
 import { PreviewProblems } from './PreviewProblems';
 import { RichText } from './RichText';
 import { MONOSPACE_FONT } from './textMarks';
@@ -55,10 +55,11 @@ function FormulaForm({ onInsert }: Pick<Props, 'onInsert'>) {
         autoCorrect={false}
         spellCheck={false}
         keyboardType="ascii-capable"
+        returnKeyType="done"
         style={styles.input}
       />
       <PreviewProblems preview={preview} />
-      <Row wrap>
+      <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.examples}>
         {EXAMPLES.map((example) => (
           <Touchable
             key={example.name}
@@ -69,7 +70,7 @@ function FormulaForm({ onInsert }: Pick<Props, 'onInsert'>) {
             <Text variant="option">{example.symbol}</Text>
           </Touchable>
         ))}
-      </Row>
+      </ScrollView>
       <SwitchRow label={t('content.formula.ownLine')} value={isBlock} onChange={setIsBlock} />
       <Button
         label={t('content.formula.insert')}
@@ -91,7 +92,7 @@ export function FormulaSheet({ onInsert, onClose }: Props): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   preview: {
-    minHeight: 72,
+    minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.md,
@@ -99,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   input: { fontFamily: MONOSPACE_FONT },
+  examples: { gap: spacing.sm },
   example: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -65,7 +65,7 @@ export function RichFormula({
   return (
     <View
       accessible
-      role="img"
+      role="math"
       aria-label={summarizeTex(node.tex)}
       {...accessibilityProps}
       style={[styles.frame, { width: fullWidth }, !node.isBlock && getBaselineMargins(formula, emSize)]}

@@ -7,7 +7,7 @@ import { useImageUri } from '../../hooks/useContentImages';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { type ContentImage, findImage } from '../../lib/richText/contentAssets';
 import type { ImageNode } from '../../lib/richText/document';
-import { createThemedStyles, lightColors, radius, spacing } from '../../theme';
+import { createThemedStyles, lightColors, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { Button, Icon, Text, Touchable } from '../ui';
 import { ImageViewer } from './ImageViewer';
 import { useRichTextOptions } from './RichTextContext';
@@ -31,6 +31,7 @@ function MissingImage({ altText, onRetry }: { altText: string; onRetry?: () => v
 function LoadableImage({ image, altText }: { image: ContentImage; altText: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { variant } = useRichTextOptions();
   const { uri, refresh } = useImageUri(image);
   // A failure is remembered per source and connection state, so either change loads the image again.
   const loadKey = `${uri} ${useIsOffline()}`;
@@ -51,19 +52,46 @@ function LoadableImage({ image, altText }: { image: ContentImage; altText: strin
     void refresh();
   }
 
+  const openViewer = () => setIsViewerOpen(true);
+  const picture = (
+    <View style={[styles.frame, { maxWidth: Math.min(image.width, MAX_IMAGE_HEIGHT * aspectRatio) }]}>
+      {/* The disk cache would outlive sign-out on a shared phone. */}
+      <Image
+        source={uri}
+        accessibilityLabel={label}
+        cachePolicy="memory"
+        contentFit="contain"
+        style={{ width: '100%', aspectRatio }}
+        onError={handleLoadError}
+      />
+    </View>
+  );
+
   return (
-    <View style={{ maxWidth: Math.min(image.width, MAX_IMAGE_HEIGHT * aspectRatio), ...styles.frame }}>
-      <Touchable aria-label={t('content.image.enlarge', { label })} onPress={() => setIsViewerOpen(true)}>
-        {/* The disk cache would outlive sign-out on a shared phone. */}
-        <Image
-          source={uri}
-          accessibilityLabel={label}
-          cachePolicy="memory"
-          contentFit="contain"
-          style={{ width: '100%', aspectRatio }}
-          onError={handleLoadError}
-        />
-      </Touchable>
+    <>
+      {variant === 'option' ? (
+        // Tapping the picture chooses the option, which a screen reader treats as one control.
+        <View style={styles.optionImage}>
+          {picture}
+          <Touchable
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            onPress={openViewer}
+            style={styles.zoomButton}
+          >
+            <Icon name="zoom" color="textSecondary" />
+          </Touchable>
+        </View>
+      ) : (
+        <Touchable
+          aria-label={t('content.image.enlarge', { label })}
+          onPress={openViewer}
+          style={styles.centeredImage}
+        >
+          {picture}
+        </Touchable>
+      )}
       {isViewerOpen && (
         <ImageViewer
           uri={uri}
@@ -72,7 +100,7 @@ function LoadableImage({ image, altText }: { image: ContentImage; altText: strin
           onClose={() => setIsViewerOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -84,11 +112,19 @@ export function RichImage({ node: { imageId, altText } }: { node: ImageNode }): 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
     width: '100%',
-    alignSelf: 'center',
+    flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radius.tile,
     // Diagrams are often black lines on a transparent background.
     backgroundColor: lightColors.surface,
+  },
+  centeredImage: { alignItems: 'center' },
+  optionImage: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  zoomButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
   },
   missingImage: {
     alignItems: 'center',

@@ -13,12 +13,13 @@ type Props = { inlines: InlineNode[]; role?: 'heading' };
 
 function TextSpan({ node: { text, marks }, ...accessibilityProps }: { node: TextNode } & AccessibilityProps) {
   const { colors } = useTheme();
-  const { textStyle, areLinksEnabled } = useRichTextOptions();
-  const linkUrl = areLinksEnabled ? marks.linkUrl : undefined;
+  const { textStyle, variant } = useRichTextOptions();
+  // Opening a link from a question would leave the exam.
+  const linkUrl = variant === 'lesson' ? marks.linkUrl : undefined;
   const markStyle = getMarkStyle({ ...marks, linkUrl }, textStyle.fontSize, colors);
   const linkProps = linkUrl && { role: 'link' as const, onPress: () => void Linking.openURL(linkUrl) };
   return (
-    <Text style={[textStyle, styles.shrinkable, markStyle]} {...linkProps} {...accessibilityProps}>
+    <Text style={[textStyle, styles.shrinkable, markStyle]} {...accessibilityProps} {...linkProps}>
       {text}
     </Text>
   );
@@ -50,7 +51,7 @@ function WrappingLine({ words }: { words: Word[] }) {
     const label = runLabels.get(node);
     const accessibilityProps = label?.trim() ? { 'aria-label': label } : { 'aria-hidden': true };
     if (node.type === 'formula') return <RichFormula key={nodeIndex} node={node} {...accessibilityProps} />;
-    return <TextSpan key={nodeIndex} node={node} {...accessibilityProps} />;
+    return <TextSpan key={nodeIndex} node={node} role="group" {...accessibilityProps} />;
   }
 
   return (

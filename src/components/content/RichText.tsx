@@ -5,11 +5,11 @@ import type { BlockNode } from '../../lib/richText/document';
 import { parseRichText } from '../../lib/richText/parseRichText';
 import { type ColorName, useTextStyle, useTheme } from '../../theme';
 import { RichBlocks } from './RichBlocks';
-import { RichTextContext } from './RichTextContext';
+import { RichTextContext, type RichTextVariant } from './RichTextContext';
 
 type DisplayProps = {
   assets?: ContentAssets;
-  variant?: 'question' | 'option' | 'body' | 'label' | 'lesson';
+  variant?: RichTextVariant;
   color?: ColorName;
   /** Receives the n of `[[n]]`. Without it, a blank is displayed as typed. */
   renderBlank?: (blankNumber: number) => ReactNode;
@@ -36,7 +36,7 @@ export function ParsedRichText({
   };
 
   return (
-    <RichTextContext value={{ assets, textStyle, renderBlank, areLinksEnabled: isLesson }}>
+    <RichTextContext value={{ assets, textStyle, renderBlank, variant }}>
       <RichBlocks blocks={blocks} />
     </RichTextContext>
   );

@@ -3,13 +3,14 @@ import type { TextStyle } from 'react-native';
 
 import type { ContentAssets } from '../../lib/richText/contentAssets';
 
+export type RichTextVariant = 'question' | 'option' | 'body' | 'label' | 'lesson';
+
 export type RichTextStyle = TextStyle & { color: string; fontSize: number; lineHeight: number };
 
 export type RichTextOptions = {
   assets: ContentAssets;
   textStyle: RichTextStyle;
-  /** False in questions, where opening a link would leave the exam. */
-  areLinksEnabled: boolean;
+  variant: RichTextVariant;
   renderBlank?: (blankNumber: number) => ReactNode;
 };
 

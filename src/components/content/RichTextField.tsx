@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { useContentPreview } from '../../hooks/useContentPreview';
 import { insertBlock, insertNextBlank, insertText } from '../../lib/richText/textEdits';
 import { createThemedStyles, radius, spacing } from '../../theme';
-import { Button, FieldFrame, IconButton, Row, Text, TextField } from '../ui';
+import { Button, FieldFrame, IconButton, Text, TextField } from '../ui';
 import { FormattingToolbar } from './FormattingToolbar';
 import { FormulaSheet } from './FormulaSheet';
 import { ImageSheet } from './ImageSheet';
@@ -70,22 +70,14 @@ export function RichTextField({
   return (
     <FieldFrame label={hideLabel ? undefined : label} hint={hint}>
       {isToolbarOpen && (
-        <Row gap="xs" role="toolbar" aria-label={t('content.toolbar.label')} style={styles.toolbar}>
-          <FormattingToolbar
-            hasBlockTools={!isCompact}
-            onEdit={applyEdit}
-            onFormulaPress={() => showSheet('formula')}
-            onImagePress={() => showSheet('image')}
-          />
-          <View style={styles.previewButton}>
-            <IconButton
-              icon="show"
-              label={t('content.toolbar.preview')}
-              selected={isPreviewOpen}
-              onPress={() => setIsPreviewOpen(!isPreviewOpen)}
-            />
-          </View>
-        </Row>
+        <FormattingToolbar
+          hasBlockTools={!isCompact}
+          isPreviewOpen={isPreviewOpen}
+          onEdit={applyEdit}
+          onFormulaPress={() => showSheet('formula')}
+          onImagePress={() => showSheet('image')}
+          onPreviewPress={() => setIsPreviewOpen(!isPreviewOpen)}
+        />
       )}
       <TextField
         {...inputProps}
@@ -128,8 +120,6 @@ export function RichTextField({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  toolbar: { borderRadius: radius.tile, backgroundColor: colors.muted },
-  previewButton: { borderLeftWidth: 1, borderColor: colors.border },
   // A bounded height keeps the toolbar on screen while a long text scrolls inside the input.
   input: { minHeight: 132, maxHeight: 260 },
   compactInput: { minHeight: 0 },

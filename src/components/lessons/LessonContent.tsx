@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ContentAssets } from '../../lib/richText/contentAssets';
-import { spacing } from '../../theme';
+import { FontScaleProvider, spacing } from '../../theme';
 import { ParsedRichText } from '../content/RichText';
 import { Divider, Stack, Text } from '../ui';
 import type { LessonRow } from './lessonRows';
@@ -28,7 +28,7 @@ export function LessonContent({ rows, assets, heading, ending, ...listProps }: P
   function renderRow(row: LessonRow) {
     switch (row.type) {
       case 'lessonTitle':
-        return heading;
+        return <FontScaleProvider fontSize="M">{heading}</FontScaleProvider>;
       case 'sectionTitle':
         return (
           <Stack gap="xs" style={styles.sectionTitle}>

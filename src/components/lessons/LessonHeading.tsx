@@ -5,12 +5,15 @@ import type { LessonSummary } from '../../lib/lessonsApi';
 import { formatRelativeTime } from '../../utils/dates';
 import { Fact, Row, Stack, StatusPill, Text } from '../ui';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function LastEditedLine({ lesson }: { lesson: LessonSummary }): ReactNode {
   const { t } = useTranslation();
   if (!lesson.updatedByName) return null;
+  const time = formatRelativeTime(lesson.updatedAt).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <Text variant="caption" color="textSecondary">
-      {t('common.lastEditedBy', { name: lesson.updatedByName, time: formatRelativeTime(lesson.updatedAt) })}
+      {t('common.lastEditedBy', { name: lesson.updatedByName, time })}
     </Text>
   );
 }

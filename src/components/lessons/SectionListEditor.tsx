@@ -10,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useDevice } from '../../hooks/useAppServices';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { RichTextField } from '../content/RichTextField';
 import {
@@ -27,7 +28,7 @@ import {
   Touchable,
   useConfirm,
 } from '../ui';
-import { EMPTY_SECTION, type LessonFormValues, summarizeSection } from './lessonForm';
+import { createEmptySection, type LessonFormValues, summarizeSection } from './lessonForm';
 
 type SectionCardProps = {
   control: Control<LessonFormValues>;
@@ -96,6 +97,7 @@ export function SectionListEditor({ form }: { form: UseFormReturn<LessonFormValu
   const { t } = useTranslation();
   const { control, getValues } = form;
   const confirm = useConfirm();
+  const { createUuid } = useDevice();
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'sections' });
   const { errors } = useFormState({ control });
   const [openIndex, setOpenIndex] = useState(fields.length === 1 ? 0 : null);
@@ -120,7 +122,7 @@ export function SectionListEditor({ form }: { form: UseFormReturn<LessonFormValu
   }
 
   function addSection() {
-    append(EMPTY_SECTION);
+    append(createEmptySection(createUuid()));
     setOpenIndex(fields.length);
   }
 

@@ -7,11 +7,14 @@ import { useSaveLesson } from '../../hooks/useLessons';
 import { isApiError } from '../../lib/apiError';
 import type { Lesson } from '../../lib/lessonsApi';
 import { applyFieldErrors, useConfirm, useSnackbar } from '../ui';
-import { createFormValues, type LessonFormValues, mergeConflict } from './lessonForm';
+import { mergeConflict } from './lessonConflict';
+import { createEmptySection, type LessonFormValues, selectFormValues } from './lessonForm';
 
 type LessonEditor = {
   form: UseFormReturn<LessonFormValues>;
   isSaving: boolean;
+  /** The version that the form's edits are based on. */
+  baseLesson: Lesson | undefined;
   /** The other author's version, while the user has not chosen what to keep. */
   conflictingLesson: Lesson | null;
   save: () => void;
@@ -25,9 +28,14 @@ export function useLessonEditor(lesson: Lesson | undefined, onSaved: () => void)
   const { showError, showMessage } = useSnackbar();
   const { createUuid } = useDevice();
   const [lessonId] = useState(() => lesson?.id ?? createUuid());
-  const [version, setVersion] = useState(lesson?.version ?? 0);
+  const [baseLesson, setBaseLesson] = useState(lesson);
   const [conflictingLesson, setConflictingLesson] = useState<Lesson | null>(null);
-  const form = useForm({ defaultValues: createFormValues(lesson) });
+  const [defaultValues] = useState<LessonFormValues>(() =>
+    lesson
+      ? selectFormValues(lesson)
+      : { title: '', topicId: null, sections: [createEmptySection(createUuid())] },
+  );
+  const form = useForm({ defaultValues });
   const saveMutation = useSaveLesson(lessonId);
 
   function sendLesson({ title, topicId, sections }: LessonFormValues, baseVersion: number) {
@@ -65,7 +73,7 @@ export function useLessonEditor(lesson: Lesson | undefined, onSaved: () => void)
   /** A collapsed section has no mounted field, so field rules would not check it. */
   function validateAndSend(values: LessonFormValues) {
     const emptyIndex = values.sections.findIndex(({ body }) => !body.trim());
-    if (emptyIndex === -1) return sendLesson(values, version);
+    if (emptyIndex === -1) return sendLesson(values, baseLesson?.version ?? 0);
     form.setError(`sections.${emptyIndex}.body`, { message: t('lessons.editor.bodyRequired') });
     return showMessage(t('lessons.editor.sectionEmpty', { number: emptyIndex + 1 }));
   }
@@ -73,6 +81,7 @@ export function useLessonEditor(lesson: Lesson | undefined, onSaved: () => void)
   return {
     form,
     isSaving: saveMutation.isPending,
+    baseLesson,
     conflictingLesson,
     save() {
       form.clearErrors();
@@ -83,7 +92,7 @@ export function useLessonEditor(lesson: Lesson | undefined, onSaved: () => void)
       form.reset(mergeConflict(form.getValues(), conflictingLesson, theirFieldNames), {
         keepDefaultValues: true,
       });
-      setVersion(conflictingLesson.version);
+      setBaseLesson(conflictingLesson);
       setConflictingLesson(null);
     },
     dismissConflict: () => setConflictingLesson(null),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { TopicPicker } from '../../components/bank/TopicPicker';
-import { listConflictFields } from '../../components/lessons/lessonForm';
+import { listConflictFields } from '../../components/lessons/lessonConflict';
 import { LastEditedLine } from '../../components/lessons/LessonHeading';
 import { LessonPreviewSheet } from '../../components/lessons/LessonPreviewSheet';
 import { SectionListEditor } from '../../components/lessons/SectionListEditor';
@@ -15,7 +15,7 @@ import {
   Button,
   FormTextField,
   IconButton,
-  QueryView,
+  QueryPlaceholder,
   ScreenLayout,
   useDiscardGuard,
   useSnackbar,
@@ -89,7 +89,11 @@ function LessonForm({ lesson }: { lesson?: Lesson }) {
         <VersionConflictSheet
           visible
           editorName={conflictingLesson.updatedByName ?? t('common.roles.author')}
-          fields={listConflictFields(form.getValues(), topicName, conflictingLesson)}
+          fields={listConflictFields(
+            { ...form.getValues(), topicName },
+            conflictingLesson,
+            editor.baseLesson,
+          )}
           onResolve={editor.resolveConflict}
           onClose={editor.dismissConflict}
         />
@@ -104,7 +108,7 @@ function ExistingLessonForm({ lessonId }: { lessonId: string }) {
   if (lessonQuery.data) return <LessonForm lesson={lessonQuery.data} />;
   return (
     <ScreenLayout headerTitle={t('lessons.editor.editHeader')}>
-      <QueryView query={lessonQuery}>{() => null}</QueryView>
+      <QueryPlaceholder query={lessonQuery} />
     </ScreenLayout>
   );
 }

@@ -9,7 +9,7 @@ import { LessonHeading } from '../../components/lessons/LessonHeading';
 import { createLessonRows, type LessonRow } from '../../components/lessons/lessonRows';
 import { useMyLessonActions } from '../../components/lessons/useMyLessonActions';
 import { useReadingPosition } from '../../components/lessons/useReadingPosition';
-import { Button, IconButton, Notice, ProgressBar, QueryView, ScreenLayout } from '../../components/ui';
+import { Button, IconButton, Notice, ProgressBar, QueryPlaceholder, ScreenLayout } from '../../components/ui';
 import { useDisplayPrefs } from '../../hooks/useDisplayPrefs';
 import { useMyLessonsSync, useReadableLesson, useSavedLesson } from '../../hooks/useMyLessons';
 import { useMember } from '../../hooks/useSession';
@@ -95,7 +95,7 @@ export function LessonReaderScreen({ route }: StackScreenProps<'LessonReader'>):
   if (lessonQuery.data) return <LessonReader key={lessonQuery.data.id} lesson={lessonQuery.data} />;
   return (
     <ScreenLayout headerTitle={t('lessons.reader.header')}>
-      <QueryView query={lessonQuery}>{() => null}</QueryView>
+      <QueryPlaceholder query={lessonQuery} />
     </ScreenLayout>
   );
 }

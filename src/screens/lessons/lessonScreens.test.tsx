@@ -11,8 +11,8 @@ import { LessonLibraryScreen } from './LessonLibraryScreen';
 import { LessonReaderScreen } from './LessonReaderScreen';
 
 const sections = [
-  { title: 'First', body: 'one' },
-  { title: 'Second', body: 'two' },
+  { id: 'first', title: 'First', body: 'one' },
+  { id: 'second', title: 'Second', body: 'two' },
 ];
 const lesson = buildLesson({ sections });
 const params = { lessonId: lesson.id };
@@ -62,7 +62,7 @@ describe('LessonReaderScreen', () => {
   ])('renders only the start of a 200,000-character lesson with %s', async (_description, sectionCount) => {
     const body = `${'Paragraph'.padEnd(98, '.')}\n\n`.repeat(2000 / sectionCount);
     const longLesson = buildLesson({
-      sections: Array.from({ length: sectionCount }, () => ({ title: '', body })),
+      sections: Array.from({ length: sectionCount }, (_item, index) => ({ id: `${index}`, title: '', body })),
     });
 
     await renderScreen(LessonReaderScreen, { params, fakeApi: createApiWithLesson(longLesson) });

@@ -13,6 +13,7 @@ export const MAX_LESSON_LENGTH = 200_000;
 const MAX_SECTION_COUNT = 200;
 
 const sectionInputSchema = z.object({
+  id: idSchema.describe('Identifies the section across edits, so that two versions can be merged.'),
   title: z.string().trim().max(200).default(''),
   body: z.string().trim().min(1).max(MAX_LESSON_LENGTH),
 });
@@ -21,7 +22,14 @@ export const lessonInputSchema = z.object({
   version: versionSchema,
   title: nameSchema,
   topicId: idSchema,
-  sections: z.array(sectionInputSchema).min(1).max(MAX_SECTION_COUNT),
+  sections: z
+    .array(sectionInputSchema)
+    .min(1)
+    .max(MAX_SECTION_COUNT)
+    .refine(
+      (sections) => new Set(sections.map(({ id }) => id)).size === sections.length,
+      'section IDs must be distinct',
+    ),
 });
 
 export const lessonQuerySchema = pageQuerySchema.extend({
@@ -46,7 +54,9 @@ export const lessonSummarySchema = z.object(summaryShape).meta({ id: 'LessonSumm
 export const lessonSchema = z
   .object({
     ...summaryShape,
-    sections: z.array(z.object({ title: z.string(), body: z.string() }).meta({ id: 'LessonSection' })),
+    sections: z.array(
+      z.object({ id: z.uuid(), title: z.string(), body: z.string() }).meta({ id: 'LessonSection' }),
+    ),
     assets: contentAssetsSchema,
   })
   .meta({ id: 'Lesson' });

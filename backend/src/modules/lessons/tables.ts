@@ -14,7 +14,7 @@ import type { StoredContentAssets } from '../content/schemas.js';
 import { referenceMember } from '../members/tables.js';
 import { referenceTopic } from '../topics/tables.js';
 
-export type LessonSection = { title: string; body: string };
+export type LessonSection = { id: string; title: string; body: string };
 
 export const lessons = pgTable(
   'lessons',
