@@ -15,7 +15,7 @@ test('an author sees who last edited their question', async ({
   await page.getByRole('button', { name: 'Add a question' }).click();
   await page.getByRole('radio', { name: 'Fill in the blank' }).click();
   await page.getByRole('textbox', { name: 'Question', exact: true }).fill('Plants store energy as ');
-  await page.getByRole('button', { name: /blank/i }).click();
+  await page.getByRole('button', { name: 'Add a blank' }).click();
   await page.getByLabel('Accepted answers for blank 1').fill('starch');
   await page.getByRole('button', { name: 'Topic: Choose a topic' }).click();
   await page.getByRole('button', { name: 'New topic' }).click();

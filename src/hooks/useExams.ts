@@ -58,8 +58,9 @@ export function useExposedQuestions(query: ExposureQuery): UseQueryResult<Expose
 
   return useQuery({
     queryKey: ['exams', 'exposedQuestions', query],
-    queryFn: ({ signal }) => (canBeExposed ? examsApi.listExposedQuestions(apiClient, query, signal) : []),
-    placeholderData: keepPreviousData,
+    queryFn: ({ signal }) => examsApi.listExposedQuestions(apiClient, query, signal),
+    enabled: canBeExposed,
+    placeholderData: canBeExposed ? keepPreviousData : undefined,
     gcTime: 0,
   });
 }

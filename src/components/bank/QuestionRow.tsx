@@ -24,7 +24,7 @@ export function QuestionRow({ question, ...rowProps }: Props) {
       title={summarizeRichText(question.stem)}
       subtitle={details.join(' · ')}
     >
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary">
         {t('common.lastEditedBy', {
           name: question.updatedByName,
           time: formatRelativeTime(question.updatedAt),

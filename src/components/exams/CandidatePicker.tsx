@@ -95,7 +95,7 @@ function CandidateList({ selectedIds, onChange }: ListProps) {
             onSearch={(text) => setSearch(text || undefined)}
           />
           <Row gap="xs">
-            <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.count}>
+            <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.caption}>
               {t('common.selected', { count: selectedIds.length })}
             </Text>
             <Button
@@ -149,9 +149,18 @@ function GroupList({ selectedIds, onChange }: ListProps) {
       query={groupsQuery}
       extraData={selectedIds}
       header={
-        <Text variant="caption" color="textSecondary">
-          {t('exams.audience.groupsHint')}
-        </Text>
+        <Row gap="xs">
+          <Text variant="caption" color="textSecondary" style={styles.caption}>
+            {t('exams.audience.groupsHint')}
+          </Text>
+          <Button
+            compact
+            variant="text"
+            label={t('common.clear')}
+            disabled={selectedIds.length === 0}
+            onPress={() => onChange([])}
+          />
+        </Row>
       }
       emptyState={
         <EmptyState
@@ -175,5 +184,5 @@ function GroupList({ selectedIds, onChange }: ListProps) {
 
 const styles = StyleSheet.create({
   listSwitch: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  count: { flex: 1 },
+  caption: { flex: 1 },
 });

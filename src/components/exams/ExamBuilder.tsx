@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { useApiClient, useDevice } from '../../hooks/useAppServices';
 import { useSaveExam } from '../../hooks/useExams';
+import { getFieldErrorMessages } from '../../i18n/errorMessages';
 import { isApiError } from '../../lib/apiError';
 import { getExamWithQuestions, type Exam, type ExamWithQuestions } from '../../lib/examsApi';
 import type { StackNavigation } from '../../navigation/types';
@@ -14,6 +15,7 @@ import {
   Button,
   ErrorNotice,
   FormConflictSheet,
+  Notice,
   ScreenLayout,
   useConfirm,
   useDiscardGuard,
@@ -125,7 +127,7 @@ export function ExamBuilder({ initialValues, exam }: Props) {
   return (
     <ScreenLayout
       headerTitle={t(exam ? 'exams.builder.editTitle' : 'exams.builder.newTitle')}
-      belowHeader={saveExam.isError && <ErrorNotice error={saveExam.error} />}
+      belowHeader={saveExam.isError && <SaveErrorNotice error={saveExam.error} />}
       footer={footer}
     >
       <ExamFields control={form.control} examId={examId} savedExam={base.exam} />
@@ -149,4 +151,11 @@ export function ExamBuilder({ initialValues, exam }: Props) {
       )}
     </ScreenLayout>
   );
+}
+
+/** The question and candidate pickers have no error text of their own, so theirs is shown here. */
+function SaveErrorNotice({ error }: { error: Error }) {
+  const { questionIds, candidateIds, groupIds } = getFieldErrorMessages(error);
+  const message = questionIds ?? candidateIds ?? groupIds;
+  return message ? <Notice tone="danger" message={message} /> : <ErrorNotice error={error} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
 
+import { spacing } from '../../theme';
 import { formatDateTimeWithZone, formatTime } from '../../utils/dates';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -43,7 +44,6 @@ export function DateTimeField({ value, onChange, ...fieldProps }: Props) {
         <>
           <BottomSheet
             visible
-            scroll={false}
             title={fieldProps.label}
             onClose={() => setDraft(null)}
             footer={
@@ -105,5 +105,6 @@ export function DateTimeField({ value, onChange, ...fieldProps }: Props) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { flex: 1 },
+  // The calendar fills its parent, and six weeks need this height.
+  calendar: { height: 440, marginHorizontal: -spacing.md, marginVertical: -spacing.md },
 });

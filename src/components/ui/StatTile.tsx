@@ -29,6 +29,6 @@ export function StatTile({ value, label, tone = 'neutral', onPress, selected }: 
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', padding: spacing.md, gap: 0 },
+  tile: { flex: 1, alignSelf: 'stretch', padding: spacing.md, paddingRight: 2, gap: 0 },
   value: { fontFamily: fonts.bold },
 });

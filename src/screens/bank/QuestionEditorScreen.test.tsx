@@ -113,7 +113,7 @@ it('explains why a question in a published exam cannot be deleted', async () => 
 
 it('leaves with unsaved text only after a confirmation', async () => {
   const { navigation } = await openEditor();
-  await act(async () => undefined);
+  await screen.findByText('Cell biology');
 
   act(() => navigation.goBack());
   fireEvent.press(await screen.findByText('Discard'));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi, type FakeApi } from '../../../dev/fakeApi';
 import { buildQuestion } from '../../../dev/fakeApi/rows/bank';
@@ -11,8 +11,13 @@ async function openBuilder(overrides: Partial<Exam> = {}, fakeApi = createFakeAp
   const exam = buildExam(overrides);
   fakeApi.setResponse('getExam', exam);
   fakeApi.setResponse('listExamQuestions', { items: exam.questionIds.map((id) => buildQuestion({ id })) });
-  await renderScreen(ExamBuilderScreen, { role: 'author', fakeApi, params: { examId: exam.id } });
+  const { services } = await renderScreen(ExamBuilderScreen, {
+    role: 'author',
+    fakeApi,
+    params: { examId: exam.id },
+  });
   await screen.findByLabelText('Title');
+  await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
   return fakeApi;
 }
 

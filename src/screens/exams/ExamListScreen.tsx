@@ -47,7 +47,7 @@ export function ExamListScreen({ navigation }: TabScreenProps<'ExamList'>) {
 
   const footer = (
     <>
-      <Button grow variant="secondary" {...importAction} />
+      <Button grow variant="secondary" label={importAction.label} onPress={importAction.onPress} />
       <Button grow {...buildAction} />
     </>
   );
