@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { completeAttempt } from '../support/completedAttempts';
 import { pressButton, publishExamForCandidate, SINGLE_QUESTION } from '../support/examPlayer';
 import { expect, test } from '../support/fixtures';
 import { printSharedPdf } from '../support/pdf';
@@ -24,16 +23,7 @@ test('a PDF of 100 long questions clips nothing and splits only a question that 
     buildLongQuestion(index, index === 50 ? 120 : 3 + (index % 15)),
   );
   const { candidate, examId } = await publishExamForCandidate(institute, questions);
-  const { id, deviceEpoch } = await candidate.api.post('/attempts', {
-    body: { id: randomUUID(), examId, mode: 'exam' },
-  });
-  const submission = {
-    deviceEpoch,
-    reason: 'manual' as const,
-    localSubmittedAt: new Date().toISOString(),
-    answers: [],
-  };
-  await candidate.api.post('/attempts/{id}/submit', { path: { id }, body: submission });
+  const id = await completeAttempt(candidate, examId);
   await openApp(candidate, { screen: 'AttemptResult', params: { attemptId: id } });
 
   await pressButton(page, 'Export PDF');

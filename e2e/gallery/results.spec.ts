@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { completeAttempt } from '../support/completedAttempts';
 import { pressButton, publishExamForCandidate, SINGLE_QUESTION } from '../support/examPlayer';
 import { demoAccount, expect, test } from '../support/fixtures';
 import { printSharedPdf } from '../support/pdf';
@@ -27,16 +26,7 @@ test('result before release', async ({ page, institute, openApp, gallery }) => {
     answerRelease: 'afterClose',
     passPercent: 50,
   });
-  const { id, deviceEpoch } = await candidate.api.post('/attempts', {
-    body: { id: randomUUID(), examId, mode: 'exam' },
-  });
-  const submission = {
-    deviceEpoch,
-    reason: 'manual' as const,
-    localSubmittedAt: new Date().toISOString(),
-    answers: [],
-  };
-  await candidate.api.post('/attempts/{id}/submit', { path: { id }, body: submission });
+  const id = await completeAttempt(candidate, examId);
   const params = { attemptId: id };
 
   await openApp(candidate, { screen: 'AttemptResult', params });

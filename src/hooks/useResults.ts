@@ -4,8 +4,8 @@ import type { ResultSummary } from '../lib/attemptsApi';
 import {
   getAttemptResult,
   getAttemptReview,
-  getMyPerformance,
-  listMyResults,
+  getPerformance,
+  listResults,
   type AttemptResult,
   type AttemptReview,
   type Performance,
@@ -15,20 +15,23 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export const RESULTS_QUERY_KEY = ['results'];
 
-export function useMyResults(): PagedQuery<ResultSummary> {
+export function useResults(memberId: string | undefined): PagedQuery<ResultSummary> {
   const apiClient = useApiClient();
   return usePagedQuery({
-    queryKey: [...RESULTS_QUERY_KEY, 'list'],
-    fetchPage: (cursor, signal) => listMyResults(apiClient, cursor, signal),
+    queryKey: [...RESULTS_QUERY_KEY, 'list', memberId],
+    fetchPage: (cursor, signal) => listResults(apiClient, memberId, cursor, signal),
   });
 }
 
 /** Refetched whenever the result list is, so that one pull refreshes both. */
-export function useMyPerformance(listUpdatedAt: number): UseQueryResult<Performance> {
+export function usePerformance(
+  memberId: string | undefined,
+  listUpdatedAt: number,
+): UseQueryResult<Performance> {
   const apiClient = useApiClient();
   return useQuery({
-    queryKey: [...RESULTS_QUERY_KEY, 'performance', listUpdatedAt],
-    queryFn: ({ signal }) => getMyPerformance(apiClient, signal),
+    queryKey: [...RESULTS_QUERY_KEY, 'performance', memberId, listUpdatedAt],
+    queryFn: ({ signal }) => getPerformance(apiClient, memberId, signal),
     enabled: listUpdatedAt > 0,
     placeholderData: keepPreviousData,
   });

@@ -24,16 +24,28 @@ export function getAttemptReview(
   return apiClient.get('/attempts/{id}/review', { path: { id }, signal });
 }
 
-export function listMyResults(
+/** Without `memberId`, the signed-in candidate's own. */
+export function listResults(
   apiClient: ApiClient,
+  memberId: string | undefined,
   cursor: string | undefined,
   signal?: AbortSignal,
 ): Promise<ResponseBody<'listMyResults'>> {
-  return apiClient.get('/my/results', { query: { cursor }, signal });
+  const options = { query: { cursor }, signal };
+  return memberId
+    ? apiClient.get('/members/{id}/results', { ...options, path: { id: memberId } })
+    : apiClient.get('/my/results', options);
 }
 
-export function getMyPerformance(apiClient: ApiClient, signal?: AbortSignal): Promise<Performance> {
-  return apiClient.get('/my/performance', { signal });
+/** Without `memberId`, the signed-in candidate's own. */
+export function getPerformance(
+  apiClient: ApiClient,
+  memberId: string | undefined,
+  signal?: AbortSignal,
+): Promise<Performance> {
+  return memberId
+    ? apiClient.get('/members/{id}/performance', { path: { id: memberId }, signal })
+    : apiClient.get('/my/performance', { signal });
 }
 
 export function revealLearnCard(

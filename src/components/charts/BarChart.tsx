@@ -10,27 +10,24 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 28;
 const MIN_SLOT_WIDTH = 8;
 const MIN_LABEL_SPACING = 22;
-const MIN_VALUE_SPACING = 34;
+const CHARACTER_WIDTH = 8;
 const LABEL_INTERVALS = [1, 2, 5, 10];
 
 export type Bar = { label: string; value: number; valueText: string; color: ColorName };
 
 /** `description` is the chart's text equivalent. */
-type Props = { bars: Bar[]; description: string; maxValue?: number };
+type Props = { bars: Bar[]; description: string };
 
 /** Vertical bars. Values are written above them when there is room; a long series scrolls sideways. */
-export function BarChart({
-  bars,
-  description,
-  maxValue = Math.max(1, ...bars.map((bar) => bar.value)),
-}: Props) {
+export function BarChart({ bars, description }: Props) {
   const { colors } = useTheme();
   const [viewWidth, setViewWidth] = useState(0);
 
+  const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   const slotWidth = Math.max(viewWidth / Math.max(bars.length, 1), MIN_SLOT_WIDTH);
   const barWidth = Math.min(slotWidth * 0.7, MAX_BAR_WIDTH);
   const labelInterval = LABEL_INTERVALS.find((interval) => interval * slotWidth >= MIN_LABEL_SPACING) ?? 1;
-  const showsValues = slotWidth >= MIN_VALUE_SPACING;
+  const showsValues = bars.every(({ valueText }) => valueText.length * CHARACTER_WIDTH <= slotWidth);
   const baselineY = PLOT_HEIGHT + (showsValues ? LABEL_HEIGHT : 0);
   const textProps = {
     fill: colors.textSecondary,

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Performance } from '../../lib/resultsApi';
 import { formatPercent } from '../../utils/numbers';
-import { TopicBars } from '../charts/TopicBars';
 import { TrendChart } from '../charts/TrendChart';
-import { Card, Row, Text } from '../ui';
+import { Card, Fact, Row, Stack, Text } from '../ui';
 
 type Props = { performance: Performance };
 
@@ -12,17 +12,10 @@ export function PerformanceSummary({
   performance: { averagePercent, trend, strongestTopics, weakestTopics },
 }: Props) {
   const { t } = useTranslation();
-
-  function renderTopics(title: string, topics: Performance['strongestTopics']) {
-    const topicScores = topics.map((topic) => ({ ...topic, score: topic.percent, totalMarks: 100 }));
-    return (
-      <TopicBars
-        title={title}
-        topicScores={topicScores}
-        formatValue={({ score }) => formatPercent(score, 0)}
-      />
-    );
-  }
+  const topicColumns = [
+    { title: t('results.strongestTopics'), topics: strongestTopics, icon: 'trendUp', color: 'success' },
+    { title: t('results.weakestTopics'), topics: weakestTopics, icon: 'target', color: 'warning' },
+  ] as const;
 
   return (
     <>
@@ -39,8 +32,35 @@ export function PerformanceSummary({
           <TrendChart points={trend} />
         </Card>
       )}
-      {renderTopics(t('results.strongestTopics'), strongestTopics)}
-      {renderTopics(t('results.weakestTopics'), weakestTopics)}
+      <Row gap="md" align="stretch">
+        {topicColumns
+          .filter(({ topics }) => topics.length > 0)
+          .map(({ title, topics, icon, color }) => (
+            <Card key={title} style={styles.fill}>
+              <Fact icon={icon} color={color} label={title} />
+              <Stack gap="xs">
+                {topics.map(({ topicId, name, percent }) => (
+                  <Row
+                    key={topicId}
+                    gap="xs"
+                    accessible
+                    role="img"
+                    aria-label={`${name}: ${formatPercent(percent, 0)}`}
+                  >
+                    <Text variant="caption" style={styles.fill}>
+                      {name}
+                    </Text>
+                    <Text variant="captionStrong" tabular>
+                      {formatPercent(percent, 0)}
+                    </Text>
+                  </Row>
+                ))}
+              </Stack>
+            </Card>
+          ))}
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

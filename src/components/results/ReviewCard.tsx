@@ -8,12 +8,17 @@ import { formatDuration } from '../../utils/durations';
 import { formatScore } from '../../utils/numbers';
 import { RichText } from '../content/RichText';
 import { QuestionView } from '../question/QuestionView';
-import { Card, Fact, Row, Stack, StatusPill, Text } from '../ui';
+import { Button, Card, Fact, Row, Stack, StatusPill, Text } from '../ui';
 import { OUTCOME_STYLES } from './outcomeStyles';
 
-type Props = { question: ReviewedQuestion; questionNumber: number; assets: ContentAssets };
+type Props = {
+  question: ReviewedQuestion;
+  questionNumber: number;
+  assets: ContentAssets;
+  onChangeMark?: () => void;
+};
 
-export function ReviewCard({ question, questionNumber, assets }: Props) {
+export function ReviewCard({ question, questionNumber, assets, onChangeMark }: Props) {
   const { t } = useTranslation();
   const { fontSize } = useDisplayPrefs();
   const { outcome, awardedMarks, marks, adjustment, explanation } = question;
@@ -51,6 +56,15 @@ export function ReviewCard({ question, questionNumber, assets }: Props) {
           </Card>
         )}
       </FontScaleProvider>
+      {onChangeMark && (
+        <Button
+          compact
+          variant="secondary"
+          icon="edit"
+          label={t('gradebook.override.title')}
+          onPress={onChangeMark}
+        />
+      )}
     </Stack>
   );
 }

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useMember } from '../../hooks/useSession';
 import type { AttemptReview, ReviewedQuestion } from '../../lib/resultsApi';
 import { createThemedStyles, spacing } from '../../theme';
 import { EmptyState, FilterChips } from '../ui';
+import { MarkOverrideSheet } from './MarkOverrideSheet';
 import { ReviewCard } from './ReviewCard';
 
 const FILTERS = {
@@ -20,7 +22,10 @@ type FilterName = keyof typeof FILTERS;
 
 type Props = { review: AttemptReview };
 
-export function ReviewList({ review: { questions, assets } }: Props) {
+export function ReviewList({ review }: Props) {
+  const { questions, assets } = review;
+  const isStaff = useMember().role !== 'candidate';
+  const [overriddenQuestion, setOverriddenQuestion] = useState<ReviewedQuestion | null>(null);
   const { t } = useTranslation();
   const styles = useStyles();
   const [filterName, setFilterName] = useState<FilterName>('all');
@@ -47,7 +52,12 @@ export function ReviewList({ review: { questions, assets } }: Props) {
         getItemType={(question) => question.type}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ReviewCard question={item} questionNumber={questions.indexOf(item) + 1} assets={assets} />
+            <ReviewCard
+              question={item}
+              questionNumber={questions.indexOf(item) + 1}
+              assets={assets}
+              onChangeMark={isStaff ? () => setOverriddenQuestion(item) : undefined}
+            />
           </View>
         )}
         ListEmptyComponent={
@@ -58,6 +68,13 @@ export function ReviewList({ review: { questions, assets } }: Props) {
           />
         }
       />
+      {overriddenQuestion && (
+        <MarkOverrideSheet
+          review={review}
+          question={overriddenQuestion}
+          onClose={() => setOverriddenQuestion(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { LearnSession } from '../../components/learn/LearnSession';
-import { QueryView, ScreenLayout } from '../../components/ui';
+import { QueryPlaceholder, ScreenLayout } from '../../components/ui';
 import { useLearnAttempt } from '../../hooks/useLearnSession';
 import type { StackScreenProps } from '../../navigation/types';
 
@@ -13,7 +13,7 @@ export function LearnSessionScreen({ navigation, route }: StackScreenProps<'Lear
     return <LearnSession attempt={attemptQuery.data} onDone={() => navigation.goBack()} />;
   return (
     <ScreenLayout headerTitle={t('learn.title')}>
-      <QueryView query={attemptQuery}>{() => null}</QueryView>
+      <QueryPlaceholder query={attemptQuery} />
     </ScreenLayout>
   );
 }

@@ -5,6 +5,7 @@ import { DisplaySettingsButton } from '../../components/results/DisplaySettingsB
 import { ReviewList } from '../../components/results/ReviewList';
 import { DetailSkeleton, EmptyState, QueryView, ScreenLayout } from '../../components/ui';
 import { useAttemptResult, useAttemptReview } from '../../hooks/useResults';
+import { useMember } from '../../hooks/useSession';
 import { isApiError } from '../../lib/apiError';
 import { describeRelease } from '../../lib/describeRelease';
 import type { StackScreenProps } from '../../navigation/types';
@@ -13,10 +14,15 @@ import { spacing } from '../../theme';
 export function AttemptReviewScreen({ navigation, route }: StackScreenProps<'AttemptReview'>) {
   const { t } = useTranslation();
   const reviewQuery = useAttemptReview(route.params.attemptId);
+  const isStaff = useMember().role !== 'candidate';
   const release = useAttemptResult(route.params.attemptId).data?.release;
 
   return (
-    <ScreenLayout scroll={false} headerTitle={t('results.review')} headerRight={<DisplaySettingsButton />}>
+    <ScreenLayout
+      scroll={false}
+      headerTitle={isStaff && reviewQuery.data ? reviewQuery.data.candidate.displayName : t('results.review')}
+      headerRight={<DisplaySettingsButton />}
+    >
       {isApiError(reviewQuery.error, 'answers_not_released') ? (
         <EmptyState
           icon="lock"
