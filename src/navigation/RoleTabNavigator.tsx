@@ -9,7 +9,7 @@ import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_SCREENS: Partial<Record<keyof TabParamList, ComponentType>> = Object.assign(
+const TAB_SCREENS: Record<keyof TabParamList, ComponentType> = Object.assign(
   {},
   ...AREAS.map((area) => area.tabScreens),
 );
@@ -23,10 +23,9 @@ export function RoleTabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
-      {routeNames.map((name) => {
-        const component = TAB_SCREENS[name];
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      {routeNames.map((name) => (
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccount } from '../../hooks/useAccount';
-import { useMe, useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useSession';
 import { Button, useConfirm, useSnackbar } from '../ui';
 
 export function DeleteAccountButton() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showMessage, showError } = useSnackbar();
-  const { email } = useMe().user;
   const countUnsentItems = useSession((state) => state.countUnsentItems);
   const deleteAccount = useDeleteAccount();
 
   async function confirmDeletion() {
-    const paragraphs: string[] = [t('auth.deleteAccount.message', { email })];
+    const paragraphs: string[] = [t('auth.deleteAccount.message')];
     if ((await countUnsentItems()) > 0) paragraphs.push(t('auth.deleteAccount.unsent'));
     const isConfirmed = await confirm({
       title: t('auth.deleteAccount.title'),

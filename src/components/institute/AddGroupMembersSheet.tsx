@@ -9,16 +9,7 @@ import { useMembers } from '../../hooks/useMembers';
 import { listCandidateIds } from '../../lib/membersApi';
 import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/arrays';
-import {
-  BottomSheet,
-  Button,
-  EmptyState,
-  ErrorNotice,
-  QueryList,
-  SearchField,
-  Stack,
-  StatusPill,
-} from '../ui';
+import { BottomSheet, Button, EmptyState, ErrorNotice, QueryList, SearchField, Stack, Text } from '../ui';
 import { MemberRow } from './MemberRow';
 
 type Props = { groupId: string; onClose: () => void };
@@ -82,7 +73,11 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
           groupMemberIds?.has(member.id) ? (
             <MemberRow
               member={member}
-              trailing={<StatusPill tone="success" icon="check" label={t('institute.groups.inGroup')} />}
+              trailing={
+                <Text variant="captionStrong" color="success">
+                  {t('institute.groups.inGroup')}
+                </Text>
+              }
             />
           ) : (
             <MemberRow

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '../../lib/apiTypes';
-import { Avatar, Card, Row, Text } from '../ui';
+import { Avatar, Card, Divider, Row, Text } from '../ui';
 import { MemberPills } from './MemberPills';
 
 type Props = { member: Member; action?: ReactNode };
@@ -12,19 +12,22 @@ export function MemberCard({ member, action }: Props) {
     <Card>
       <Row gap="md">
         <Avatar name={member.displayName} size={56} />
-        <View style={styles.texts}>
-          <Text variant="heading">{member.displayName}</Text>
-          <Text variant="caption" color="textSecondary" selectable>
-            {member.email}
-          </Text>
-          <MemberPills member={member} />
-        </View>
+        <Text variant="heading" style={styles.name}>
+          {member.displayName}
+        </Text>
         {action}
       </Row>
+      <Divider />
+      <View>
+        <Text color="textSecondary" selectable>
+          {member.email}
+        </Text>
+        <MemberPills member={member} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
+  name: { flex: 1 },
 });

@@ -3,16 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormEmailField, FormPasswordField } from '../../components/auth/CredentialFields';
-import {
-  Button,
-  Divider,
-  ErrorNotice,
-  MarkwellMark,
-  Notice,
-  ScreenLayout,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { Button, ErrorNotice, MarkwellMark, Notice, ScreenLayout, Stack, Text } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { usePasswordSignIn, useRequestSignInCode } from '../../hooks/useSignIn';
 import type { EntryScreenProps } from '../../navigation/types';
@@ -47,7 +38,7 @@ export function SignInScreen({ navigation }: EntryScreenProps<'SignIn'>) {
       }
     >
       <Stack gap="sm" style={styles.welcome}>
-        <MarkwellMark size={64} />
+        <MarkwellMark size={56} />
         <Text variant="title" align="center" style={styles.title}>
           {t('auth.signIn.title')}
         </Text>
@@ -78,8 +69,7 @@ export function SignInScreen({ navigation }: EntryScreenProps<'SignIn'>) {
         onSubmitEditing={() => submitPassword()}
       />
 
-      <Stack style={styles.alternative}>
-        <Divider />
+      <Stack gap="sm" style={styles.alternative}>
         <Text variant="caption" color="textSecondary" align="center">
           {t('auth.signIn.codeHint')}
         </Text>
@@ -96,7 +86,7 @@ export function SignInScreen({ navigation }: EntryScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
-  welcome: { alignItems: 'center', paddingBottom: spacing.lg },
+  welcome: { alignItems: 'center', paddingBottom: spacing.xs },
   title: { marginTop: spacing.sm },
-  alternative: { marginTop: spacing.md },
+  alternative: { marginTop: spacing.sm },
 });

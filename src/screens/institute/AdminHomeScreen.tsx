@@ -40,8 +40,8 @@ export function AdminHomeScreen({ navigation }: TabScreenProps<'AdminHome'>) {
           }}
         />
       )}
-      <LiveExamList />
       <StartMeetingCard />
+      <LiveExamList />
       <MemberOverview />
 
       <SectionHeading title={t('institute.home.classes')} />
