@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { createWorkbook } from '../../dev/workbooks.js';
 import { escapePlainText } from '../../src/modules/content/plainText.js';
 import { formatMoodleXml } from '../../src/modules/imports/export/formatMoodleXml.js';
 import { formatQuestionsCsv } from '../../src/modules/imports/export/formatQuestionsCsv.js';
@@ -7,7 +8,7 @@ import { formatTemplateCsv, TEMPLATE_QUESTIONS } from '../../src/modules/imports
 import { ImportFileError } from '../../src/modules/imports/files/ImportFileError.js';
 import type { PortableQuestion, QuestionBody } from '../../src/modules/imports/parsedQuestion.js';
 import { parseQuestionFile } from '../../src/modules/imports/parseQuestionFile.js';
-import { createWorkbook, listQuestions, parseText } from './support.js';
+import { listQuestions, parseText } from './support.js';
 
 const SETTINGS = { seed: 20270110, numRuns: 200 };
 

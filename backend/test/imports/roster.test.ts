@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createWorkbook } from '../../dev/workbooks.js';
 import { requireBody } from '../../dev/apiClient.js';
 import { parseRoster } from '../../src/modules/roster/parseRoster.js';
 import {
@@ -10,7 +11,6 @@ import {
   type TestInstitute,
 } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createWorkbook } from './support.js';
 
 const server = setUpTestServer();
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { createWorkbook } from '../../dev/workbooks.js';
 import { parseQuestionFile } from '../../src/modules/imports/parseQuestionFile.js';
 import {
-  createWorkbook,
   listCorrectTexts,
   listQuestions,
   listSkipped,

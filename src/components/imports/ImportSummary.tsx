@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportItemFilter, QuestionImport } from '../../lib/importsApi';
 import { formatNumber } from '../../utils/numbers';
-import { ListRow, Notice, Row, StatTile, Text } from '../ui';
+import { Button, ListRow, Notice, Row, StatTile, Text } from '../ui';
 
 type Props = {
   sourceName: string;
@@ -31,16 +31,9 @@ export function ImportSummary({ sourceName, questionImport, filter, onFilterChan
       <ListRow
         icon={layout ? 'spreadsheet' : 'file'}
         title={sourceName}
-        subtitle={t(`imports.formats.${format}`)}
+        subtitle={t(keyConvention ? `imports.mapping.conventions.${keyConvention}` : `imports.formats.${format}`)}
+        actions={layout && <Button compact variant="text" label={t('imports.mapping.title')} onPress={onEditMapping} />}
       />
-      {layout && (
-        <ListRow
-          icon="table"
-          title={t('imports.mapping.title')}
-          subtitle={keyConvention ? t(`imports.mapping.conventions.${keyConvention}`) : undefined}
-          onPress={onEditMapping}
-        />
-      )}
       {layout && layout.sheetNames.length > 1 && (
         <Notice
           message={t('imports.review.otherSheets', { name: layout.sheetNames[layout.mapping.sheetIndex] })}

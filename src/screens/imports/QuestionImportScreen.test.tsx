@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import {
@@ -16,7 +16,7 @@ const PASTED_TEXT = 'What is the capital of Peru?\nA. Quito\nB. Lima\nAnswer: B'
 const renderImport = () => renderScreen(QuestionImportScreen, { role: 'author' });
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function chooseFile(size = 100): Promise<void> {
