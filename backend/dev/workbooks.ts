@@ -1,9 +1,12 @@
 import { strToU8, zipSync } from 'fflate';
 
-type WorkbookCell = string | number | boolean | null;
+type WorkbookCell = string | number | boolean | { percent: number } | null;
+
+const STYLES = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="9"/></cellXfs></styleSheet>';
 
 function formatCell(value: WorkbookCell, reference: string): string {
   if (value === null) return '';
+  if (typeof value === 'object') return `<c r="${reference}" s="1"><v>${value.percent / 100}</v></c>`;
   if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`;
   if (typeof value === 'boolean') return `<c r="${reference}" t="b"><v>${Number(value)}</v></c>`;
   return `<c r="${reference}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</t></is></c>`;
@@ -31,6 +34,7 @@ export function createWorkbook(rowsBySheetName: Record<string, WorkbookCell[][]>
       `<Relationship Id="r${index}" Type="${relationshipNamespace}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
   );
   const files = [
+    ['xl/styles.xml', STYLES],
     [
       'xl/workbook.xml',
       `<workbook xmlns:r="${relationshipNamespace}"><sheets>${sheetElements.join('')}</sheets></workbook>`,

@@ -20,6 +20,10 @@ export type ImportRequest = { source: ImportSource; columnMapping?: Partial<Colu
 // A bank of 20,000 questions takes longer than an ordinary request may.
 const BULK_TIMEOUT_MS = 120_000;
 
+export function isOptionRole(role: ColumnRole): boolean {
+  return role === 'option' || role === 'optionList';
+}
+
 export function toMultipartContent(
   source: ImportSource,
   fields: Record<string, string> = {},

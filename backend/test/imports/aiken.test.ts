@@ -9,6 +9,7 @@ describe('Aiken and pasted questions', () => {
     ['the standard form', ['Capital of Peru?', 'A) Quito', 'B) Lima', 'ANSWER: B']],
     ['a question number and lower case', ['1. Capital of Peru?', '(a) Quito', '(b) Lima', 'Ans: b']],
     ['empty lines between all lines', ['Capital of Peru?', '', 'A. Quito', '', 'B. Lima', '', 'Answer: B']],
+    ['options on one line', ['Capital of Peru?', 'A) Quito   B) Lima', 'Answer: B']],
     ['a starred option', ['Capital of Peru?', 'A. Quito', '*B. Lima']],
     ["the answer's text", ['Capital of Peru?', 'A. Quito', 'B. Lima', 'Correct answer: Lima']],
   ])('reads %s', async (_name, lines) => {

@@ -1,5 +1,5 @@
 import { constants, deflateRawSync } from 'node:zlib';
-import { Zip, type ZipInputFile } from 'fflate';
+import { strToU8, Zip, zipSync, type ZipInputFile } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { parseQuestionFile } from '../../src/modules/imports/parseQuestionFile.js';
 
@@ -39,6 +39,13 @@ describe('an unreadable file', () => {
     ],
   ])('is refused when it is %s', async (_name, name, bytes, code) => {
     await expect(parseQuestionFile({ name, bytes })).rejects.toMatchObject({ code });
+  });
+
+  it('is refused when a cell lies far outside the table', async () => {
+    const sheet = strToU8('<c r="XFD1048576"><v>1</v></c>');
+    const file = { name: 'bank.xlsx', bytes: zipSync({ 'xl/worksheets/sheet1.xml': sheet }) };
+
+    await expect(parseQuestionFile(file)).rejects.toMatchObject({ code: 'import_too_many_columns' });
   });
 
   it('is refused when it unpacks to more than 200 MB', async () => {

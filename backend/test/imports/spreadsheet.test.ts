@@ -1,13 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createWorkbook } from '../../dev/workbooks.js';
 import { parseQuestionFile } from '../../src/modules/imports/parseQuestionFile.js';
-import {
-  listCorrectTexts,
-  listQuestions,
-  listSkipped,
-  listWarningCodes,
-  parseText,
-} from './support.js';
+import { listCorrectTexts, listQuestions, listSkipped, listWarningCodes, parseText } from './support.js';
 
 const HEADER = 'Question,Option A,Option B,Option C,Answer';
 const CLEAN_CSV = `${HEADER}\nCapital of Peru?,Quito,Lima,Bogotá,B\nLargest ocean?,Pacific,Arctic,Indian,A\n`;
@@ -162,6 +156,32 @@ describe('a file with no key column', () => {
   });
 });
 
+describe('another layout', () => {
+  it.each([
+    ['options in one cell', 'Question,Options,Answer\nCapital?,"Quito | Lima | Cusco",Lima'],
+    ['options as a list literal', `question,choices,answer\nCapital?,"['Quito', 'Lima', 'Cusco']",B`],
+    ['options that repeat their letter', `${HEADER}\nCapital?,A. Quito,B. Lima,C. Cusco,B`],
+    ['a question number column', 'Question #,Question text,A,B,C,Answer\n1,Capital?,Quito,Lima,Cusco,B'],
+    [
+      'the Quizizz template',
+      'Question Text,Option 1,Option 2,Option 3,Correct Answer,Time in seconds\nCapital?,Quito,Lima,Cusco,2,30',
+    ],
+  ])('with %s is read', async (_name, text) => {
+    expect(listQuestions(await parseText('bank.csv', text))).toMatchObject([
+      { stem: 'Capital?', options: ['Quito', 'Lima', 'Cusco'], correct: 1 },
+    ]);
+  });
+
+  it('with no header gets a suggested mapping to confirm', async () => {
+    const { layout } = await parseText('bank.csv', '1,Capital of Peru?,Quito,Lima,Cusco,B');
+
+    expect(layout).toMatchObject({
+      problem: 'unknownColumns',
+      mapping: { headerRowNumber: 0, columnRoles: ['ignore', 'stem', 'option', 'option', 'option', 'key'] },
+    });
+  });
+});
+
 describe('a row', () => {
   it('is true or false when it has such a key and no options', async () => {
     expect(listQuestions(await parseRows('Ice floats.,,,,FALSE'))).toMatchObject([
@@ -226,9 +246,11 @@ describe('a workbook', () => {
     expect(layout).toMatchObject({ sheetNames: ['Notes', 'Quiz'], mapping: { sheetIndex: 1 } });
   });
 
-  it('writes numbers and booleans as the spreadsheet shows them', async () => {
-    const parsedFile = await parseWorkbook({ Quiz: [header, [1, 'One?', 0.1 + 0.2, true, 7, 20, 1]] });
+  it('writes numbers, booleans and percentages as the spreadsheet shows them', async () => {
+    const parsedFile = await parseWorkbook({
+      Quiz: [header, [1, 'One?', 0.1 + 0.2, true, { percent: 7 }, 20, 1]],
+    });
 
-    expect(listQuestions(parsedFile)[0]?.options).toEqual(['0.3', 'True', '7']);
+    expect(listQuestions(parsedFile)[0]?.options).toEqual(['0.3', 'True', '7%']);
   });
 });

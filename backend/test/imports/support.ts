@@ -31,4 +31,3 @@ export function listCorrectTexts(question: PortableQuestion | undefined): (strin
   if (!question || question.type === 'fill') return question?.correct.flat() ?? [];
   return [question.correct].flat().map((index) => question.options[index]);
 }
-

@@ -7,6 +7,7 @@ import { BottomSheet, ChoiceCards, ListRow, SectionHeading, StatusPill, Text } f
 const COLUMN_ROLES: ColumnRole[] = [
   'stem',
   'option',
+  'optionList',
   'key',
   'blankAnswer',
   'explanation',

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ColumnMapping, ColumnRole, SpreadsheetLayout } from '../../lib/importsApi';
+import {
+  isOptionRole,
+  type ColumnMapping,
+  type ColumnRole,
+  type SpreadsheetLayout,
+} from '../../lib/importsApi';
 import { Button, Notice, ScreenLayout } from '../ui';
 import { ColumnRoleList } from './ColumnRoleList';
 import { getImportErrorMessage } from './importErrorMessage';
@@ -18,7 +23,7 @@ type Props = {
 };
 
 function describeKeyColumns(roles: ColumnRole[]): string {
-  return roles.map((role) => (role === 'option' || role === 'key' ? role : '')).join();
+  return roles.map((role) => (isOptionRole(role) || role === 'key' ? role : '')).join();
 }
 
 export function ImportMappingStep({ layout, isLoading, error, onBack, onReadAgain, onConfirm }: Props) {
@@ -31,7 +36,7 @@ export function ImportMappingStep({ layout, isLoading, error, onBack, onReadAgai
   const hasSameKeyColumns =
     describeKeyColumns(columnRoles) === describeKeyColumns(layout.mapping.columnRoles);
   const asksForConvention =
-    columnRoles.includes('option') && hasSameKeyColumns && layout.problem !== 'unknownColumns';
+    columnRoles.some(isOptionRole) && hasSameKeyColumns && layout.problem !== 'unknownColumns';
 
   function findProblem() {
     if (!columnRoles.includes('stem')) return t('imports.mapping.stemRequired');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ImportItemFilter, QuestionImport } from '../../lib/importsApi';
+import { isOptionRole, type ImportItemFilter, type QuestionImport } from '../../lib/importsApi';
 import { formatNumber } from '../../utils/numbers';
 import { Button, ListRow, Notice, Row, StatTile, Text } from '../ui';
 
@@ -24,15 +24,21 @@ export function ImportSummary({ sourceName, questionImport, filter, onFilterChan
     { status: 'duplicate', count: questionImport.duplicateCount, tone: 'neutral' },
     { status: 'skipped', count: questionImport.skippedCount, tone: 'danger' },
   ] as const;
-  const keyConvention = layout?.mapping.columnRoles.includes('option') ? layout.mapping.keyConvention : null;
+  const keyConvention = layout?.mapping.columnRoles.some(isOptionRole) ? layout.mapping.keyConvention : null;
 
   return (
     <>
       <ListRow
         icon={layout ? 'spreadsheet' : 'file'}
         title={sourceName}
-        subtitle={t(keyConvention ? `imports.mapping.conventions.${keyConvention}` : `imports.formats.${format}`)}
-        actions={layout && <Button compact variant="text" label={t('imports.mapping.title')} onPress={onEditMapping} />}
+        subtitle={t(
+          keyConvention ? `imports.mapping.conventions.${keyConvention}` : `imports.formats.${format}`,
+        )}
+        actions={
+          layout && (
+            <Button compact variant="text" label={t('imports.mapping.title')} onPress={onEditMapping} />
+          )
+        }
       />
       {layout && layout.sheetNames.length > 1 && (
         <Notice

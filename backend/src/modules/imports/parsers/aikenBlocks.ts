@@ -93,7 +93,7 @@ class AikenBlockReader {
     } else if (openBlock && this.pendingLines.length === 0 && !line.followsEmptyLine) {
       // The letters restart, so the earlier lines ("A. Lincoln was…", "a) first statement") were the stem.
       const stemLines = openBlock.options.map(({ letter, text }) => `${letter}. ${text}`);
-      openBlock.stem = [openBlock.stem, ...stemLines].join('\n').trim();
+      openBlock.stem += `\n${stemLines.join('\n')}`;
       openBlock.options = [option];
     } else {
       this.startBlock(line).options.push(option);
@@ -126,12 +126,26 @@ class AikenBlockReader {
   }
 }
 
+/** Splits options that share a line, set apart by a tab or two spaces: `A) Quito  B) Lima`. */
+function splitInlineOptions(line: string): string[] {
+  if (line === '') return [];
+  return OPTION_LINE_PATTERN.test(line)
+    ? line.split(/(?<=\t| {2})(?=\(?[B-Hb-h][).] )/).map((part) => part.trim())
+    : [line];
+}
+
 export function splitAikenBlocks(text: string): AikenBlock[] {
   const reader = new AikenBlockReader();
   let followsEmptyLine = false;
   for (const [index, rawLine] of text.split('\n').entries()) {
     const lineText = rawLine.trim();
-    if (lineText !== '') reader.readLine({ number: index + 1, text: lineText, followsEmptyLine });
+    for (const [partIndex, part] of splitInlineOptions(lineText).entries()) {
+      reader.readLine({
+        number: index + 1,
+        text: part,
+        followsEmptyLine: followsEmptyLine && partIndex === 0,
+      });
+    }
     followsEmptyLine = lineText === '';
   }
   return reader.finish();

@@ -36,7 +36,7 @@ function convertBlock(block: AikenBlock, context: ConversionContext): QuestionFi
     throw new SkippedQuestionError(options.length > 1 ? 'missingStem' : 'notAQuestion');
   }
   const convert = (text: string): string => convertText({ text, format: 'plain' }, context);
-  const stem = convert(block.stem.replace(QUESTION_NUMBER_PATTERN, ''));
+  const stem = convert(block.stem.trim().replace(QUESTION_NUMBER_PATTERN, ''));
   const explanation = convert(block.explanation);
   if (options.length === 0 && key) return { ...convertWithoutOptions(stem, key), explanation };
 

@@ -8,6 +8,7 @@ export const columnRoleSchema = z
     'ignore',
     'stem',
     'option',
+    'optionList',
     'key',
     'blankAnswer',
     'explanation',

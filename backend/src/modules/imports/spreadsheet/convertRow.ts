@@ -14,6 +14,7 @@ import { convertText, type TextFormat } from '../text/convertText.js';
 import { reportMissingImage } from '../text/images.js';
 import { parseAcceptedAnswers, parseTrueFalse, resolveKey } from './answerKeys.js';
 import { getCell, listCells, type ColumnMapping, type ColumnRole } from './columnMapping.js';
+import { hasOptionColumns, listOptionCells, removeOptionLabels } from './optionCells.js';
 
 export const BLANK_PATTERN = /\[\[\d{1,2}\]\]|\(%_+%\)|_{3,}|\[blank\]|\{blank\}/gi;
 
@@ -58,7 +59,7 @@ function getRowType(typeCell: string, { key, stem, optionCells, blankCells, mapp
   if (hasOptions) return 'choice';
   if (blankCells.length > 0) return 'fill';
   if (parseTrueFalse(key) !== null && !stem.match(BLANK_PATTERN)) return 'trueFalse';
-  const isOptionLabel = mapping.columnRoles.includes('option') && /^[a-z\d]$/i.test(key);
+  const isOptionLabel = hasOptionColumns(mapping.columnRoles) && /^[a-z\d]$/i.test(key);
   return isOptionLabel ? 'choice' : 'fill';
 }
 
@@ -95,7 +96,9 @@ function convertChoice(source: RowSource, type: RowType): QuestionBody {
   const { keyConvention } = source.mapping;
   const cells = keyConvention === 'extraOption' ? [source.key, ...source.optionCells] : source.optionCells;
   const stem = convertCell(source.stem, source);
-  const options = cells.filter((cell) => cell !== '').map((cell) => convertCell(cell, source));
+  const options = removeOptionLabels(cells.filter((cell) => cell !== '')).map((cell) =>
+    convertCell(cell, source),
+  );
   if (options.length < 2) throw new SkippedQuestionError('tooFewOptions');
   if (keyConvention !== 'firstOption' && keyConvention !== 'extraOption') {
     return createChoiceBody(
@@ -133,7 +136,9 @@ function convertFill(source: RowSource): QuestionBody {
   const filledOptions = optionCells.filter((cell) => cell !== '');
   if (key !== '' && blankCells.length === 0 && filledOptions.length > 0)
     return convertChoice(source, 'choice');
-  const answers = (blankCells.length > 0 ? blankCells : [key]).map(parseAcceptedAnswers);
+  // Some templates list the accepted answers in the option columns and leave the key empty.
+  const keyAnswers = key === '' ? filledOptions : parseAcceptedAnswers(key);
+  const answers = blankCells.length > 0 ? blankCells.map(parseAcceptedAnswers) : [keyAnswers];
   if (answers[0]?.length === 0) throw new SkippedQuestionError('missingKey');
   const { stem, order } = convertStemWithBlanks(source, answers.length);
   return { type: 'fill', stem, options: [], correct: order.map((index) => answers[index] ?? []) };
@@ -170,7 +175,7 @@ export function convertRow(
     format: TEXT_FORMATS.get(readCell('textFormat').toLowerCase()) ?? 'plain',
     stem: readCell('stem'),
     key: readCell('key'),
-    optionCells: listCells(row, mapping.columnRoles, 'option'),
+    optionCells: listOptionCells(row, mapping.columnRoles),
     blankCells: readFilledCells('blankAnswer'),
   };
   if (source.stem === '') throw new SkippedQuestionError('missingStem');

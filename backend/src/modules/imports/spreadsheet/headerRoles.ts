@@ -7,7 +7,8 @@ const ANSWER =
   'answers?|ans|response|reponses?|respuestas?|resposta|risposta|antwort|jawaban|答案|ответ|उत्तर';
 const CORRECT = 'correct[aeo]?s?|right|correta|corretta|richtige?|bonnes?|正确|правильныи|सही';
 const WRONG = '(?:incorrect|wrong|false)(?: (?:answer|option|choice))?|distractor|distracter';
-const LABEL = '(\\d{1,2}|[a-z])';
+// A final "s" is a plural, not a label.
+const LABEL = '(\\d{1,2}|[a-rt-z]|(?<= )s)';
 
 function matchWhole(pattern: string): RegExp {
   return new RegExp(`^(?:${pattern})$`, 'u');
@@ -34,19 +35,20 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
     ),
   ],
   ['blankAnswer', matchWhole('(?:blank|gap) \\d{1,2}(?: answers?)?')],
+  ['optionList', matchWhole('(?:answer )?(?:options|choices|alternatives)|alternativas|opciones|选项')],
   ['option', DISTRACTOR_PATTERN],
   ['option', LABELLED_OPTION_PATTERN],
   [
     'explanation',
     matchWhole(
-      '(?:answer )?explanation|(?:general )?feedback|rationale|solution|explicacion|explicacao|explication|erklarung|解析',
+      '(?:answer |overall )?explanation|(?:general )?feedback|rationale|solution|explicacion|explicacao|explication|erklarung|解析',
     ),
   ],
   ['flashCard', matchWhole('flash ?card|hint')],
   [
     'topic',
     matchWhole(
-      'topic|category|subject|chapter|unit|section|tema|theme|thema|categori[ae]|bloque|知识点|章节',
+      'topic|domain|category|subject|chapter|unit|section|tema|theme|thema|categori[ae]|bloque|知识点|章节',
     ),
   ],
   ['marks', matchWhole('marks?|points?|score|default ?(?:mark|grade)|puntos|pontos|punkte|分值|分数')],
@@ -60,7 +62,12 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ['textFormat', matchWhole('text format')],
 ];
 
-const REPEATABLE_ROLES: ColumnRole[] = ['option', 'blankAnswer', 'image', 'key'];
+const ONE_BASED_TEMPLATES = [
+  ['answer 1', 'time limit', 'correct answer'],
+  ['option 1', 'time in seconds', 'correct answer'],
+];
+
+const REPEATABLE_ROLES: ColumnRole[] = ['stem', 'option', 'blankAnswer', 'image', 'key'];
 
 function recognizeHeader(header: string): ColumnRole {
   const words = normalizeHeader(header);
@@ -103,14 +110,13 @@ export function hasDistractorHeaders(headers: string[]): boolean {
   return headers.some((header) => DISTRACTOR_PATTERN.test(normalizeHeader(header)));
 }
 
-/** Kahoot's template numbers its answers from 1. */
-export function isKahootHeader(headers: string[]): boolean {
-  return ['answer 1', 'time limit', 'correct answer'].every((name) =>
-    headers.map(normalizeHeader).includes(name),
-  );
+/** The templates of Kahoot, Blooket and Quizizz number their options from 1. */
+export function isOneBasedTemplate(headers: string[]): boolean {
+  const names = headers.map(normalizeHeader);
+  return ONE_BASED_TEMPLATES.some((template) => template.every((name) => names.includes(name)));
 }
 
-/** Returns a role for each header. Several columns may be proposed as the key. */
+/** Returns a role for each header. Several columns may be proposed as the stem or the key. */
 export function recognizeHeaders(headers: string[]): ColumnRole[] {
   const optionIndexes = findOptionColumns(headers);
   const roles = headers.map((header, index) => {

@@ -5,7 +5,6 @@ import { KEY_NOTATIONS, resolveKey } from './answerKeys.js';
 import {
   getCell,
   getHeaderCells,
-  listCells,
   listDataRows,
   type ColumnMapping,
   type ColumnRole,
@@ -13,6 +12,7 @@ import {
   type MappingChoices,
 } from './columnMapping.js';
 import { convertRow } from './convertRow.js';
+import { listOptionCells } from './optionCells.js';
 import { proposeMapping, type MappingProblem } from './proposeMapping.js';
 
 /** What the author needs to check or change a mapping. */
@@ -32,11 +32,11 @@ type KeyExample = {
 };
 
 const SAMPLE_COUNT = 3;
-const CONTENT_ROLES: ColumnRole[] = ['stem', 'option', 'key', 'blankAnswer'];
+const CONTENT_ROLES: ColumnRole[] = ['stem', 'option', 'optionList', 'key', 'blankAnswer'];
 
 function createKeyExample(row: SheetRow, roles: ColumnRole[]): KeyExample {
   const key = getCell(row, roles, 'key');
-  const options = listCells(row, roles, 'option');
+  const options = listOptionCells(row, roles);
   const notationReadings = KEY_NOTATIONS.map((keyConvention) => ({
     keyConvention,
     answers: resolveKey(key, options, keyConvention)?.map((index) => options[index] ?? '') ?? [],

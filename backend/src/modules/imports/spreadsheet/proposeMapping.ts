@@ -1,25 +1,23 @@
 import { ImportFileError } from '../files/ImportFileError.js';
 import { findBestHeaderRow, findBestSheetIndex, type Sheet, type SheetRow } from '../files/sheet.js';
 import {
-  getCell,
   getHeaderCells,
-  listCells,
   listDataRows,
   type ColumnMapping,
   type ColumnRole,
   type KeyConvention,
   type MappingChoices,
 } from './columnMapping.js';
-import { BLANK_PATTERN } from './convertRow.js';
 import {
   findOptionColumns,
   hasDistractorHeaders,
   hasIrregularOptionLabels,
-  isKahootHeader,
-  recognizeHeaders,
+  isOneBasedTemplate,
   scoreQuestionHeader,
 } from './headerRoles.js';
 import { haveConflictingKeys, inferKeyNotations } from './inferKeyNotation.js';
+import { listOptionCells } from './optionCells.js';
+import { proposeRoles } from './proposeRoles.js';
 
 export const MAPPING_PROBLEMS = ['unknownColumns', 'noKeyColumn', 'ambiguousKey', 'conflictingKeys'] as const;
 export type MappingProblem = (typeof MAPPING_PROBLEMS)[number];
@@ -45,53 +43,15 @@ function sortOptionColumns(sheet: Sheet, headerRowNumber: number): Sheet {
   return { ...sheet, rows };
 }
 
-function findLongestTextColumn(rows: SheetRow[], roles: ColumnRole[]): number {
-  const lengths = roles.map((role, index) =>
-    role === 'ignore' ? rows.reduce((sum, { cells }) => sum + (cells[index]?.length ?? 0), 0) : -1,
-  );
-  return lengths.indexOf(Math.max(0, ...lengths));
-}
-
-/** Numbered columns with no key column hold one answer per blank when they match the stems' blanks. */
-function areOptionsBlankAnswers(rows: SheetRow[], roles: ColumnRole[]): boolean {
-  const matchingRows = rows.filter((row) => {
-    const blankCount = getCell(row, roles, 'stem').match(BLANK_PATTERN)?.length;
-    return blankCount === listCells(row, roles, 'option').filter((cell) => cell !== '').length;
-  });
-  return !roles.includes('key') && matchingRows.length > rows.length / 2;
-}
-
-function proposeRoles(headers: string[], rows: SheetRow[]): { roles: ColumnRole[]; isGuess: boolean } {
-  const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), headers.length);
-  const headerRoles = recognizeHeaders(headers);
-  const roles = Array.from({ length: columnCount }, (_, index) => headerRoles[index] ?? 'ignore');
-  if (!roles.includes('stem')) {
-    const stemIndex = findLongestTextColumn(rows, roles);
-    return { roles: roles.map((role, index) => (index === stemIndex ? 'stem' : role)), isGuess: true };
-  }
-  if (areOptionsBlankAnswers(rows, roles)) {
-    return { roles: roles.map((role) => (role === 'option' ? 'blankAnswer' : role)), isGuess: false };
-  }
-  return { roles, isGuess: hasIrregularOptionLabels(headers) || hasUnmappedOptions(rows, roles) };
-}
-
-/** Keys such as "B" or "2" with no option column mean that the options' headers were not recognized. */
-function hasUnmappedOptions(rows: SheetRow[], roles: ColumnRole[]): boolean {
-  if (roles.includes('option') || roles.includes('blankAnswer')) return false;
-  const hasSpareColumns = roles.filter((role) => role === 'ignore').length > 1;
-  const labelKeyRows = rows.filter((row) => /^[a-e\d]$/i.test(getCell(row, roles, 'key')));
-  return !roles.includes('key') || hasSpareColumns || labelKeyRows.length > rows.length / 2;
-}
-
 function proposeKey(headers: string[], rows: SheetRow[], roles: ColumnRole[]): KeyProposal {
   const keyIndex = roles.indexOf('key');
   const choiceRows = rows
-    .map((row) => ({ cells: row.cells, options: listCells(row, roles, 'option') }))
+    .map((row) => ({ cells: row.cells, options: listOptionCells(row, roles) }))
     .filter(({ options }) => options.some((option) => option !== ''));
   if (choiceRows.length === 0) return { keyIndex, keyConvention: 'text', problem: null };
   if (keyIndex === -1) return { keyIndex, keyConvention: null, problem: 'noKeyColumn' };
   if (hasDistractorHeaders(headers)) return { keyIndex, keyConvention: 'extraOption', problem: null };
-  if (isKahootHeader(headers)) return { keyIndex, keyConvention: 'oneBased', problem: null };
+  if (isOneBasedTemplate(headers)) return { keyIndex, keyConvention: 'oneBased', problem: null };
 
   const keyColumns = roles.flatMap((role, index) => {
     if (role !== 'key') return [];
