@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteGroup, useSaveGroup } from '../../hooks/useGroups';
 import type { Group } from '../../lib/groupsApi';
 import { NameSheet } from '../auth/NameSheet';
+import { TermRecordSheet } from '../gradebook/TermRecordSheet';
 import { OverflowMenu, useConfirm, useSnackbar } from '../ui';
 
 type Props = { group: Group; onImport: () => void; onDeleted: () => void };
 
-export function GroupMenu({ group: { id, name }, onImport, onDeleted }: Props) {
+export function GroupMenu({ group, onImport, onDeleted }: Props) {
+  const { id, name } = group;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showError } = useSnackbar();
   const saveGroup = useSaveGroup();
   const deleteGroup = useDeleteGroup();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'rename' | 'termRecord' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -30,8 +33,13 @@ export function GroupMenu({ group: { id, name }, onImport, onDeleted }: Props) {
     <>
       <OverflowMenu
         items={[
-          { label: t('institute.groups.rename'), icon: 'edit', onPress: () => setIsRenaming(true) },
+          { label: t('institute.groups.rename'), icon: 'edit', onPress: () => setOpenSheet('rename') },
           { label: t('institute.groups.import'), icon: 'importFile', onPress: onImport },
+          {
+            label: t('gradebook.termRecord.title'),
+            icon: 'gradebook',
+            onPress: () => setOpenSheet('termRecord'),
+          },
           {
             label: t('institute.groups.delete'),
             icon: 'delete',
@@ -40,13 +48,14 @@ export function GroupMenu({ group: { id, name }, onImport, onDeleted }: Props) {
           },
         ]}
       />
-      {isRenaming && (
+      {openSheet === 'termRecord' && <TermRecordSheet group={group} onClose={closeSheet} />}
+      {openSheet === 'rename' && (
         <NameSheet
           title={t('institute.groups.rename')}
           label={t('institute.groups.name')}
           initialName={name}
           onSave={(newName) => saveGroup.mutateAsync({ id, name: newName })}
-          onClose={() => setIsRenaming(false)}
+          onClose={closeSheet}
         />
       )}
     </>
