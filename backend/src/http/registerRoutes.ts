@@ -1,5 +1,6 @@
 import express, { type Express, type Response } from 'express';
 import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../errors.js';
 import { signFileUrl } from '../storage/signedUrls.js';
 import type { Route } from './route.js';
 import { downloadSchema } from './schemas.js';
@@ -7,6 +8,7 @@ import { downloadSchema } from './schemas.js';
 const DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 function sendResult(route: Route, result: unknown, response: Response): void {
+  if (result instanceof ApiError) throw result;
   response.setHeader('Cache-Control', 'no-store');
   if (route.response === undefined) {
     response.status(204).end();

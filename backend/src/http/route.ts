@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { AccountContext, LongRunningContext, MemberContext, PublicContext } from '../context.js';
+import type { ApiError } from '../errors.js';
 import type { Role } from '../modules/members/roles.js';
 import { authenticateAccount, runMemberTransaction } from './authentication.js';
 import { processUpload, type UploadedFile, type UploadLimits } from './uploads.js';
@@ -39,10 +40,11 @@ type RouteDefinition<
   Context,
   ExtraInput = object,
 > = RouteDescription<Params, Query, Body, Result> & {
+  /** A thrown ApiError rolls the transaction back. A returned one is sent after the commit. */
   handle: (
     context: Context,
     input: { params: Parsed<Params>; query: Parsed<Query>; body: Parsed<Body> } & ExtraInput,
-  ) => Promise<Returned<Result>>;
+  ) => Promise<Returned<Result> | ApiError>;
 };
 
 export type Route = RouteDescription<Fields, Fields, Schema, Schema> & {
@@ -131,7 +133,7 @@ export function defineLongRunningRoute<
       const runTransaction: LongRunningContext['runTransaction'] = (work) =>
         runMemberTransaction(context, request, definition.roles, work);
       const actor = await runTransaction(async (memberContext) => memberContext.actor);
-      const handleFiles = (files: UploadedFile[]): Promise<Returned<R>> =>
+      const handleFiles = (files: UploadedFile[]): Promise<Returned<R> | ApiError> =>
         definition.handle(
           { ...context, actor, runTransaction },
           { ...parseRequest(definition, request), files },

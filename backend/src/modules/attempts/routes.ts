@@ -1,4 +1,4 @@
-import { defineLongRunningRoute, defineRoute, type Route } from '../../http/route.js';
+import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { CANDIDATE_ROLES } from '../members/roles.js';
 import { recordContact, saveChanges } from './changes.js';
@@ -86,7 +86,7 @@ export const attemptRoutes: Route[] = [
     handle: async (context, { params, body }) =>
       toAttemptStatus(await resumeAttempt(context, params.id, body), context.now),
   }),
-  defineLongRunningRoute({
+  defineRoute({
     operationId: 'submitAttempt',
     method: 'post',
     path: '/attempts/:id/submit',
@@ -95,8 +95,7 @@ export const attemptRoutes: Route[] = [
     params: idParamsSchema,
     body: submitRequestSchema,
     response: attemptStatusSchema,
-    handle: async (context, { params, body }) =>
-      toAttemptStatus(await submitAttempt(context, params.id, body), context.now),
+    handle: (context, { params, body }) => submitAttempt(context, params.id, body),
   }),
   defineRoute({
     operationId: 'revealLearnCard',

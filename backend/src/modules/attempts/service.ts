@@ -1,23 +1,20 @@
-import type { LongRunningContext, MemberContext } from '../../context.js';
+import type { MemberContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import { readAssignment } from './assignments.js';
 import { recordContact, saveChanges } from './changes.js';
 import { logEvents } from './events.js';
 import type { Attempt } from './queries.js';
 import { getExamAvailability } from './release.js';
-import { buildAttemptResponse } from './responses.js';
-import type { AttemptResponse, SubmitRequest, TimerRequest } from './schemas.js';
+import { buildAttemptResponse, toAttemptStatus } from './responses.js';
+import type { AttemptResponse, AttemptStatus, SubmitRequest, TimerRequest } from './schemas.js';
 import { pauseTimer, resumeTimer, submitTimer } from './timer.js';
 import { readCurrentAttempt, transitionAttempt } from './transitions.js';
 
-function isSuperseded(attempt: Attempt, deviceEpoch: number | undefined): boolean {
-  return !attempt.finalizedAt && deviceEpoch !== undefined && deviceEpoch !== attempt.deviceEpoch;
-}
-
-function requireCurrentDevice(attempt: Attempt, deviceEpoch: number | undefined): void {
-  if (!isSuperseded(attempt, deviceEpoch)) return;
+function findDeviceError(attempt: Attempt, deviceEpoch: number | undefined): ApiError | undefined {
+  if (attempt.finalizedAt || deviceEpoch === undefined || deviceEpoch === attempt.deviceEpoch)
+    return undefined;
   const message = `attempt ${attempt.id} has deviceEpoch ${attempt.deviceEpoch}, request has deviceEpoch ${deviceEpoch}`;
-  throw new ApiError(409, 'device_superseded', message);
+  return new ApiError(409, 'device_superseded', message);
 }
 
 function isStale(attempt: Attempt, { timerVersion }: TimerRequest): boolean {
@@ -31,7 +28,8 @@ async function lockPausableAttempt(
 ): Promise<Attempt> {
   const attempt = await recordContact(context, id);
   if (!attempt.allowPause) throw new ApiError(403, 'pause_not_allowed', `attempt ${id} has allowPause false`);
-  requireCurrentDevice(attempt, request.deviceEpoch);
+  const deviceError = findDeviceError(attempt, request.deviceEpoch);
+  if (deviceError) throw deviceError;
   return attempt;
 }
 
@@ -73,17 +71,18 @@ export async function resumeAttempt(
   return transitionAttempt(context, attempt, (timer) => resumeTimer(timer, context.now));
 }
 
-/** A superseded device is refused only after the commit, so that its changes are kept. */
+/** Returns the refusal of a superseded device instead of throwing it, so that its changes are committed. */
 export async function submitAttempt(
-  { runTransaction }: LongRunningContext,
+  context: MemberContext,
   id: string,
   request: SubmitRequest,
-): Promise<Attempt> {
-  const attempt = await runTransaction(async (context) => {
-    const saved = await saveChanges(context, id, request);
-    if (isSuperseded(saved, request.deviceEpoch)) return saved;
-    return transitionAttempt(context, saved, (timer) => submitTimer(timer, request.reason, context.now));
-  });
-  requireCurrentDevice(attempt, request.deviceEpoch);
-  return attempt;
+): Promise<AttemptStatus | ApiError> {
+  const attempt = await saveChanges(context, id, request);
+  const deviceError = findDeviceError(attempt, request.deviceEpoch);
+  if (deviceError) return deviceError;
+
+  const submitted = await transitionAttempt(context, attempt, (timer) =>
+    submitTimer(timer, request.reason, context.now),
+  );
+  return toAttemptStatus(submitted, context.now);
 }
