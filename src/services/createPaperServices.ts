@@ -10,6 +10,7 @@ import type { CoreServices } from './createCoreServices';
 import { registerUploadQueue } from './registerUploadQueue';
 
 const AUTOSAVE_DELAY_MS = 1000;
+const HAND_IN_QUERY_KEYS = [['papers'], ['myExams'], ['results']];
 
 type SheetUpload = { handIn: SheetHandIn; draftDirectory: string };
 
@@ -33,8 +34,8 @@ export function createPaperServices(core: CoreServices): PaperServices {
         uploadAnswerSheet(apiClient, payload.handIn, files, transfer),
       async onDelivered({ payload }) {
         await device.files.remove(payload.draftDirectory);
-        // The hand-in also changes the candidate's exam list and results.
-        await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'correction' });
+        // Awaited, so that the receipt is on screen by the time the upload's progress disappears.
+        await Promise.all(HAND_IN_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
       },
     }),
     correctionDrafts: registerUploadQueue<CorrectionDraft>(core, {

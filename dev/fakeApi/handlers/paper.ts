@@ -1,5 +1,33 @@
+import type { SheetReceipt } from '../../../src/lib/sheetsApi';
+import {
+  buildCandidatePaper,
+  buildPaper,
+  buildPaperProgress,
+  buildSheet,
+  buildSheetCorrection,
+  buildSheetResult,
+} from '../rows/paper';
 import type { FakeHandlers } from '../types';
 
 export function createPaperHandlers(): FakeHandlers {
-  return {};
+  let ownSheet: SheetReceipt | null = null;
+
+  return {
+    getPaper: () => buildPaper(),
+    updatePaper: () => buildPaper(),
+    uploadPaper: () => buildPaper(),
+    getMyPaper: () => buildCandidatePaper({ sheet: ownSheet }),
+    listPaperProgress: () => ({ items: [], nextCursor: null }),
+    getPaperProgress: () => buildPaperProgress(),
+    listHandIns: () => ({ items: [], nextCursor: null }),
+    uploadAnswerSheet: () => (ownSheet = buildSheet()),
+    createUnscannedSheet: ({ body }) => buildSheetCorrection({ id: body.id, pages: [], pageCount: 0 }),
+    listAnswerSheets: () => ({ items: [], nextCursor: null }),
+    claimAnswerSheet: ({ path }) => buildSheetCorrection({ id: path.id }),
+    claimNextAnswerSheet: () => ({ sheetId: null }),
+    releaseAnswerSheet: () => undefined,
+    saveCorrectionDraft: () => undefined,
+    saveSheetMarks: ({ path }) => buildSheet({ id: path.id, state: 'corrected' }),
+    getSheetResult: ({ path }) => buildSheetResult({ id: path.id }),
+  };
 }

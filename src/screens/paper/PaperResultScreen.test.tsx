@@ -1,0 +1,32 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeApi } from '../../../dev/fakeApi';
+import { buildSheetResult } from '../../../dev/fakeApi/rows/paper';
+import { renderScreen } from '../../../test/render';
+import { PaperResultScreen } from './PaperResultScreen';
+
+const params = { sheetId: 'sheet-1' };
+
+async function exportHtml(): Promise<string> {
+  const { device } = await renderScreen(PaperResultScreen, { params, role: 'examiner' });
+  fireEvent.press(await screen.findByText('Export PDF'));
+  await waitFor(() => expect(device.sharePdf).toHaveBeenCalled());
+  return jest.mocked(device.sharePdf).mock.calls[0][0].html;
+}
+
+it('tells the candidate that a held result is awaited', async () => {
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse('getSheetResult', buildSheetResult({ result: null }));
+
+  await renderScreen(PaperResultScreen, { params, fakeApi });
+
+  expect(await screen.findByText('Awaiting results')).toBeOnTheScreen();
+});
+
+it('embeds every page in the exported PDF', async () => {
+  expect((await exportHtml()).match(/src="data:image\/jpeg;base64,/g)).toHaveLength(2);
+});
+
+it("keeps an examiner's note as text in the exported PDF", async () => {
+  expect(await exportHtml()).toMatch(/Also x &(lt|#60); -3/);
+});

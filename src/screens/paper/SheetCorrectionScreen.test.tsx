@@ -1,0 +1,188 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createFakeApi } from '../../../dev/fakeApi';
+import { buildSheetCorrection } from '../../../dev/fakeApi/rows/paper';
+import { renderScreen } from '../../../test/render';
+import type { SheetCorrection } from '../../lib/sheetsApi';
+import { SheetCorrectionScreen } from './SheetCorrectionScreen';
+
+const options = { role: 'examiner', params: { sheetId: 'sheet-1' } } as const;
+const FULL_MARKS = [
+  { label: '1', score: 4 },
+  { label: '2', score: 6 },
+];
+const MARKED = { correction: { marks: FULL_MARKS, comment: '', pageMarkups: [] } };
+
+/** The page is laid out 100 wide and 140 high, at the top left corner. */
+async function renderSheet(overrides: Partial<SheetCorrection> = {}) {
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse('claimAnswerSheet', ({ path }) => buildSheetCorrection({ id: path.id, ...overrides }));
+  const rendered = await renderScreen(SheetCorrectionScreen, { ...options, fakeApi });
+  fireEvent(await screen.findByLabelText(/^Page 1 of 2/), 'layout', {
+    nativeEvent: { layout: { width: 100, height: 208 } },
+  });
+  return rendered;
+}
+
+async function press(label: string) {
+  await act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+async function tapPage(x: number, y: number) {
+  await act(async () => fireGestureHandler(getByGestureTestId('page-tap'), [{ x, y }]));
+}
+
+async function saveMarks({ fakeApi }) {
+  await press('Save and open next');
+  await waitFor(() => expect(fakeApi.getRequests('claimNextAnswerSheet')).toHaveLength(1));
+  return fakeApi.getRequests('saveSheetMarks')[0].body;
+}
+
+describe('annotating', () => {
+  it('stores a tick as a fraction of the page', async () => {
+    const rendered = await renderSheet(MARKED);
+
+    await tapPage(25, 70);
+
+    expect((await saveMarks(rendered)).pageMarkups).toEqual([
+      { quarterTurns: 0, annotations: [{ kind: 'tick', x: 0.25, y: 0.5 }] },
+    ]);
+  });
+
+  it('stores a tick on a rotated page in the coordinates of the original', async () => {
+    const rendered = await renderSheet(MARKED);
+
+    await press('Rotate the page');
+    await tapPage(25, 70);
+
+    expect((await saveMarks(rendered)).pageMarkups).toEqual([
+      { quarterTurns: 1, annotations: [{ kind: 'tick', x: 0.5, y: 0.75 }] },
+    ]);
+  });
+
+  it('draws a pen stroke', async () => {
+    await renderSheet();
+    await press('Pen');
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('page-draw'), [
+        { state: State.BEGAN, x: 10, y: 10 },
+        { state: State.ACTIVE, x: 20, y: 10 },
+        { x: 60, y: 14 },
+        { state: State.END },
+      ]),
+    );
+
+    expect(screen.getByLabelText('Page 1 of 2, 1 pen stroke')).toBeOnTheScreen();
+  });
+
+  it('returns to the page of the annotation that undo removes', async () => {
+    await renderSheet();
+    await tapPage(25, 70);
+    await press('Next page');
+
+    await press('Undo');
+
+    expect(screen.getByLabelText('Page 1 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('marking', () => {
+  it('moves to the next question and keeps a running total', async () => {
+    await renderSheet();
+
+    await press('Question 1: give 4 marks');
+    await press('Increase Question 2');
+
+    expect(screen.getByText('4.5 / 10')).toBeOnTheScreen();
+  });
+
+  it('asks before saving with an unmarked question', async () => {
+    await renderSheet();
+    await press('Question 1: give 4 marks');
+
+    await press('Save and open next');
+
+    expect(await screen.findByText('1 question has no mark')).toBeOnTheScreen();
+  });
+
+  it('opens the next sheet after saving', async () => {
+    const rendered = await renderSheet(MARKED);
+    rendered.fakeApi.setResponse('claimNextAnswerSheet', { sheetId: 'sheet-2' });
+
+    await saveMarks(rendered);
+
+    await waitFor(() =>
+      expect(rendered.navigation.getCurrentRoute()?.params).toEqual({ sheetId: 'sheet-2' }),
+    );
+  });
+
+  it('repeats the request ID when a failed save is tried again', async () => {
+    const { fakeApi } = await renderSheet(MARKED);
+    fakeApi.setError('saveSheetMarks', { status: 500, code: 'internal_error' });
+    await press('Save and open next');
+    await screen.findByText(/The server had a problem/);
+
+    await press('Save and open next');
+
+    await waitFor(() => expect(fakeApi.getRequests('saveSheetMarks')).toHaveLength(2));
+    const [first, second] = fakeApi.getRequests('saveSheetMarks');
+    expect(second.body.id).toBe(first.body.id);
+  });
+
+  it('restores marks that had not reached the server before a restart', async () => {
+    const { fakeApi, device } = await renderSheet();
+    fakeApi.setError('saveCorrectionDraft', { status: 503, code: 'unavailable' });
+    await press('Question 1: give 4 marks');
+    await screen.unmountAsync();
+
+    await renderScreen(SheetCorrectionScreen, { ...options, fakeApi, device });
+
+    expect(await screen.findByText('4 / 10')).toBeOnTheScreen();
+  });
+
+  it('sends an amendment with its reason and the version that was opened', async () => {
+    const { fakeApi } = await renderSheet({ ...MARKED, state: 'corrected', claim: null, version: 2 });
+    await press('Decrease Question 1');
+    await press('Save amendment');
+
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Recount');
+    await press('Amend result');
+
+    await waitFor(() =>
+      expect(fakeApi.getRequests('saveSheetMarks')).toMatchObject([
+        { body: { reason: 'Recount', version: 2 } },
+      ]),
+    );
+  });
+});
+
+describe('the claim', () => {
+  it('shows a second examiner who has the sheet, with nothing to change', async () => {
+    await renderSheet({
+      claim: { memberId: 'colleague', displayName: 'Marta Kowalski', claimedAt: '2020-01-01T00:00:00Z' },
+    });
+
+    expect(screen.getByText('Marta Kowalski is correcting this sheet')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Tick|give|Save/)).toBeNull();
+  });
+
+  it('is released when the examiner leaves an untouched sheet', async () => {
+    const { fakeApi } = await renderSheet();
+
+    await press('Back');
+
+    await waitFor(() => expect(fakeApi.getRequests('releaseAnswerSheet')).toHaveLength(1));
+  });
+
+  it('is kept when the examiner leaves a partly marked sheet', async () => {
+    const { fakeApi } = await renderSheet();
+    await press('Question 1: give 4 marks');
+
+    await press('Back');
+
+    expect(fakeApi.getRequests('releaseAnswerSheet')).toEqual([]);
+  });
+});
