@@ -116,6 +116,18 @@ for (const [method, fillBlank] of Object.entries({
 
     for (const [index, planet] of PLANETS.entries()) await fillBlank(page, planet, index + 1);
 
-    await expectNoSeriousViolations(page);
+    await expect(page.getByRole('button', { name: /^Blank \d/ })).toHaveText(PLANETS);
   });
 }
+
+test('no question type has a serious accessibility violation', async ({ page, institute, openApp }) => {
+  const questions = [SINGLE_QUESTION, MULTI_QUESTION, FILL_QUESTION, DRAG_DROP_QUESTION];
+  const { candidate } = await publishExamForCandidate(institute, questions, { allowPause: true, allowBookmark: true });
+  await openApp(candidate);
+  await startExam(page);
+
+  for (const buttonName of ['Next', 'Next', 'Next', 'Finish']) {
+    await expectNoSeriousViolations(page);
+    await pressButton(page, buttonName);
+  }
+});

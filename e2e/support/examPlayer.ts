@@ -142,8 +142,8 @@ export async function fillBlankByDragging(page: Page, chipText: string, blankNum
   const blank = getBlank(page, blankNumber);
   await getChip(page, chipText).hover();
   const start = await getCentre(getChip(page, chipText));
-  const topEdgeY = (await getCentre(page.getByText(/^Question \d+ of/))).y + 40;
-  const isClearOfEdge = async () => (await getCentre(blank)).y > topEdgeY;
+  const topEdgeY = (await getCentre(page.getByText(/^Question \d+ of/))).y + 20;
+  const isClearOfEdge = async () => (await getCentre(blank)).y > topEdgeY + 40;
 
   await page.mouse.down();
   await page.mouse.move(start.x, start.y - 10, { steps: 5 });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 
-const EDGE_HEIGHT = 48;
-const SCROLL_STEP = 8;
+// Under half a blank's height, so that a chip can rest on any fully visible blank without scrolling.
+const EDGE_HEIGHT = 16;
+const SCROLL_STEP = 6;
 const SCROLL_INTERVAL_MS = 16;
 // Keeps a focused blank clear of the footer, which sits above the keyboard.
 const KEYBOARD_OFFSET = 112;
