@@ -122,7 +122,10 @@ for (const [method, fillBlank] of Object.entries({
 
 test('no question type has a serious accessibility violation', async ({ page, institute, openApp }) => {
   const questions = [SINGLE_QUESTION, MULTI_QUESTION, FILL_QUESTION, DRAG_DROP_QUESTION];
-  const { candidate } = await publishExamForCandidate(institute, questions, { allowPause: true, allowBookmark: true });
+  const { candidate } = await publishExamForCandidate(institute, questions, {
+    allowPause: true,
+    allowBookmark: true,
+  });
   await openApp(candidate);
   await startExam(page);
 

@@ -101,14 +101,14 @@ describe('fill in the blank', () => {
 
 describe('drag and drop', () => {
   /** The chip is measured first, at y = 300, and then the two blanks, at y = 0 and y = 100. */
-  function dragChip(chipIndex: number, translationY: number, endState: State = State.END) {
+  function dragChip(chipIndex: number, distanceY: number, endState: State = State.END) {
     const measureInWindow = jest.mocked(View.prototype.measureInWindow);
     for (const y of [300, 0, 100]) measureInWindow.mockImplementationOnce((report) => report(0, y, 100, 44));
     act(() =>
       fireGestureHandler(getByGestureTestId(`chip-${chipIndex}`), [
-        { state: State.BEGAN },
-        { state: State.ACTIVE, translationX: 0, translationY },
-        { state: endState, translationX: 0, translationY },
+        { state: State.BEGAN, absoluteY: 320 },
+        { state: State.ACTIVE, absoluteY: 320 + distanceY },
+        { state: endState, absoluteY: 320 + distanceY },
       ]),
     );
   }

@@ -31,8 +31,10 @@ type ChipDrag = {
   animatedStyle: AnimatedStyle<ViewStyle>;
 };
 
+type Touch = { absoluteX: number; absoluteY: number };
+
 /** Mutable, because it must outlive the renders that a drag causes. */
-type DragPosition = { origin: Frame; x: number; y: number; scrollDistance: number };
+type DragPosition = { origin: Frame; firstTouch: Touch; touch: Touch; scrollDistance: number };
 
 type GestureOptions = {
   chipIndex: number;
@@ -46,7 +48,7 @@ type GestureOptions = {
 export function useChipDrag(chipIndex: number, handlers: ChipDragHandlers): ChipDrag {
   const scroller = useContext(DragScrollerContext);
   const [originView, setOriginView] = useState<View | null>(null);
-  const [position] = useState(() => createDragPosition({ x: 0, y: 0, width: 0, height: 0 }));
+  const [position] = useState(() => createDragPosition({ absoluteX: 0, absoluteY: 0 }));
   const translation = useSharedValue({ x: 0, y: 0 });
 
   const animatedStyle = useAnimatedStyle(() => ({
@@ -57,43 +59,52 @@ export function useChipDrag(chipIndex: number, handlers: ChipDragHandlers): Chip
   return { gesture, setOriginView, animatedStyle };
 }
 
-function createDragPosition(origin: Frame): DragPosition {
-  return { origin, x: 0, y: 0, scrollDistance: 0 };
+function createDragPosition(touch: Touch): DragPosition {
+  return { origin: { x: 0, y: 0, width: 0, height: 0 }, firstTouch: touch, touch, scrollDistance: 0 };
+}
+
+// The gesture's own translation restarts at activation, which leaves the chip behind a fast finger.
+function getOffset({ firstTouch, touch, scrollDistance }: DragPosition): { x: number; y: number } {
+  return {
+    x: touch.absoluteX - firstTouch.absoluteX,
+    y: touch.absoluteY - firstTouch.absoluteY + scrollDistance,
+  };
+}
+
+function getFrame(position: DragPosition): Frame {
+  const { x, y } = getOffset(position);
+  return { ...position.origin, x: position.origin.x + x, y: position.origin.y + y };
 }
 
 function createChipGesture(options: GestureOptions): PanGesture {
   const { chipIndex, handlers, position, originView, scroller, translation } = options;
 
-  function getFrame(): Frame {
-    const { origin, x, y, scrollDistance } = position;
-    return { ...origin, x: origin.x + x, y: origin.y + y + scrollDistance };
-  }
-
   function moveChip(movement: Partial<DragPosition>) {
-    const { origin, x, y, scrollDistance } = Object.assign(position, movement);
-    translation.set({ x, y: y + scrollDistance });
-    scroller?.setDragY(origin.y + origin.height / 2 + y);
-    handlers.onDragMove(getFrame());
+    const frame = getFrame(Object.assign(position, movement));
+    translation.set(getOffset(position));
+    scroller?.setDragY(frame.y + frame.height / 2 - position.scrollDistance);
+    handlers.onDragMove(frame);
   }
 
   return Gesture.Pan()
     .withTestId(`chip-${chipIndex}`)
     .minDistance(ACTIVATION_DISTANCE)
     .runOnJS(true)
-    .onBegin(() => {
+    .onBegin((touch) => {
+      Object.assign(position, createDragPosition(touch));
       originView?.measureInWindow((x, y, width, height) => {
-        Object.assign(position, createDragPosition({ x, y, width, height }));
+        position.origin = { x, y, width, height };
       });
     })
-    .onStart(({ translationX, translationY }) => {
+    .onStart((touch) => {
       handlers.onDragStart(chipIndex);
-      moveChip({ x: translationX, y: translationY });
+      moveChip({ touch });
       scroller?.start((scrollDistance) => moveChip({ scrollDistance }));
     })
-    .onUpdate(({ translationX, translationY }) => moveChip({ x: translationX, y: translationY }))
-    .onEnd((_event, isCompleted) => {
+    .onUpdate((touch) => moveChip({ touch }))
+    .onEnd((_touch, isCompleted) => {
       scroller?.stop();
-      const isDropped = handlers.onDragEnd(chipIndex, isCompleted ? getFrame() : null);
+      const isDropped = handlers.onDragEnd(chipIndex, isCompleted ? getFrame(position) : null);
       translation.set(withTiming({ x: 0, y: 0 }, { duration: isDropped ? 0 : RETURN_DURATION_MS }));
     });
 }
