@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { requireBody } from '../../dev/apiClient.js';
+import { startAttempt, submitAttempt } from '../../dev/attemptClient.js';
 import type { MemberClient } from '../../dev/memberClients.js';
 import { addMember, createInstitute, createPublishedExam } from '../support/factories.js';
 import type { TestServer } from '../support/testServer.js';
@@ -12,8 +13,8 @@ export function createJpeg(width = 36, height = 48) {
 }
 
 /** Starts an attempt and returns the requests that the candidate's phone can send for it. */
-export async function startAttempt(server: TestServer, candidate: MemberClient, examId: string) {
-  const attempt = await requireBody(candidate.post('/attempts', { id: randomUUID(), examId, mode: 'exam' }));
+async function startMonitoredAttempt(server: TestServer, candidate: MemberClient, examId: string) {
+  const attempt = await startAttempt(candidate, examId);
   const createFields = () => ({ id: randomUUID(), attemptId: attempt.id, at: server.clock.getInstant(0) });
   const sendEvent = (event: object) => candidate.post('/proctor-events', { ...createFields(), ...event });
 
@@ -29,15 +30,7 @@ export async function startAttempt(server: TestServer, candidate: MemberClient, 
         .attach('image', image ?? (await createJpeg()), 'snapshot.jpg'),
     getStatus: () => requireBody(candidate.get(`/attempts/${attempt.id}/status`)),
     /** Submits the correct answer to the exam's one question. */
-    submit: () =>
-      requireBody(
-        candidate.post(`/attempts/${attempt.id}/submit`, {
-          deviceEpoch: 1,
-          reason: 'manual',
-          localSubmittedAt: server.clock.getInstant(0),
-          answers: [{ questionId: attempt.questions[0].id, sequenceNumber: 1, answer: 1 }],
-        }),
-      ),
+    submit: () => requireBody(submitAttempt(candidate, attempt, [1])),
   };
 }
 
@@ -62,7 +55,7 @@ export async function createMonitoredExam(
     exam,
     monitorPath,
     candidatePath,
-    start: (member = candidate) => startAttempt(server, member, exam.id),
+    start: (member = candidate) => startMonitoredAttempt(server, member, exam.id),
     getCard: async () => (await requireBody(admin.get(candidatePath))).candidate,
     listTimeline: async (query = '') =>
       (await requireBody(admin.get(`${candidatePath}/timeline?${query}`))).items,
