@@ -1,8 +1,9 @@
 -- Candidates only append: they cannot read, change or delete what their phone has reported.
 ALTER TABLE proctor_events ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON proctor_events TO markwell_request;
+-- One index condition: a separate role test makes the planner expect no rows and sort instead of using the index.
 CREATE POLICY admins_read ON proctor_events FOR SELECT
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (institute_id = (SELECT current_institute_id() WHERE current_member_role() = 'admin'));
 CREATE POLICY candidates_insert ON proctor_events FOR INSERT
   WITH CHECK (
     institute_id = (SELECT current_institute_id())

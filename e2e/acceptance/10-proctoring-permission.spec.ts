@@ -6,7 +6,7 @@ test('a proctored exam does not start when location is denied, and says why', as
   const { examId, candidate } = await publishExamForCandidate(institute, [SINGLE_QUESTION], { proctored: true });
   await openApp(candidate);
   await pressButton(page, 'View exam');
-  await pressButton(page, /^(Continue|Start exam)$/);
+  await pressButton(page, 'Start exam');
   await expect(page.getByText('Your location every minute')).toBeVisible();
 
   // Chromium denies every permission that is not in the list.

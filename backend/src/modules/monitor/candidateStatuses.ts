@@ -29,25 +29,33 @@ export const FILTER_CONDITIONS: Record<CandidateFilter, SQL> = {
   accommodated: sql`(extra_time_min > 0 OR is_proctoring_waived)`,
 };
 
-function buildFlagArray(now: Date): SQL {
-  const cutoff = new Date(now.getTime() - NO_SIGNAL_AFTER_MS).toISOString();
-  const isOverdue = (lastAt: SQL): SQL =>
-    sql`attempt.state = 'inProgress' AND coalesce(${lastAt}, attempt.started_at) <= ${cutoff}::timestamptz`;
-  const isSnapshotOverdue = sql`(attempt.is_proctored AND ${isOverdue(sql`signals.snapshot_at`)})`;
-  const isLocationOverdue = sql`(attempt.is_proctored AND ${isOverdue(sql`signals.location_at`)})`;
+// Conditions on the joined rows of `selectCandidateStatuses`.
+const FLAG_CONDITIONS: Record<MonitorFlag, SQL> = {
+  noSignal: sql`(overdue.snapshot AND overdue.location) OR overdue.request`,
+  lateChanges: sql`attempt.late_change_count > 0`,
+  permissionRevoked: sql`incidents.revocation_count > 0`,
+  noSnapshots: sql`overdue.snapshot AND NOT overdue.location`,
+  noLocation: sql`overdue.location AND NOT overdue.snapshot`,
+  appExit: sql`incidents.app_exit_count > 0`,
+  deviceSwitch: sql`attempt.device_epoch > 1`,
+};
 
-  const conditions: Record<MonitorFlag, SQL> = {
-    noSignal: sql`(${isSnapshotOverdue} AND ${isLocationOverdue})
-      OR (NOT attempt.is_proctored AND ${isOverdue(sql`attempt.last_seen_at`)})`,
-    lateChanges: sql`attempt.late_change_count > 0`,
-    permissionRevoked: sql`incidents.revocation_count > 0`,
-    noSnapshots: sql`${isSnapshotOverdue} AND NOT ${isLocationOverdue}`,
-    noLocation: sql`${isLocationOverdue} AND NOT ${isSnapshotOverdue}`,
-    appExit: sql`incidents.app_exit_count > 0`,
-    deviceSwitch: sql`attempt.device_epoch > 1`,
-  };
-  const cases = MONITOR_FLAGS.map((flag) => sql`CASE WHEN ${conditions[flag]} THEN ${flag} END`);
-  return sql`array_remove(ARRAY[${sql.join(cases, sql`, `)}], NULL)`;
+const FLAG_CASES = MONITOR_FLAGS.map((flag) => sql`CASE WHEN ${FLAG_CONDITIONS[flag]} THEN ${flag} END`);
+
+/** A proctored attempt's signal is its captures, and an unproctored attempt's is any request. */
+function selectOverdueSignals(now: Date): SQL {
+  const cutoff = new Date(now.getTime() - NO_SIGNAL_AFTER_MS).toISOString();
+  const isCaptureOverdue = (kind: string): SQL =>
+    sql`attempt.is_proctored AND (
+      SELECT at FROM proctor_events WHERE attempt_id = attempt.id AND kind = ${kind} AND at > ${cutoff} LIMIT 1
+    ) IS NULL`;
+
+  // LIMIT keeps the planner from repeating these lookups in each flag's condition.
+  return sql`
+    SELECT ${isCaptureOverdue('snapshot')} AS snapshot, ${isCaptureOverdue('location')} AS location,
+      NOT attempt.is_proctored AND attempt.last_seen_at <= ${cutoff} AS request
+    WHERE attempt.state = 'inProgress' AND attempt.started_at <= ${cutoff}
+    LIMIT 1`;
 }
 
 /**
@@ -55,14 +63,11 @@ function buildFlagArray(now: Date): SQL {
  * so the plan stays linear on exam day, when the table statistics do not yet know the exam's rows.
  */
 export function selectCandidateStatuses(examId: string, now: Date): SQL {
-  const selectLastCaptureTime = (kind: string): SQL =>
-    sql`(SELECT max(at) FROM proctor_events
-      WHERE attempt_id = attempt.id AND kind = ${kind} AND attempt.state = 'inProgress' AND attempt.is_proctored)`;
-
   return sql`
     SELECT assignment.member_id AS id, assignment.extra_time_min, assignment.is_proctoring_waived,
       attempt.id AS attempt_id, attempt.state, attempt.finalized_at, incidents.app_exit_count,
-      coalesce(attempt.late_change_count, 0) AS late_change_count, ${buildFlagArray(now)} AS flags
+      coalesce(attempt.late_change_count, 0) AS late_change_count,
+      array_remove(ARRAY[${sql.join(FLAG_CASES, sql`, `)}], NULL) AS flags
     FROM exam_assignments assignment
     LEFT JOIN LATERAL (
       SELECT id, state, is_proctored, started_at, last_seen_at, finalized_at, device_epoch,
@@ -76,11 +81,7 @@ export function selectCandidateStatuses(examId: string, now: Date): SQL {
         count(*) FILTER (WHERE kind <> 'appExit') AS revocation_count
       FROM proctor_events WHERE attempt_id = attempt.id AND ${isIncident}
     ) incidents
-    CROSS JOIN LATERAL (
-      -- LIMIT keeps the planner from repeating these lookups in each flag's condition.
-      SELECT ${selectLastCaptureTime('snapshot')} AS snapshot_at, ${selectLastCaptureTime('location')} AS location_at
-      LIMIT 1
-    ) signals
+    LEFT JOIN LATERAL (${selectOverdueSignals(now)}) overdue ON true
     WHERE assignment.exam_id = ${examId}`;
 }
 

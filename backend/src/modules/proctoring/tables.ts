@@ -8,9 +8,11 @@ export const CAPTURE_KINDS = ['location', 'snapshot'] as const;
 export const INCIDENT_KINDS = ['appExit', 'cameraRevoked', 'locationRevoked'] as const;
 export const PROCTOR_EVENT_KINDS = [...CAPTURE_KINDS, ...INCIDENT_KINDS] as const;
 
-// Literals instead of parameters, so that the planner can match the partial indexes.
-export const isCapture = sql`kind IN ('location', 'snapshot')`;
+// Literals instead of parameters, so that the planner can match the partial index.
 export const isIncident = sql`kind NOT IN ('location', 'snapshot')`;
+
+// Not in terms of `kind`, so that the planner cannot choose the retention index for one attempt's captures.
+export const isCapture = sql`(lat IS NOT NULL OR image_key IS NOT NULL)`;
 
 export const proctorEvents = pgTable(
   'proctor_events',
@@ -29,7 +31,8 @@ export const proctorEvents = pgTable(
     receivedAt: instantColumn().notNull(),
   },
   (table) => [
-    index('proctor_events_attempt_index').on(table.attemptId, table.kind, table.at),
+    // Includes the policy's column, so that the monitor's lookups need not read the table.
+    index('proctor_events_attempt_index').on(table.attemptId, table.instituteId, table.kind, table.at),
     index('proctor_events_incident_index').on(table.attemptId).where(isIncident),
     index('proctor_events_retention_index').on(table.instituteId, table.at).where(isCapture),
     foreignKey({
