@@ -587,9 +587,9 @@ CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> st
 CREATE INDEX "accommodation_changes_exam_id_member_id_index" ON "accommodation_changes" USING btree ("exam_id","member_id");--> statement-breakpoint
 CREATE INDEX "announcements_exam_id_created_at_index" ON "announcements" USING btree ("exam_id","created_at");--> statement-breakpoint
 CREATE INDEX "mail_outbox_priority_send_at_index" ON "mail_outbox" USING btree ("priority","send_at");--> statement-breakpoint
-CREATE INDEX "proctor_events_attempt_index" ON "proctor_events" USING btree ("attempt_id","kind","at");--> statement-breakpoint
+CREATE INDEX "proctor_events_attempt_index" ON "proctor_events" USING btree ("attempt_id","institute_id","kind","at");--> statement-breakpoint
 CREATE INDEX "proctor_events_incident_index" ON "proctor_events" USING btree ("attempt_id") WHERE kind NOT IN ('location', 'snapshot');--> statement-breakpoint
-CREATE INDEX "proctor_events_retention_index" ON "proctor_events" USING btree ("institute_id","at") WHERE kind IN ('location', 'snapshot');--> statement-breakpoint
+CREATE INDEX "proctor_events_retention_index" ON "proctor_events" USING btree ("institute_id","at") WHERE (lat IS NOT NULL OR image_key IS NOT NULL);--> statement-breakpoint
 CREATE INDEX "questions_institute_id_updated_at_id_index" ON "questions" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_id_updated_at_id_index" ON "questions" USING btree ("topic_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_institute_id_content_hash_index" ON "questions" USING btree ("institute_id","content_hash");--> statement-breakpoint

@@ -76,7 +76,7 @@ function AcceptAllNotice({ examId, candidateCount }: { examId: string; candidate
     const isConfirmed = await confirm({
       title: t('monitor.late.acceptAllTitle', { count: candidateCount }),
       message: t('monitor.late.acceptAllMessage'),
-      confirmLabel: t('monitor.late.acceptAll'),
+      confirmLabel: t('monitor.late.accept'),
     });
     if (!isConfirmed) return;
     await acceptLateChanges.mutateAsync().then(() => showMessage(t('monitor.late.accepted')), showError);
