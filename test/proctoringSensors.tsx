@@ -31,10 +31,16 @@ export const cameraModule = {
 export const imageContext = {
   resize: jest.fn().mockReturnThis(),
   release: jest.fn(),
-  renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }), release: jest.fn() }),
+  renderAsync: async () => ({
+    saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }),
+    release: jest.fn(),
+  }),
 };
 
-export const imageManipulatorModule = { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => imageContext } };
+export const imageManipulatorModule = {
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: () => imageContext },
+};
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
@@ -50,11 +56,14 @@ export function setPermissions(cameraPermission: object, locationPermission: obj
 
 /** A phone in the foreground with a working camera, a location fix and both permissions. */
 export function resetSensors() {
-  for (const sensorMock of [...Object.values(camera), locationModule.getCurrentPositionAsync]) sensorMock.mockReset();
+  for (const sensorMock of [...Object.values(camera), locationModule.getCurrentPositionAsync])
+    sensorMock.mockReset();
   setPermissions(GRANTED, GRANTED);
   camera.takePictureAsync.mockResolvedValue({ uri: 'file:///cache/full.jpg', width: 3000, height: 4000 });
   locationModule.hasServicesEnabledAsync.mockResolvedValue(true);
-  locationModule.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 59.3, longitude: 18.1, accuracy: 12 } });
+  locationModule.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 59.3, longitude: 18.1, accuracy: 12 },
+  });
 
   AppState.currentState = 'active';
   focusManager.setFocused(true);

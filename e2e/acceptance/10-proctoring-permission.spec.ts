@@ -2,8 +2,14 @@ import { expectNoSeriousViolations } from '../support/accessibility';
 import { pressButton, publishExamForCandidate, SINGLE_QUESTION } from '../support/examPlayer';
 import { expect, test } from '../support/fixtures';
 
-test('a proctored exam does not start when location is denied, and says why', async ({ page, institute, openApp }) => {
-  const { examId, candidate } = await publishExamForCandidate(institute, [SINGLE_QUESTION], { proctored: true });
+test('a proctored exam does not start when location is denied, and says why', async ({
+  page,
+  institute,
+  openApp,
+}) => {
+  const { examId, candidate } = await publishExamForCandidate(institute, [SINGLE_QUESTION], {
+    proctored: true,
+  });
   await openApp(candidate);
   await pressButton(page, 'View exam');
   await pressButton(page, 'Start exam');

@@ -2,7 +2,12 @@ import { expectNoSeriousViolations } from '../support/accessibility';
 import { pressButton } from '../support/examPlayer';
 import { expect, test } from '../support/fixtures';
 
-test("a candidate joins the administrator's meeting from the banner", async ({ page, institute, openApp, openSecondPhone }) => {
+test("a candidate joins the administrator's meeting from the banner", async ({
+  page,
+  institute,
+  openApp,
+  openSecondPhone,
+}) => {
   const candidate = await institute.addMember('candidate', 'Asha Rao');
   await openApp(institute.admin);
   await pressButton(page, /^Start meeting/);

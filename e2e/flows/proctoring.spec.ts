@@ -9,11 +9,20 @@ async function expectLoadedSnapshot(image: Locator): Promise<void> {
   await expect(image).toHaveJSProperty('naturalWidth', 480);
 }
 
-test("a snapshot from the camera reaches the monitor's card and timeline", async ({ page, institute, openApp, openSecondPhone }) => {
-  const { examId, candidate } = await publishExamForCandidate(institute, [SINGLE_QUESTION], { proctored: true });
+test("a snapshot from the camera reaches the monitor's card and timeline", async ({
+  page,
+  institute,
+  openApp,
+  openSecondPhone,
+}) => {
+  const { examId, candidate } = await publishExamForCandidate(institute, [SINGLE_QUESTION], {
+    proctored: true,
+  });
   await grantProctoringPermissions(page);
   await openApp(candidate, { screen: 'ProctoringCheck', params: { examId, purpose: 'start' } });
-  const upload = page.waitForResponse((response) => response.url().endsWith('/snapshots') && response.request().method() === 'POST');
+  const upload = page.waitForResponse(
+    (response) => response.url().endsWith('/snapshots') && response.request().method() === 'POST',
+  );
   await startProctoredExam(page);
   await expect(page.getByText('camera and location are monitored')).toBeVisible();
   await upload;

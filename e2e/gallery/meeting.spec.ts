@@ -20,5 +20,10 @@ test('meeting', async ({ page, institute, openApp, gallery }) => {
   await expect(page.getByText('2 people have joined')).toBeVisible();
   await gallery.capture('room-candidate');
 
-  await gallery.captureStates('room', { account: candidate, screen: 'MeetingRoom', path: '/meetings/live', emptyBody: { meeting: null } });
+  await gallery.captureStates('room', {
+    account: candidate,
+    screen: 'MeetingRoom',
+    path: '/meetings/live',
+    emptyBody: { meeting: null },
+  });
 });

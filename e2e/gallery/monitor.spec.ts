@@ -42,13 +42,19 @@ test('live monitor', async ({ page, openApp, gallery }) => {
 test('timeline', async ({ page, openApp, gallery }) => {
   const account = await demoAccount('admin');
   const examId = await findSeededMidterm(account);
-  const { items } = await account.api.get('/exams/{id}/monitor/candidates', { path: { id: examId }, query: { search: 'Mei Tanaka' } });
+  const { items } = await account.api.get('/exams/{id}/monitor/candidates', {
+    path: { id: examId },
+    query: { search: 'Mei Tanaka' },
+  });
   const route = { screen: 'CandidateTimeline', params: { examId, memberId: items[0]?.id } } as const;
   await openApp(account, route);
   await expect(page.getByText('Left the app for 48 s')).toBeVisible();
   await gallery.capture('timeline');
 
-  await page.getByRole('button', { name: /^Enlarge the snapshot/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Enlarge the snapshot/ })
+    .first()
+    .click();
   await gallery.capture('snapshot');
   await closeSheet(page);
   await pressButton(page, 'More actions');
@@ -64,14 +70,17 @@ test('late answers in an unproctored exam', async ({ page, institute, openApp, g
   const attempt = await candidate.api.post('/attempts', { body: { id: randomUUID(), examId, mode: 'exam' } });
   const path = { id: attempt.id };
   const localSubmittedAt = new Date().toISOString();
-  await candidate.api.post('/attempts/{id}/submit', { path, body: { deviceEpoch: 1, reason: 'manual', localSubmittedAt, answers: [] } });
+  await candidate.api.post('/attempts/{id}/submit', {
+    path,
+    body: { deviceEpoch: 1, reason: 'manual', localSubmittedAt, answers: [] },
+  });
   const answers = attempt.questions.map(({ id }) => ({ questionId: id, sequenceNumber: 1, answer: 1 }));
   await candidate.api.post('/attempts/{id}/changes', { path, body: { answers } });
 
   await openApp(institute.admin, { screen: 'LiveMonitor', params: { examId } });
-  await expect(page.getByText('Asha Rao')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Asha Rao Submitted/ })).toBeVisible();
   await gallery.capture('monitor-late-answers');
-  await pressButton(page, /Asha Rao/);
+  await pressButton(page, /Asha Rao Submitted/);
   await expect(page.getByText('Started the exam')).toBeVisible();
   await gallery.capture('timeline-late-answers');
   await pressButton(page, 'Review');
@@ -80,9 +89,14 @@ test('late answers in an unproctored exam', async ({ page, institute, openApp, g
 });
 
 test('proctoring check and player', async ({ page, institute, openApp, gallery }) => {
-  const { examId, candidate } = await publishExamForCandidate(institute, [SINGLE_QUESTION, MULTI_QUESTION], { proctored: true });
+  const { examId, candidate } = await publishExamForCandidate(institute, [SINGLE_QUESTION, MULTI_QUESTION], {
+    proctored: true,
+  });
   const message = 'In question 2, choose exactly two options.';
-  await institute.admin.api.post('/exams/{id}/announcements', { path: { id: examId }, body: { id: randomUUID(), message } });
+  await institute.admin.api.post('/exams/{id}/announcements', {
+    path: { id: examId },
+    body: { id: randomUUID(), message },
+  });
   const route = { screen: 'ProctoringCheck', params: { examId, purpose: 'start' } } as const;
   await openApp(candidate, route);
   await expect(page.getByText('Biology midterm').last()).toBeVisible();

@@ -23,19 +23,34 @@ const SCRIPTS: Script[] = [
   { submitsAt: 9 },
 ];
 
-async function sendMinuteRequests({ index, candidate, attempt, script }: Sitting, minute: number, at: string): Promise<void> {
+async function sendMinuteRequests(
+  { index, candidate, attempt, script }: Sitting,
+  minute: number,
+  at: string,
+): Promise<void> {
   if (minute >= (script.disconnectsAt ?? Infinity) || minute > (script.submitsAt ?? Infinity)) return;
   const createFields = (): Record<string, string> => ({ id: randomUUID(), attemptId: attempt.id, at });
-  const sendEvent = (event: object): Promise<void> => requireBody(candidate.post('/proctor-events', { ...createFields(), ...event }));
+  const sendEvent = (event: object): Promise<void> =>
+    requireBody(candidate.post('/proctor-events', { ...createFields(), ...event }));
 
   const currentQuestionIndex = Math.floor(minute * (0.4 + index / 12));
   const progress = { sequenceNumber: minute, currentQuestionIndex, timePerQ: {}, bookmarks: [] };
   await requireBody(candidate.post(`/attempts/${attempt.id}/changes`, { answers: [], progress }));
-  await sendEvent({ kind: 'location', lat: 59.3293 + index * 0.0031, lng: 18.0686 - index * 0.0047, accuracyM: 12 + minute });
+  await sendEvent({
+    kind: 'location',
+    lat: 59.3293 + index * 0.0031,
+    lng: 18.0686 - index * 0.0047,
+    accuracyM: 12 + minute,
+  });
 
   if (minute % 2 === 0) {
     const image = await drawPortrait(index, minute);
-    await requireBody(candidate.post('/proctor-events/snapshots').field(createFields()).attach('image', image, 'snapshot.jpg'));
+    await requireBody(
+      candidate
+        .post('/proctor-events/snapshots')
+        .field(createFields())
+        .attach('image', image, 'snapshot.jpg'),
+    );
   }
   if (script.leavesAppAt?.includes(minute)) await sendEvent({ kind: 'appExit', durationSec: minute * 6 });
   if (minute === script.submitsAt) {

@@ -24,7 +24,8 @@ export function SnapshotImage({ imageUrl, label, recyclingKey, contentFit = 'cov
       {imageUrl && (
         <Image
           source={{ uri: apiClient.resolveFileUrl(imageUrl) }}
-          alt={label}
+          accessible
+          accessibilityLabel={label}
           recyclingKey={recyclingKey}
           contentFit={contentFit}
           // A copy on disk would outlive the institute's retention period.

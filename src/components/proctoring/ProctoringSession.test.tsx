@@ -1,27 +1,46 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeApi } from '../../../dev/fakeApi';
-import { BLOCKED, camera, changeAppState, GRANTED, imageContext, locationModule, resetSensors, setPermissions } from '../../../test/proctoringSensors';
+import {
+  BLOCKED,
+  camera,
+  changeAppState,
+  GRANTED,
+  imageContext,
+  locationModule,
+  resetSensors,
+  setPermissions,
+} from '../../../test/proctoringSensors';
 import { renderWithServices } from '../../../test/render';
 import { ProctoringSession } from './ProctoringSession';
 
 jest.mock('expo-camera', () => jest.requireActual('../../../test/proctoringSensors').cameraModule);
 jest.mock('expo-location', () => jest.requireActual('../../../test/proctoringSensors').locationModule);
-jest.mock('expo-image-manipulator', () => jest.requireActual('../../../test/proctoringSensors').imageManipulatorModule);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('../../../test/proctoringSensors').imageManipulatorModule,
+);
 
 /** Advances in steps, because React commits each capture's next phase only when `act` ends. */
 async function advanceSeconds(seconds: number) {
-  for (let elapsedSec = 0; elapsedSec < seconds; elapsedSec += 1) await act(() => jest.advanceTimersByTimeAsync(1000));
+  for (let elapsedSec = 0; elapsedSec < seconds; elapsedSec += 1)
+    await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
 async function renderSession(props = {}, options = {}) {
-  const result = await renderWithServices(<ProctoringSession attemptId="attempt-1" isProctored isActive {...props} />, options);
+  const result = await renderWithServices(
+    <ProctoringSession attemptId="attempt-1" isProctored isActive {...props} />,
+    options,
+  );
   await advanceSeconds(5);
   return result;
 }
 
 function listEvents(fakeApi: FakeApi, kind: string) {
-  return fakeApi.getRequests('createProctorEvent').map((request) => request.body).filter((event) => event.kind === kind);
+  return fakeApi
+    .getRequests('createProctorEvent')
+    .map((request) => request.body)
+    .filter((event) => event.kind === kind);
 }
 
 async function leaveApp(seconds: number) {
@@ -78,7 +97,10 @@ it('scales a snapshot down to 480 pixels', async () => {
 it('deletes the temporary pictures', async () => {
   const { device } = await renderSession();
 
-  expect(jest.mocked(device.files.removeTemporaryFile).mock.calls).toEqual([['file:///cache/full.jpg'], ['file:///cache/small.jpg']]);
+  expect(jest.mocked(device.files.removeTemporaryFile).mock.calls).toEqual([
+    ['file:///cache/full.jpg'],
+    ['file:///cache/small.jpg'],
+  ]);
 });
 
 it('closes the camera between snapshots', async () => {

@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildPage } from '../../../dev/fakeApi/rows/institute';
-import { buildCandidateDetail, buildLateChange, buildMonitoredCandidate, buildTimelineEntry } from '../../../dev/fakeApi/rows/monitor';
+import {
+  buildCandidateDetail,
+  buildLateChange,
+  buildMonitoredCandidate,
+  buildTimelineEntry,
+} from '../../../dev/fakeApi/rows/monitor';
 import { renderScreen } from '../../../test/render';
 import { CandidateTimelineScreen } from './CandidateTimelineScreen';
 
@@ -10,7 +15,11 @@ function renderTimeline({ detail = {}, entries = [buildTimelineEntry()] } = {}) 
   const fakeApi = createFakeApi();
   fakeApi.setResponse('getMonitoredCandidate', buildCandidateDetail(detail));
   fakeApi.setResponse('listTimelineEntries', buildPage(entries));
-  return renderScreen(CandidateTimelineScreen, { role: 'admin', fakeApi, params: { examId: 'exam-1', memberId: 'member-tomas' } });
+  return renderScreen(CandidateTimelineScreen, {
+    role: 'admin',
+    fakeApi,
+    params: { examId: 'exam-1', memberId: 'member-tomas' },
+  });
 }
 
 const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -21,20 +30,26 @@ async function chooseMenuItem(name: string) {
 }
 
 it('shows a staff action with who took it', async () => {
-  await renderTimeline({ entries: [buildTimelineEntry({ kind: 'timeAdded', durationSec: 600, actorName: 'Helen Carter' })] });
+  await renderTimeline({
+    entries: [buildTimelineEntry({ kind: 'timeAdded', durationSec: 600, actorName: 'Helen Carter' })],
+  });
 
   expect(await screen.findByText('10 min added')).toBeOnTheScreen();
   expect(screen.getByText('By Helen Carter')).toBeOnTheScreen();
 });
 
 it('says how late a queued snapshot arrived', async () => {
-  await renderTimeline({ entries: [buildTimelineEntry({ kind: 'snapshot', receivedAt: '2030-03-04T09:37:00.000Z' })] });
+  await renderTimeline({
+    entries: [buildTimelineEntry({ kind: 'snapshot', receivedAt: '2030-03-04T09:37:00.000Z' })],
+  });
 
   expect(await screen.findByText('Arrived 7 min later')).toBeOnTheScreen();
 });
 
 it('converts 1.5× time to extra minutes', async () => {
-  const { fakeApi } = await renderTimeline({ detail: { candidate: buildMonitoredCandidate({ attempt: null }) } });
+  const { fakeApi } = await renderTimeline({
+    detail: { candidate: buildMonitoredCandidate({ attempt: null }) },
+  });
   await pressButton('Accommodations');
   fireEvent.press(await screen.findByText('1.5×'));
 

@@ -7,7 +7,11 @@ import { renderScreen } from '../../../test/render';
 import { LiveMonitorScreen } from './LiveMonitorScreen';
 
 async function renderMonitor(fakeApi = createFakeApi()) {
-  const result = await renderScreen(LiveMonitorScreen, { role: 'admin', fakeApi, params: { examId: 'exam-1' } });
+  const result = await renderScreen(LiveMonitorScreen, {
+    role: 'admin',
+    fakeApi,
+    params: { examId: 'exam-1' },
+  });
   await screen.findByText('Tomas Lind');
   return result;
 }
@@ -16,7 +20,10 @@ const pressButton = async (name: string) => fireEvent.press(await screen.findByR
 
 it("shows a candidate's progress, last location and flag", async () => {
   const fakeApi = createFakeApi();
-  fakeApi.setResponse('listMonitoredCandidates', buildPage([buildMonitoredCandidate({ flags: ['noSignal'] })]));
+  fakeApi.setResponse(
+    'listMonitoredCandidates',
+    buildPage([buildMonitoredCandidate({ flags: ['noSignal'] })]),
+  );
 
   await renderMonitor(fakeApi);
 
@@ -30,7 +37,9 @@ it('filters by a summary tile', async () => {
 
   await pressButton('Need a look: 2');
 
-  await waitFor(() => expect(fakeApi.getRequests('listMonitoredCandidates').at(-1)?.query.filter).toBe('flagged'));
+  await waitFor(() =>
+    expect(fakeApi.getRequests('listMonitoredCandidates').at(-1)?.query.filter).toBe('flagged'),
+  );
 });
 
 it('says since when it is out of date after a failed refresh', async () => {
@@ -65,7 +74,9 @@ it('sends an announcement', async () => {
   await pressButton('Send');
 
   await screen.findByText('Announcement sent');
-  expect(fakeApi.getRequests('createAnnouncement')).toMatchObject([{ body: { message: 'Ten minutes left' } }]);
+  expect(fakeApi.getRequests('createAnnouncement')).toMatchObject([
+    { body: { message: 'Ten minutes left' } },
+  ]);
 });
 
 it("accepts everyone's late answers in one request", async () => {

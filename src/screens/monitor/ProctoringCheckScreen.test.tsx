@@ -2,13 +2,26 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildCandidateExam } from '../../../dev/fakeApi/rows/player';
-import { BLOCKED, camera, changeAppState, DENIED, GRANTED, locationModule, resetSensors, setPermissions, UNDETERMINED } from '../../../test/proctoringSensors';
+import {
+  BLOCKED,
+  camera,
+  changeAppState,
+  DENIED,
+  GRANTED,
+  locationModule,
+  resetSensors,
+  setPermissions,
+  UNDETERMINED,
+} from '../../../test/proctoringSensors';
 import { renderScreen } from '../../../test/render';
 import { ProctoringCheckScreen } from './ProctoringCheckScreen';
 
 jest.mock('expo-camera', () => jest.requireActual('../../../test/proctoringSensors').cameraModule);
 jest.mock('expo-location', () => jest.requireActual('../../../test/proctoringSensors').locationModule);
-jest.mock('expo-image-manipulator', () => jest.requireActual('../../../test/proctoringSensors').imageManipulatorModule);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('../../../test/proctoringSensors').imageManipulatorModule,
+);
 
 function renderCheck(purpose = 'start', fakeApi = createFakeApi()) {
   return renderScreen(ProctoringCheckScreen, { fakeApi, params: { examId: 'exam-1', purpose } });
@@ -91,12 +104,17 @@ describe('when the camera is permanently denied', () => {
 
   it('reports the revocation if an attempt is open', async () => {
     const fakeApi = createFakeApi();
-    fakeApi.setResponse('getMyExam', { ...buildCandidateExam({ openAttemptId: 'attempt-1' }), serverTime: new Date().toISOString() });
+    fakeApi.setResponse('getMyExam', {
+      ...buildCandidateExam({ openAttemptId: 'attempt-1' }),
+      serverTime: new Date().toISOString(),
+    });
 
     await renderCheck('start', fakeApi);
 
     await waitFor(() =>
-      expect(fakeApi.getRequests('createProctorEvent')).toMatchObject([{ body: { kind: 'cameraRevoked', attemptId: 'attempt-1' } }]),
+      expect(fakeApi.getRequests('createProctorEvent')).toMatchObject([
+        { body: { kind: 'cameraRevoked', attemptId: 'attempt-1' } },
+      ]),
     );
   });
 });
@@ -116,7 +134,9 @@ it('blocks the start when the front camera takes no picture', async () => {
 
   await renderCheck();
 
-  expect(await screen.findByText("The front camera isn't working", {}, { timeout: 10_000, interval: 500 })).toBeOnTheScreen();
+  expect(
+    await screen.findByText("The front camera isn't working", {}, { timeout: 10_000, interval: 500 }),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start exam' })).toBeDisabled();
 });
 
