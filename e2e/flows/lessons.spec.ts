@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import type { LessonSection } from '../../src/lib/lessonsApi';
 import { expectNoSeriousViolations } from '../support/accessibility';
 import type { TestInstitute } from '../support/accounts';
+import { pressButton } from '../support/examPlayer';
 import { expect, restartApp, test } from '../support/fixtures';
 
 const IMAGE_FILE = path.join(__dirname, '../../assets/icon.png');
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function createTopic({ admin }: TestInstitute): Promise<string> {
   const topic = await admin.api.put('/topics/{id}', {

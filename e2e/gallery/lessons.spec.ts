@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { pressButton } from '../support/examPlayer';
 import { demoAccount, expect, test } from '../support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
 
 async function findLessonId(search: string): Promise<string | undefined> {
   const { api } = await demoAccount('author');

@@ -53,6 +53,15 @@ describe('My Lessons', () => {
     expect(restartedApp.getState().savedLessons).toMatchObject([{ position: { rowIndex: 7 } }]);
   });
 
+  it('keeps the furthest progress when a lesson is read again', async () => {
+    const { getState } = await startAppWithLesson();
+    await getState().savePosition(lesson.id, { rowIndex: 0, progress: 1 });
+
+    await getState().savePosition(lesson.id, { rowIndex: 2, progress: 0.1 });
+
+    expect(getState().savedLessons).toMatchObject([{ position: { rowIndex: 2, progress: 1 } }]);
+  });
+
   it('replaces a lesson that its author changed', async () => {
     const { fakeApi, getState } = await startAppWithLesson();
     const editedLesson = buildLesson({ version: 2, title: 'Edited' });

@@ -17,6 +17,7 @@ export type MyLessonsState = {
   removeLesson: (lessonId: string) => Promise<void>;
   /** Reads a saved lesson from disk, and any other from the server. */
   loadLesson: (lessonId: string) => Promise<lessonsApi.Lesson>;
+  /** Scrolling back changes the row but not the progress. */
   savePosition: (lessonId: string, position: ReadingPosition) => Promise<void>;
   /** Removes the lessons and every cached image from this phone. */
   clear: () => Promise<void>;
@@ -91,8 +92,9 @@ export function createMyLessonsStore({ apiClient, lessonCache, imageCache }: Opt
       for (const { id } of get().savedLessons ?? []) {
         if (!importedLessons.some((lesson) => lesson.id === id)) await discardLesson(id);
       }
-      for (const { id, version } of importedLessons) {
-        if (findSavedLesson(id)?.version !== version)
+      for (const { id, version, topicName } of importedLessons) {
+        const saved = findSavedLesson(id);
+        if (saved?.version !== version || saved.topicName !== topicName)
           await storeLesson(await lessonsApi.getLesson(apiClient, id));
       }
     }
@@ -117,9 +119,16 @@ export function createMyLessonsStore({ apiClient, lessonCache, imageCache }: Opt
         await enqueueTransfer(() => storeLesson(lesson));
         return lesson;
       },
-      async savePosition(lessonId, position) {
-        if (findSavedLesson(lessonId))
-          await updateIndex(lessonId, (previous) => previous && { ...previous, position });
+      async savePosition(lessonId, { rowIndex, progress }) {
+        if (!findSavedLesson(lessonId)) return;
+        await updateIndex(
+          lessonId,
+          (previous) =>
+            previous && {
+              ...previous,
+              position: { rowIndex, progress: Math.max(progress, previous.position.progress) },
+            },
+        );
       },
       async clear() {
         const removeFiles = async () => {

@@ -2,7 +2,7 @@ import type { FileCache } from '../device/types';
 import type { Lesson, LessonSummary } from '../lib/lessonsApi';
 import type { ContentImage } from '../lib/richText/contentAssets';
 
-/** `rowIndex` is the first visible row of the reader, and `progress` the fraction read, from 0 to 1. */
+/** `rowIndex` is the row that the reader opens at, and `progress` the fraction read, from 0 to 1. */
 export type ReadingPosition = { rowIndex: number; progress: number };
 
 export type SavedLesson = LessonSummary & { images: ContentImage[]; position: ReadingPosition };

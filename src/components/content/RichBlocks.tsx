@@ -1,20 +1,21 @@
-import type { ReactNode } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
 
 import type { BlockNode, ListNode, TableNode } from '../../lib/richText/document';
-import { summarizeBlocks } from '../../lib/richText/summarizeRichText';
 import { createThemedStyles, fonts, radius, spacing } from '../../theme';
 import { Divider } from '../ui';
+import { OverflowScrollView } from './OverflowScrollView';
 import { RichFormula } from './RichFormula';
 import { RichImage } from './RichImage';
 import { RichParagraph } from './RichParagraph';
 import { RichTextContext, type RichTextStyle, useRichTextOptions } from './RichTextContext';
+import { getColumnWidthsEm } from './tableColumns';
 import { MONOSPACE_FONT } from './textMarks';
 
 const HEADING_SCALE = 1.1;
 const COMPACT_SCALE = 0.9;
-const CHARACTER_WIDTH_EM = 0.62;
-const MAX_COLUMN_WIDTH_EM = 11;
+const CODE_SCALE = 0.8;
+const TABLE_BORDER_WIDTH = 1;
 
 type TextStyleScopeProps = { fontFamily?: string; scale?: number; children: ReactNode };
 
@@ -48,49 +49,33 @@ function RichList({ list }: { list: ListNode }) {
   );
 }
 
-/** Rows are laid out independently, so each column needs a width that is known beforehand. */
-function estimateColumnWidthEm(cells: BlockNode[][]): number {
-  const widths = cells.map((blocks) => {
-    const hasOnlyText = blocks.every(
-      (block) => 'inlines' in block && block.inlines.every(({ type }) => type !== 'blank'),
-    );
-    return hasOnlyText ? summarizeBlocks(blocks).length * CHARACTER_WIDTH_EM : MAX_COLUMN_WIDTH_EM;
-  });
-  return Math.min(MAX_COLUMN_WIDTH_EM, Math.max(2, ...widths));
-}
-
-function RichTable({ table: { rows } }: { table: TableNode }) {
+function RichTable({ table }: { table: TableNode }) {
   const styles = useStyles();
-  const fontSize = useRichTextOptions().textStyle.fontSize * COMPACT_SCALE;
-  const columnWidths = (rows[0] ?? []).map(
-    (_cell, columnIndex) =>
-      estimateColumnWidthEm(rows.map((cells) => cells[columnIndex] ?? [])) * fontSize + 2 * spacing.sm,
-  );
+  const { fontScale } = useWindowDimensions();
+  const emSize = useRichTextOptions().textStyle.fontSize * COMPACT_SCALE * fontScale;
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const columnWidths = getColumnWidthsEm(table, availableWidth / emSize).map((widthEm) => widthEm * emSize);
 
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      keyboardShouldPersistTaps="handled"
-      style={styles.table}
-      contentContainerStyle={styles.tableContent}
-    >
-      {rows.map((cells, rowIndex) => (
-        <TextStyleScope
-          key={rowIndex}
-          fontFamily={rowIndex === 0 ? fonts.semibold : fonts.regular}
-          scale={COMPACT_SCALE}
-        >
-          <View style={[styles.tableRow, rowIndex === 0 ? styles.tableHeader : styles.tableBodyRow]}>
-            {cells.map((blocks, columnIndex) => (
-              <View key={columnIndex} style={[styles.tableCell, { width: columnWidths[columnIndex] }]}>
-                <RichBlocks blocks={blocks} />
-              </View>
-            ))}
-          </View>
-        </TextStyleScope>
-      ))}
-    </ScrollView>
+    <View onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width - 2 * TABLE_BORDER_WIDTH)}>
+      <OverflowScrollView style={styles.table} contentContainerStyle={styles.tableContent}>
+        {table.rows.map((cells, rowIndex) => (
+          <TextStyleScope
+            key={rowIndex}
+            fontFamily={rowIndex === 0 ? fonts.semibold : fonts.regular}
+            scale={COMPACT_SCALE}
+          >
+            <View style={[styles.tableRow, rowIndex === 0 ? styles.tableHeader : styles.tableBodyRow]}>
+              {cells.map((blocks, columnIndex) => (
+                <View key={columnIndex} style={[styles.tableCell, { width: columnWidths[columnIndex] }]}>
+                  <RichBlocks blocks={blocks} />
+                </View>
+              ))}
+            </View>
+          </TextStyleScope>
+        ))}
+      </OverflowScrollView>
+    </View>
   );
 }
 
@@ -108,7 +93,7 @@ function RichBlock({ block }: { block: BlockNode }) {
     case 'code':
       return (
         <View style={styles.code}>
-          <TextStyleScope fontFamily={MONOSPACE_FONT} scale={COMPACT_SCALE}>
+          <TextStyleScope fontFamily={MONOSPACE_FONT} scale={CODE_SCALE}>
             <RichParagraph inlines={block.inlines} />
           </TextStyleScope>
         </View>
@@ -158,7 +143,7 @@ const useStyles = createThemedStyles((colors) => ({
   blockFormula: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.xs },
   table: {
     flexGrow: 0,
-    borderWidth: 1,
+    borderWidth: TABLE_BORDER_WIDTH,
     borderColor: colors.border,
     borderRadius: radius.tile,
     backgroundColor: colors.surface,

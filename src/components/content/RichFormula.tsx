@@ -1,17 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import {
-  type AccessibilityProps,
-  ScrollView,
-  StyleSheet,
-  Text,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type AccessibilityProps, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { findFormula, type Formula } from '../../lib/richText/contentAssets';
 import type { FormulaNode } from '../../lib/richText/document';
 import { summarizeTex } from '../../lib/richText/summarizeRichText';
+import { OverflowScrollView } from './OverflowScrollView';
 import { useRichTextOptions } from './RichTextContext';
 import { MONOSPACE_FONT } from './textMarks';
 
@@ -73,13 +67,7 @@ export function RichFormula({
         setShrunkWidth(layout.width < fullWidth - 1 ? layout.width : null)
       }
     >
-      {fitScale < MIN_FIT_SCALE ? (
-        <ScrollView horizontal persistentScrollbar>
-          {drawing}
-        </ScrollView>
-      ) : (
-        drawing
-      )}
+      {fitScale < MIN_FIT_SCALE ? <OverflowScrollView>{drawing}</OverflowScrollView> : drawing}
     </View>
   );
 }

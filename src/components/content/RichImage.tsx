@@ -13,6 +13,7 @@ import { ImageViewer } from './ImageViewer';
 import { useRichTextOptions } from './RichTextContext';
 
 const MAX_IMAGE_HEIGHT = 320;
+const MAX_OPTION_IMAGE_HEIGHT = 160;
 
 function MissingImage({ altText, onRetry }: { altText: string; onRetry?: () => void }) {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ function LoadableImage({ image, altText }: { image: ContentImage; altText: strin
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const label = altText || t('content.image.fallbackLabel');
   const aspectRatio = image.width / image.height;
+  const maxHeight = variant === 'option' ? MAX_OPTION_IMAGE_HEIGHT : MAX_IMAGE_HEIGHT;
 
   if (failedLoadKey === loadKey) {
     return (
@@ -54,7 +56,7 @@ function LoadableImage({ image, altText }: { image: ContentImage; altText: strin
 
   const openViewer = () => setIsViewerOpen(true);
   const picture = (
-    <View style={[styles.frame, { maxWidth: Math.min(image.width, MAX_IMAGE_HEIGHT * aspectRatio) }]}>
+    <View style={[styles.frame, { maxWidth: Math.min(image.width, maxHeight * aspectRatio) }]}>
       {/* The disk cache would outlive sign-out on a shared phone. */}
       <Image
         source={uri}

@@ -98,7 +98,7 @@ export function RichParagraph({ inlines, role }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   shrinkable: { flexShrink: 1 },
   blank: { flexShrink: 1, paddingVertical: spacing.xs },

@@ -18,10 +18,8 @@ export function useReadingPosition(lessonId: string, rowCount: number): TrackedP
   const savePosition = useMyLessonsStore((state) => state.savePosition);
   const savedPosition = useSavedLesson(lessonId)?.position;
   const isSaved = savedPosition !== undefined;
-  // A finished lesson opens at its start, and an update may have shortened the lesson.
-  const [initialRowIndex] = useState(
-    savedPosition && savedPosition.progress < 1 ? Math.min(savedPosition.rowIndex, rowCount - 1) : 0,
-  );
+  // An update may have shortened the lesson.
+  const [initialRowIndex] = useState(Math.min(savedPosition?.rowIndex ?? 0, rowCount - 1));
   const [position, setPosition] = useState<ReadingPosition | null>(null);
   const latestPosition = useRef<ReadingPosition | null>(null);
 
@@ -48,9 +46,10 @@ export function useReadingPosition(lessonId: string, rowCount: number): TrackedP
     if (rowIndexes.length === 0) return;
     const rowIndex = Math.min(...rowIndexes);
     const lastRowIndex = Math.max(...rowIndexes);
-    const hasReachedEnd = lastRowIndex === rowCount - 1;
-    const progress = hasReachedEnd ? 1 : rowIndex / (rowCount - 1 - (lastRowIndex - rowIndex));
-    setPosition({ rowIndex, progress });
+    const remainingRowCount = rowCount - 1 - lastRowIndex;
+    // A finished lesson opens at its start the next time.
+    if (remainingRowCount === 0) setPosition({ rowIndex: 0, progress: 1 });
+    else setPosition({ rowIndex, progress: rowIndex / (rowIndex + remainingRowCount) });
   }
 
   return { initialRowIndex, progress: position?.progress ?? 0, trackViewableRows };

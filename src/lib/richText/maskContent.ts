@@ -10,6 +10,9 @@ const PLACEHOLDER_PATTERN = /\uFDD0(\d+)\uFDD1/;
 const PLACEHOLDER_DELIMITER_PATTERN = /[\uFDD0\uFDD1]/g;
 
 const SCRIPT_PATTERN = /<(sub|sup)>([^<\n]+)<\/\1>/g;
+const REMOTE_IMAGE_PATTERN = /!\[[^[\]\n]*\]\([^()\n]*\)/g;
+// Underscores are always literal. So is `](` outside a web link, on which markdown-it takes quadratic time.
+const LITERAL_OR_LINK_PATTERN = /(\]\(https?:[^()\s]+\))|\]\(|_+/g;
 const OPERAND_END_PATTERN = /[A-Za-z\d)\]\uFDD1]/;
 const CLOSING_PUNCTUATION_PATTERN = /[)\],;/]/;
 
@@ -50,10 +53,10 @@ export function maskContent(source: string): MaskedContent {
       (_match, script: 'sub' | 'sup', content: string) =>
         maskToken({ type: 'script', script }) + content + maskToken({ type: 'script', script: undefined }),
     )
-    .replace(/!\[[^[\]\n]*\]\([^()\n]*\)/g, (remoteImage) =>
+    .replace(REMOTE_IMAGE_PATTERN, (remoteImage) =>
       PLACEHOLDER_PATTERN.test(remoteImage) ? remoteImage : maskText(remoteImage),
     )
-    .replace(/\]\(https?:[^()\s]+\)|_+/g, (match) => (match.startsWith('_') ? maskText(match) : match))
+    .replace(LITERAL_OR_LINK_PATTERN, (match, linkTarget?: string) => linkTarget ?? maskText(match))
     .split('\n')
     .map((line) => maskLiteralAsterisks(line, maskText))
     .join('\n');

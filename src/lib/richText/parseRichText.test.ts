@@ -33,6 +33,12 @@ describe('parseRichText', () => {
     expect(parseRichText(source)).toEqual([createParagraph(source)]);
   });
 
+  it('keeps a lesson of unclosed links as typed', () => {
+    const source = '[a]('.repeat(50_000);
+
+    expect(parseRichText(source)).toEqual([createParagraph(source)]);
+  });
+
   it('keeps a line break', () => {
     expect(parseRichText('one\ntwo')).toEqual([createParagraph('one\ntwo')]);
   });

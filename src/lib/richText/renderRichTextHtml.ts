@@ -18,7 +18,7 @@ export const RICH_TEXT_CSS = `
 .rich-text > * + *, .rich-text blockquote > * + * { margin-top: 0.5em; }
 .rich-text li p, .rich-text td p, .rich-text th p { margin: 0; }
 .rich-text p, .rich-text pre { white-space: pre-wrap; }
-.rich-text img { display: block; max-width: 100%; max-height: 90mm; break-inside: avoid; }
+.rich-text img { display: block; max-width: 100%; max-height: 65mm; break-inside: avoid; }
 .rich-text svg { max-width: 100%; }
 .rich-text .formula-block { text-align: center; break-inside: avoid; }
 .rich-text table { border-collapse: collapse; }
