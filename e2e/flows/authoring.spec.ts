@@ -53,7 +53,7 @@ test('two authors who edit at once both keep their text', async ({ page, institu
 test.describe('with the author in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
-  test('a candidate in India sees the closing time chosen across a daylight-saving change', async ({
+  test('a candidate in India sees the opening time chosen across a daylight-saving change', async ({
     page,
     browser,
     institute,
@@ -68,14 +68,14 @@ test.describe('with the author in New York', () => {
       questionIds: [question.id],
       candidateIds: [candidate.member.id],
       opensAt: `${year}-03-05T14:00:00Z`,
-      closesAt: `${year}-03-06T14:00:00Z`,
+      closesAt: `${year}-03-25T14:00:00Z`,
     });
 
     await openApp(admin, { screen: 'ExamBuilder', params: { examId } });
-    await page.getByRole('button', { name: /^Closes: .*Mar 6, 9:00\sAM EST/ }).click();
+    await page.getByRole('button', { name: /^Opens: .*Mar 5, \d{4}, 9:00\sAM EST/ }).click();
     await page.getByTestId(`react-native-paper-dates-day-${year}-2-20`).click();
     await page.getByRole('button', { name: 'Done' }).click();
-    await expect(page.getByRole('button', { name: /^Closes: .*Mar 20, 9:00\sAM EDT/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Opens: .*Mar 20, \d{4}, 9:00\sAM EDT/ })).toBeVisible();
     await page.getByRole('button', { name: 'Publish' }).click();
     await page.getByRole('button', { name: 'Publish now' }).click();
     await expect(page.getByText('Exam published')).toBeVisible();
@@ -83,7 +83,7 @@ test.describe('with the author in New York', () => {
     const candidateContext = await browser.newContext({ timezoneId: 'Asia/Kolkata' });
     const candidatePage = await candidateContext.newPage();
     await openAppInPage(candidatePage, candidate, { screen: 'ExamIntroduction', params: { examId } });
-    await expect(candidatePage.getByText(/Mar 20, 6:30\sPM GMT\+5:30/)).toBeVisible();
+    await expect(candidatePage.getByText(/Mar 20, \d{4}, 6:30\sPM GMT\+5:30/)).toBeVisible();
     await candidateContext.close();
   });
 });

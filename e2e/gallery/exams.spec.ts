@@ -79,7 +79,7 @@ test('exam builder', async ({ page, gallery, openApp }) => {
   await gallery.capture('builder-questions');
   await page.getByRole('radio', { name: 'Always' }).scrollIntoViewIfNeeded();
   await gallery.capture('builder-mode-rules');
-  await page.getByLabel('Duration in minutes').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Increase Attempts' }).scrollIntoViewIfNeeded();
   await gallery.capture('builder-schedule');
   await page.getByLabel('Negative marking (%)').scrollIntoViewIfNeeded();
   await gallery.capture('builder-scoring');

@@ -1,4 +1,16 @@
-import { formatDate, formatRelativeTime } from './dates';
+import { formatDate, formatDateTime, formatRelativeTime } from './dates';
+
+describe('formatDateTime', () => {
+  const currentYear = new Date().getFullYear();
+
+  it('omits the current year', () => {
+    expect(formatDateTime(new Date(currentYear, 5, 1))).not.toContain(String(currentYear));
+  });
+
+  it('includes any other year', () => {
+    expect(formatDateTime(new Date(currentYear + 1, 5, 1))).toContain(String(currentYear + 1));
+  });
+});
 
 describe('formatRelativeTime', () => {
   const now = new Date(2027, 0, 10, 12, 0);

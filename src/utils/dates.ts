@@ -8,15 +8,21 @@ const MS_PER_MINUTE = 60_000;
 const MAX_RELATIVE_DAYS = 6;
 
 const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
-const DATE_TIME_OPTIONS: Intl.DateTimeFormatOptions = {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  ...TIME_OPTIONS,
-};
 
 function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
   return new Intl.DateTimeFormat(undefined, options).format(new Date(instant));
+}
+
+/** Includes the year only when it is not the current one. */
+function getDateTimeOptions(instant: Instant): Intl.DateTimeFormatOptions {
+  const isCurrentYear = new Date(instant).getFullYear() === new Date().getFullYear();
+  return {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    ...(!isCurrentYear && { year: 'numeric' }),
+    ...TIME_OPTIONS,
+  };
 }
 
 export function formatDate(instant: Instant): string {
@@ -28,12 +34,12 @@ export function formatTime(instant: Instant): string {
 }
 
 export function formatDateTime(instant: Instant): string {
-  return formatInstant(instant, DATE_TIME_OPTIONS);
+  return formatInstant(instant, getDateTimeOptions(instant));
 }
 
 /** Names the zone in effect at `instant`, which differs from the current one across a daylight-saving change. */
 export function formatDateTimeWithZone(instant: Instant): string {
-  return formatInstant(instant, { ...DATE_TIME_OPTIONS, timeZoneName: 'short' });
+  return formatInstant(instant, { ...getDateTimeOptions(instant), timeZoneName: 'short' });
 }
 
 /** Hermes has no `Intl.RelativeTimeFormat`, so the phrases come from the translation files. */

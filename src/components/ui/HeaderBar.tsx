@@ -47,7 +47,7 @@ export function HeaderBar({ headerTitle, onBack, headerRight, isTab }: HeaderBar
         ) : null}
       </View>
       {headerRight}
-      {handleBack && <InstituteMark />}
+      {handleBack && <InstituteMark align="right" />}
     </Row>
   );
 }

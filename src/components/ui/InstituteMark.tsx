@@ -15,8 +15,10 @@ export function BrandProvider({ brand, children }: { brand: Brand | null; childr
   return <BrandContext value={brand}>{children}</BrandContext>;
 }
 
+type Props = { withName?: boolean; align?: 'left' | 'right' };
+
 /** The institute's logo, or its name when the logo is missing or fails to load. */
-export function InstituteMark({ withName = false }: { withName?: boolean }) {
+export function InstituteMark({ withName = false, align = 'left' }: Props) {
   const { t } = useTranslation();
   const brand = useContext(BrandContext);
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
@@ -43,7 +45,13 @@ export function InstituteMark({ withName = false }: { withName?: boolean }) {
         </Text>
       )}
       {!withName && !logoUrl && (
-        <Text variant="captionStrong" color="textSecondary" numberOfLines={2} style={styles.wide}>
+        <Text
+          variant="captionStrong"
+          color="textSecondary"
+          align={align}
+          numberOfLines={2}
+          style={styles.wide}
+        >
           {brand.name}
         </Text>
       )}

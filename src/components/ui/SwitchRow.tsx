@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
@@ -23,35 +23,32 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Pro
   }
 
   return (
-    <Row gap="md" style={styles.row}>
-      <View style={styles.texts}>
-        <Text
-          variant="label"
-          onPress={disabled ? undefined : () => handleChange(!value)}
-          role="none"
-          suppressHighlighting
-        >
-          {label}
-        </Text>
+    <Row gap="md">
+      {/* Enlarges the touch target. Screen readers use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={disabled ? undefined : () => handleChange(!value)}
+        style={styles.texts}
+      >
+        <Text variant="label">{label}</Text>
         {description ? (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         ) : null}
-      </View>
+      </Pressable>
       <Switch
         aria-label={label}
         value={value}
         onValueChange={handleChange}
         disabled={disabled}
         color={colors.primary}
-        hitSlop={12}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE },
-  texts: { flex: 1 },
+  texts: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
