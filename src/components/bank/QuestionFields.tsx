@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Controller, useController, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RichTextField } from '../content/RichTextField';
@@ -9,7 +9,7 @@ import { ChoiceFields } from './ChoiceFields';
 import { hasBlanks, type QuestionFormValues } from './questionForm';
 import { QuestionTypeField } from './QuestionTypeField';
 import { validateStem } from './questionValidation';
-import { TopicPicker } from './TopicPicker';
+import { FormTopicPicker } from './TopicPicker';
 
 const MIN_MARKS = 0.01;
 const MAX_MARKS = 1000;
@@ -38,14 +38,7 @@ export function QuestionFields({ control }: Props) {
       )}
 
       <SectionHeading title={t('bank.editor.scoringSection')} />
-      <Controller
-        control={control}
-        name="topicId"
-        rules={{ required: t('bank.validation.topicRequired') }}
-        render={({ field, fieldState }) => (
-          <TopicPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        )}
-      />
+      <FormTopicPicker control={control} name="topicId" />
       <FormNumberField
         control={control}
         name="marks"

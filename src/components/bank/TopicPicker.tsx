@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useTopics } from '../../hooks/useTopics';
@@ -55,6 +56,13 @@ export function TopicPicker({
   ...fieldProps
 }: FieldProps & { value: string | null; onChange: (topicId: string) => void }) {
   return <TopicField {...fieldProps} selectedIds={value ? [value] : []} onSelect={onChange} />;
+}
+
+/** A required topic field of a react-hook-form form. */
+export function FormTopicPicker<Values extends FieldValues>({ control, name }: { control: Control<Values>; name: FieldPath<Values> }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name, rules: { required: t('bank.validation.topicRequired') } });
+  return <TopicPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 
 export function TopicMultiPicker({

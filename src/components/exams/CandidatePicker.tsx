@@ -74,6 +74,11 @@ export function CandidatePicker({ value, onChange, error }: Props) {
 
 type ListProps = { selectedIds: string[]; onChange: (ids: string[]) => void };
 
+function ClearButton({ selectedIds, onChange }: ListProps) {
+  const { t } = useTranslation();
+  return <Button compact variant="text" label={t('common.clear')} disabled={selectedIds.length === 0} onPress={() => onChange([])} />;
+}
+
 function CandidateList({ selectedIds, onChange }: ListProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState<string>();
@@ -98,13 +103,7 @@ function CandidateList({ selectedIds, onChange }: ListProps) {
             <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.caption}>
               {t('common.selected', { count: selectedIds.length })}
             </Text>
-            <Button
-              compact
-              variant="text"
-              label={t('common.clear')}
-              disabled={selectedIds.length === 0}
-              onPress={() => onChange([])}
-            />
+            <ClearButton selectedIds={selectedIds} onChange={onChange} />
             <Button
               compact
               variant="text"
@@ -153,13 +152,7 @@ function GroupList({ selectedIds, onChange }: ListProps) {
           <Text variant="caption" color="textSecondary" style={styles.caption}>
             {t('exams.audience.groupsHint')}
           </Text>
-          <Button
-            compact
-            variant="text"
-            label={t('common.clear')}
-            disabled={selectedIds.length === 0}
-            onPress={() => onChange([])}
-          />
+          <ClearButton selectedIds={selectedIds} onChange={onChange} />
         </Row>
       }
       emptyState={

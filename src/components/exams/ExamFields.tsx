@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import type { Exam } from '../../lib/examsApi';
 import {
   Card,
-  FormDateTimeField,
   FormNumberField,
   FormSwitchRow,
   FormTextField,
@@ -19,6 +18,7 @@ import {
 import { CandidatePicker } from './CandidatePicker';
 import { isExtendedAfterRelease, RULE_SWITCHES, type ExamFormValues } from './examForm';
 import { ExamQuestionsField } from './ExamQuestionsField';
+import { ExamWindowFields } from './ExamWindowFields';
 import { ModeRulesField } from './ModeRulesField';
 
 const MAX_TITLE_LENGTH = 200;
@@ -108,22 +108,7 @@ function ScheduleFields({ control, savedExam }: Omit<Props, 'examId'>) {
 
   return (
     <>
-      <FormDateTimeField
-        control={control}
-        name="opensAt"
-        rules={{ deps: 'closesAt' }}
-        label={t('exams.fields.opensAt')}
-      />
-      <FormDateTimeField
-        control={control}
-        name="closesAt"
-        rules={{
-          validate: (value, { opensAt }) =>
-            new Date(value) > new Date(opensAt) || t('exams.errors.closes_before_opening'),
-        }}
-        label={t('exams.fields.closesAt')}
-        hint={t('exams.hints.closesAt')}
-      />
+      <ExamWindowFields control={control} closingLabel={t('exams.fields.closesAt')} closingHint={t('exams.hints.closesAt')} />
       <FormNumberField
         control={control}
         name="durationMin"

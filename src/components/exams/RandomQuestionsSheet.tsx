@@ -1,9 +1,9 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSampleQuestions } from '../../hooks/useQuestions';
 import { MAX_EXAM_QUESTION_COUNT } from '../../lib/examsApi';
-import { TopicPicker } from '../bank/TopicPicker';
+import { FormTopicPicker } from '../bank/TopicPicker';
 import { BottomSheet, Button, ErrorNotice, FormNumberField, useSnackbar } from '../ui';
 import { convertToPickedQuestion, type PickedQuestion } from './examForm';
 
@@ -54,14 +54,7 @@ export function RandomQuestionsSheet({ value, onChange, onClose }: Props) {
         />
       }
     >
-      <Controller
-        control={control}
-        name="topicId"
-        rules={{ required: t('bank.validation.topicRequired') }}
-        render={({ field, fieldState }) => (
-          <TopicPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        )}
-      />
+      <FormTopicPicker control={control} name="topicId" />
       <FormNumberField
         control={control}
         name="count"

@@ -91,6 +91,14 @@ it('points out a question whose key the candidates can already see', async () =>
   expect(await screen.findByText('Answer visible through Biology practice')).toBeOnTheScreen();
 });
 
+it('rejects a closing time before the opening time', async () => {
+  await openBuilder({ opensAt: '2030-03-05T09:00:00.000Z', closesAt: '2030-03-04T09:00:00.000Z' });
+
+  fireEvent.press(screen.getByText('Save draft'));
+
+  expect(await screen.findByText('Choose a time after the exam opens')).toBeOnTheScreen();
+});
+
 it('lists what blocks publishing', async () => {
   const fakeApi = await openBuilder();
   fakeApi.setResponse('saveExam', buildExam({ publishBlockers: ['no_candidates'] }));
