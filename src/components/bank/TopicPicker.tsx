@@ -59,9 +59,19 @@ export function TopicPicker({
 }
 
 /** A required topic field of a react-hook-form form. */
-export function FormTopicPicker<Values extends FieldValues>({ control, name }: { control: Control<Values>; name: FieldPath<Values> }) {
+export function FormTopicPicker<Values extends FieldValues>({
+  control,
+  name,
+}: {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name, rules: { required: t('bank.validation.topicRequired') } });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { required: t('bank.validation.topicRequired') },
+  });
   return <TopicPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 

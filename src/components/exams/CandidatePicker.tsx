@@ -76,7 +76,15 @@ type ListProps = { selectedIds: string[]; onChange: (ids: string[]) => void };
 
 function ClearButton({ selectedIds, onChange }: ListProps) {
   const { t } = useTranslation();
-  return <Button compact variant="text" label={t('common.clear')} disabled={selectedIds.length === 0} onPress={() => onChange([])} />;
+  return (
+    <Button
+      compact
+      variant="text"
+      label={t('common.clear')}
+      disabled={selectedIds.length === 0}
+      onPress={() => onChange([])}
+    />
+  );
 }
 
 function CandidateList({ selectedIds, onChange }: ListProps) {

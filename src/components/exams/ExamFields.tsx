@@ -108,7 +108,11 @@ function ScheduleFields({ control, savedExam }: Omit<Props, 'examId'>) {
 
   return (
     <>
-      <ExamWindowFields control={control} closingLabel={t('exams.fields.closesAt')} closingHint={t('exams.hints.closesAt')} />
+      <ExamWindowFields
+        control={control}
+        closingLabel={t('exams.fields.closesAt')}
+        closingHint={t('exams.hints.closesAt')}
+      />
       <FormNumberField
         control={control}
         name="durationMin"

@@ -5,10 +5,20 @@ import { FormDateTimeField } from '../ui';
 
 type ExamWindow = { opensAt: string | null; closesAt: string | null };
 
-type Props<Values extends ExamWindow> = { control: Control<Values>; openingHint?: string; closingLabel: string; closingHint?: string };
+type Props<Values extends ExamWindow> = {
+  control: Control<Values>;
+  openingHint?: string;
+  closingLabel: string;
+  closingHint?: string;
+};
 
 /** The `opensAt` and `closesAt` fields of an online or paper exam's form. */
-export function ExamWindowFields<Values extends ExamWindow>({ control, openingHint, closingLabel, closingHint }: Props<Values>) {
+export function ExamWindowFields<Values extends ExamWindow>({
+  control,
+  openingHint,
+  closingLabel,
+  closingHint,
+}: Props<Values>) {
   const { t } = useTranslation();
   const opensAtName = 'opensAt' as FieldPath<Values>;
   const closesAtName = 'closesAt' as FieldPath<Values>;
@@ -21,8 +31,20 @@ export function ExamWindowFields<Values extends ExamWindow>({ control, openingHi
 
   return (
     <>
-      <FormDateTimeField control={control} name={opensAtName} rules={{ required, deps: closesAtName }} label={t('exams.fields.opensAt')} hint={openingHint} />
-      <FormDateTimeField control={control} name={closesAtName} rules={{ required, validate: validateOrder }} label={closingLabel} hint={closingHint} />
+      <FormDateTimeField
+        control={control}
+        name={opensAtName}
+        rules={{ required, deps: closesAtName }}
+        label={t('exams.fields.opensAt')}
+        hint={openingHint}
+      />
+      <FormDateTimeField
+        control={control}
+        name={closesAtName}
+        rules={{ required, validate: validateOrder }}
+        label={closingLabel}
+        hint={closingHint}
+      />
     </>
   );
 }

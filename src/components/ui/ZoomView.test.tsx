@@ -25,7 +25,12 @@ it('leaves panning to the enclosing list while it is not zoomed', () => {
 
 it('takes over panning after a pinch', async () => {
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('zoom-pinch'), [{ state: State.BEGAN, scale: 1 }, { state: State.ACTIVE, scale: 1 }, { scale: 2 }, { state: State.END, scale: 2 }]),
+    fireGestureHandler(getByGestureTestId('zoom-pinch'), [
+      { state: State.BEGAN, scale: 1 },
+      { state: State.ACTIVE, scale: 1 },
+      { scale: 2 },
+      { state: State.END, scale: 2 },
+    ]),
   );
 
   expect(isPanEnabled()).toBe(true);

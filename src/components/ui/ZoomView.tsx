@@ -40,7 +40,8 @@ export function ZoomView({ children, enabled = true, maxScale = 5, style }: Prop
     })
     .onEnd(() => scheduleOnRN(setIsZoomed, scale.get() > 1));
 
-  const pan = Gesture.Pan().withTestId('zoom-pan')
+  const pan = Gesture.Pan()
+    .withTestId('zoom-pan')
     .enabled(enabled && isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
