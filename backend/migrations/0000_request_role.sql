@@ -21,6 +21,7 @@ END $$;
 
 -- The transaction's context, set by open_session. Each is null without one, so no policy matches.
 -- Policies call them as (SELECT ...), which evaluates them once per statement instead of once per row.
+-- A role comparison goes inside the (SELECT ...): outside, the planner expects it to remove 99% of the rows.
 CREATE FUNCTION current_institute_id() RETURNS uuid LANGUAGE sql STABLE PARALLEL SAFE
 RETURN nullif(current_setting('markwell.institute_id', true), '')::uuid;
 

@@ -26,11 +26,14 @@ const acceptedAnswersSchema = z
   .max(MAX_ACCEPTED_ANSWER_COUNT);
 
 export const answerKeySchema = z
-  .union([
-    optionIndexSchema,
-    z.array(optionIndexSchema).max(MAX_OPTION_COUNT),
-    z.array(acceptedAnswersSchema).max(MAX_OPTION_COUNT),
-  ])
+  .union(
+    [
+      optionIndexSchema,
+      z.array(optionIndexSchema).max(MAX_OPTION_COUNT),
+      z.array(acceptedAnswersSchema).max(MAX_OPTION_COUNT),
+    ],
+    `expected an option index, or a list of at most ${MAX_OPTION_COUNT} option indexes or blanks`,
+  )
   .describe(
     'single: option index; multi: option indexes; fill: accepted strings per blank; dragdrop: option index per blank.',
   );
