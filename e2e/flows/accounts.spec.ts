@@ -28,6 +28,7 @@ test('a member sets a password and signs in with it', async ({ page, institute, 
   await page.getByLabel('New password').fill('quiet river lantern');
   await page.getByRole('button', { name: 'Save password' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('Sign out?')).toBeVisible();
   await page.getByRole('button', { name: 'Sign out' }).last().click();
   await expect(page.getByText('Welcome to Markwell')).toBeVisible();
   await expectNoSeriousViolations(page);

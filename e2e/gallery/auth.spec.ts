@@ -53,3 +53,10 @@ test('invite from another institute', async ({ institute, openApp, gallery }) =>
   await openApp(institute.admin, { screen: 'Profile' });
   await gallery.capture('profile-invite');
 });
+
+test('recovery', async ({ page, institute, openApp, gallery }) => {
+  // This screen requires params, so opening it without them causes a render error.
+  await openApp(institute.admin, { screen: 'MemberEdit' });
+  await expect(page.getByRole('button', { name: 'Reopen the app' })).toBeVisible();
+  await gallery.capture('recovery');
+});

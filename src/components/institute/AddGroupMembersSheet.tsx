@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useApiClient } from '../../hooks/useAppServices';
+import { useCandidateIdLookup } from '../../hooks/useExams';
 import { useChangeGroupMembers, useGroupMemberIds } from '../../hooks/useGroups';
 import { useMembers } from '../../hooks/useMembers';
-import { listCandidateIds } from '../../lib/membersApi';
 import { spacing } from '../../theme';
 import { toggleItem } from '../../utils/arrays';
 import { BottomSheet, Button, EmptyState, ErrorNotice, QueryList, SearchField, Stack, Text } from '../ui';
@@ -17,19 +15,17 @@ type Props = { groupId: string; onClose: () => void };
 /** Mount it to open it. */
 export function AddGroupMembersSheet({ groupId, onClose }: Props) {
   const { t } = useTranslation();
-  const apiClient = useApiClient();
   const [search, setSearch] = useState<string>();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const candidatesQuery = useMembers({ role: 'candidate', search });
   const groupMemberIds = useGroupMemberIds(groupId).data;
   const changeMembers = useChangeGroupMembers(groupId);
-  const selectAll = useMutation({
-    mutationFn: () => listCandidateIds(apiClient, { search }),
-    onSuccess: (ids) =>
-      setSelectedIds((previousIds) => [
-        ...new Set([...previousIds, ...ids.filter((id) => !groupMemberIds?.has(id))]),
-      ]),
-  });
+  const idLookup = useCandidateIdLookup();
+
+  function selectNewCandidates(ids: string[]) {
+    const newIds = ids.filter((id) => !groupMemberIds?.has(id));
+    setSelectedIds((previousIds) => [...new Set([...previousIds, ...newIds])]);
+  }
 
   return (
     <BottomSheet
@@ -42,8 +38,8 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
           <Button
             variant="secondary"
             label={t('common.selectAll')}
-            loading={selectAll.isPending}
-            onPress={() => selectAll.mutate()}
+            loading={idLookup.isPending}
+            onPress={() => idLookup.mutate(search, { onSuccess: selectNewCandidates })}
           />
           <Button
             grow
@@ -64,7 +60,7 @@ export function AddGroupMembersSheet({ groupId, onClose }: Props) {
           placeholder={t('institute.members.search')}
           onSearch={(text) => setSearch(text || undefined)}
         />
-        <ErrorNotice error={changeMembers.error ?? selectAll.error} />
+        <ErrorNotice error={changeMembers.error ?? idLookup.error} />
       </Stack>
       <QueryList
         query={candidatesQuery}
