@@ -84,7 +84,7 @@ CREATE TABLE "attempts" (
 	"last_sequence_number" bigint DEFAULT 0 NOT NULL,
 	"progress_sequence_number" bigint DEFAULT -1 NOT NULL,
 	"current_question_index" integer DEFAULT 0 NOT NULL,
-	"time_per_q" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"question_times_sec" json DEFAULT '[]'::json NOT NULL,
 	"bookmarks" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"score" numeric(9, 2),
 	"topic_scores" jsonb DEFAULT '[]'::jsonb NOT NULL,

@@ -25,8 +25,9 @@ function createPool(poolConfig: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
-    // JIT compilation costs more than any of this server's queries takes.
-    options: '-c jit=off',
+    // JIT compilation costs more than any of this server's queries takes. The low page cost keeps a
+    // statement that was prepared while its table was small on the index as the table grows.
+    options: '-c jit=off -c random_page_cost=1.1',
     ...poolConfig,
   });
   // An `error` event without a listener ends the process. The pool listens only while a client is idle.

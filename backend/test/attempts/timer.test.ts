@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   advanceTimer,
-  capTimePerQuestion,
+  capQuestionTimes,
   endTimer,
   extendTimer,
   getElapsedSec,
@@ -112,5 +112,5 @@ describe('staff controls', () => {
 });
 
 it('scales time per question down to the elapsed time', () => {
-  expect(capTimePerQuestion({ first: 300, second: 100 }, 100)).toEqual({ first: 75, second: 25 });
+  expect(capQuestionTimes([300, null, 100], 100)).toEqual([75, null, 25]);
 });

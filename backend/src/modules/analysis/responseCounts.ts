@@ -30,43 +30,45 @@ export function createResponseCounts(question: PinnedQuestion): ResponseCounts {
   };
 }
 
-function listWrongBlanks({
-  question,
-  authoredAnswer,
-  score,
-}: MarkedQuestion): Omit<WrongAnswer, 'candidateCount'>[] {
-  return listAnswerEntries(authoredAnswer).flatMap((entry, blankIndex) => {
-    const text = (typeof entry === 'number' ? question.options[entry] : entry)?.trim();
-    return text && !score.blankResults?.[blankIndex] ? { blankIndex, text } : [];
-  });
-}
-
 /** Counts the wrong blanks of `marked` and returns their keys. */
-function countWrongBlanks({ wrongBlanksByKey }: ResponseCounts, marked: MarkedQuestion): string[] {
-  return listWrongBlanks(marked).map((blank) => {
-    const key = `${blank.blankIndex}:${normalizeAnswerText(blank.text)}`;
-    const wrongAnswer = wrongBlanksByKey.get(key) ?? { ...blank, candidateCount: 0 };
+function countWrongBlanks({ wrongBlanksByKey }: ResponseCounts, { question, authoredAnswer, score }: MarkedQuestion): string[] {
+  const keys: string[] = [];
+  for (const [blankIndex, entry] of listAnswerEntries(authoredAnswer).entries()) {
+    const text = (typeof entry === 'number' ? question.options[entry] : entry)?.trim();
+    if (!text || score.blankResults?.[blankIndex]) continue;
+
+    const key = `${blankIndex}:${normalizeAnswerText(text)}`;
+    const wrongAnswer = wrongBlanksByKey.get(key) ?? { blankIndex, text, candidateCount: 0 };
     wrongAnswer.candidateCount += 1;
     wrongBlanksByKey.set(key, wrongAnswer);
-    return key;
-  });
+    keys.push(key);
+  }
+  return keys;
+}
+
+/** Counts each option that `marked` uses once, and returns their indexes. */
+function countChosenOptions({ question, chosenCounts }: ResponseCounts, marked: MarkedQuestion): number[] {
+  const chosenIndexes: number[] = [];
+  for (const authoredIndex of listOptionIndexes(marked.authoredAnswer)) {
+    const index = matchOptionIndex(authoredIndex, marked.question.options, question.options);
+    if (index < 0 || chosenIndexes.includes(index)) continue;
+    chosenCounts[index] = (chosenCounts[index] ?? 0) + 1;
+    chosenIndexes.push(index);
+  }
+  return chosenIndexes;
 }
 
 export function countResponse(counts: ResponseCounts, marked: MarkedQuestion, isInUpperHalf: boolean): void {
   const { outcome, blankResults } = marked.score;
-  const chosenIndexes = listOptionIndexes(marked.authoredAnswer)
-    .map((index) => matchOptionIndex(index, marked.question.options, counts.question.options))
-    .filter((index) => index >= 0);
-  for (const index of new Set(chosenIndexes))
-    counts.chosenCounts[index] = (counts.chosenCounts[index] ?? 0) + 1;
-
+  const chosenIndexes = countChosenOptions(counts, marked);
   if (outcome === 'unanswered') counts.unansweredCount += 1;
   if (outcome === 'unanswered' || outcome === 'correct') return;
 
   const wrongKeys = blankResults ? countWrongBlanks(counts, marked) : [chosenIndexes.sort().join()];
   if (!isInUpperHalf) return;
-  for (const key of wrongKeys)
+  for (const key of wrongKeys) {
     counts.upperHalfCountsByKey.set(key, (counts.upperHalfCountsByKey.get(key) ?? 0) + 1);
+  }
 }
 
 export function listCommonWrongAnswers({ wrongBlanksByKey }: ResponseCounts): WrongAnswer[] {

@@ -6,7 +6,7 @@ import { groupCorrections, markAttempts, readCorrections } from '../attempts/mar
 import { sumMarks } from '../attempts/marks.js';
 import { isFinalized } from '../attempts/queries.js';
 import { loadQuestionSet, pinQuestionSet, type PinnedQuestion } from '../attempts/questionSets.js';
-import { getTimePerQuestion } from '../attempts/responses.js';
+import { getQuestionTimes } from '../attempts/responses.js';
 import { attempts, type AttemptRow } from '../attempts/tables.js';
 import { signContentAssets } from '../content/assets.js';
 import type { ExamRow } from '../exams/tables.js';
@@ -50,17 +50,20 @@ async function collectResponses(
 ): Promise<Responses> {
   const isInUpperHalf = ({ score }: AttemptRow): boolean => (score ?? 0) >= medianScore;
   const counts = questions.map(createResponseCounts);
+  const countsByQuestionId = new Map(counts.map((each) => [each.question.id, each]));
 
   const markRows = await markAttempts(context, rows, ({ attempt, questions: markedQuestions }) => {
-    const markedById = new Map(markedQuestions.map((marked) => [marked.question.id, marked]));
-    const timePerQ = getTimePerQuestion(attempt, context.now);
-    return counts.map((questionCounts) => {
-      const marked = markedById.get(questionCounts.question.id);
-      const timeSec = timePerQ[questionCounts.question.id];
-      if (marked) countResponse(questionCounts, marked, isInUpperHalf(attempt));
-      if (timeSec !== undefined) questionCounts.timesSec.push(timeSec);
-      return marked?.score.awardedMarks ?? 0;
-    });
+    const timesSec = getQuestionTimes(attempt, context.now);
+    const markRow = questions.map(() => 0);
+    for (const marked of markedQuestions) {
+      const questionCounts = countsByQuestionId.get(marked.question.id);
+      if (!questionCounts) continue;
+      countResponse(questionCounts, marked, isInUpperHalf(attempt));
+      const timeSec = timesSec[marked.question.index];
+      if (typeof timeSec === 'number') questionCounts.timesSec.push(timeSec);
+      markRow[questionCounts.question.index] = marked.score.awardedMarks;
+    }
+    return markRow;
   });
   return { counts, markRows, upperHalfCount: rows.filter(isInUpperHalf).length };
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '../../errors.js';
 import { findAnswerError } from './answers.js';
-import type { Attempt } from './queries.js';
+import type { PinnedSettings } from './pinnedSettings.js';
 import type { QuestionSet } from './questionSets.js';
 import type { AnswerChange, ChangesRequest, Progress } from './schemas.js';
 
@@ -19,24 +19,21 @@ function validateAnswers({ questionsById }: QuestionSet, changes: AnswerChange[]
   throw new ApiError(400, 'invalid_answer', `${firstFailure.path}: ${firstFailure.error}`, { fields });
 }
 
-function validateProgress(attempt: Attempt, { questionsById }: QuestionSet, progress: Progress): void {
+function validateProgress({ questionSet, allowBookmark }: PinnedSettings, progress: Progress): void {
+  const { questionsById } = questionSet;
   const { bookmarks, currentQuestionIndex, timePerQ } = progress;
-  if (bookmarks.length > 0 && !attempt.allowBookmark) {
-    throw new ApiError(403, 'bookmarks_not_allowed', `attempt ${attempt.id} has allowBookmark false`);
+  if (bookmarks.length > 0 && !allowBookmark) {
+    throw new ApiError(403, 'bookmarks_not_allowed', 'bookmarks must be empty, because allowBookmark is false');
   }
-  if (currentQuestionIndex >= attempt.questionCount) {
-    const message = `currentQuestionIndex ${currentQuestionIndex} is out of range for ${attempt.questionCount} questions`;
+  if (currentQuestionIndex >= questionsById.size) {
+    const message = `currentQuestionIndex ${currentQuestionIndex} is out of range for ${questionsById.size} questions`;
     throw new ApiError(400, 'invalid_progress', message);
   }
   const unknownId = [...Object.keys(timePerQ), ...bookmarks].find((id) => !questionsById.has(id));
-  if (unknownId) throw new ApiError(400, 'invalid_progress', `question ${unknownId} is not in the attempt`);
+  if (unknownId !== undefined) throw new ApiError(400, 'invalid_progress', `question ${unknownId} is not in the attempt`);
 }
 
-export function validateChanges(
-  attempt: Attempt,
-  questionSet: QuestionSet,
-  { answers, progress }: ChangesRequest,
-): void {
-  validateAnswers(questionSet, answers);
-  if (progress) validateProgress(attempt, questionSet, progress);
+export function validateChanges(settings: PinnedSettings, { answers, progress }: ChangesRequest): void {
+  validateAnswers(settings.questionSet, answers);
+  if (progress) validateProgress(settings, progress);
 }

@@ -1,9 +1,10 @@
+import type { MemberContext } from '../../context.js';
 import { validateChanges } from './changeValidation.js';
 import { logEvents, type AttemptEvent } from './events.js';
 import { storeLateChanges } from './lateChanges.js';
 import { mergeChanges } from './merge.js';
-import { lockAttempt, type Attempt, type AttemptContext } from './queries.js';
-import { loadQuestionSet } from './questionSets.js';
+import { loadPinnedSettings } from './pinnedSettings.js';
+import { lockAttempt, type Attempt } from './queries.js';
 import type { ChangesRequest } from './schemas.js';
 import { needsScore, scoreAttempts, transitionAttempt } from './transitions.js';
 
@@ -43,16 +44,15 @@ function listArrivalEvents(
 
 /** Stores `request` in any state, and returns the attempt as of `now`, locked until the transaction ends. */
 export async function saveChanges(
-  context: AttemptContext,
+  context: MemberContext,
   id: string,
   request: IncomingChanges,
 ): Promise<Attempt> {
-  const openAttempt = await mergeChanges(context, id, request);
-  const storedAttempt = openAttempt ?? (await lockAttempt(context.transaction, id));
-  // The merge is what reads the attempt, so validation follows it. A refusal rolls the merge back.
-  const questionSet = await loadQuestionSet(context.dependencies.database, storedAttempt.questionSetId);
-  validateChanges(storedAttempt, questionSet, request);
+  const settings = await loadPinnedSettings(context, id);
+  validateChanges(settings, request);
 
+  const openAttempt = await mergeChanges(context, id, settings.questionSet, request);
+  const storedAttempt = openAttempt ?? (await lockAttempt(context.transaction, id));
   const attempt = await transitionAttempt(context, storedAttempt);
   if (!openAttempt) return storeLateChanges(context, attempt, request.answers);
 
@@ -62,6 +62,6 @@ export async function saveChanges(
 }
 
 /** Like `saveChanges` with nothing to store: records that the candidate's phone is connected. */
-export function recordContact(context: AttemptContext, id: string): Promise<Attempt> {
+export function recordContact(context: MemberContext, id: string): Promise<Attempt> {
   return saveChanges(context, id, { answers: [] });
 }

@@ -83,15 +83,16 @@ export function scoreWithCorrections(
 ): CorrectedScore {
   const { options, marks } = question;
   const key = getCorrectedKey(question, corrections);
-  const score = scoreAnswer({ key, options, marks }, answer, negativeMarkPercent);
+  const { awardedMarks, outcome, blankResults } = scoreAnswer({ key, options, marks }, answer, negativeMarkPercent);
+  if (corrections.length === 0) return { key, blankResults, awardedMarks, outcome, adjustment: null };
 
-  const override = corrections.filter((correction) => correction.kind === 'override').at(-1);
+  const override = corrections.findLast((correction) => correction.kind === 'override');
   if (override) {
-    const outcome = getOverrideOutcome(override.marks, marks);
-    return { ...score, key, awardedMarks: override.marks, outcome, adjustment: 'override' };
+    const overrideOutcome = getOverrideOutcome(override.marks, marks);
+    return { key, blankResults, awardedMarks: override.marks, outcome: overrideOutcome, adjustment: 'override' };
   }
   if (hasFullMarks(corrections)) {
-    return { ...score, key, awardedMarks: marks, outcome: 'correct', adjustment: 'fullMarks' };
+    return { key, blankResults, awardedMarks: marks, outcome: 'correct', adjustment: 'fullMarks' };
   }
-  return { ...score, key, adjustment: corrections.length > 0 ? 'regrade' : null };
+  return { key, blankResults, awardedMarks, outcome, adjustment: 'regrade' };
 }

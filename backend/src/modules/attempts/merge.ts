@@ -1,6 +1,7 @@
 import { and, eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { attemptColumns, type Attempt, type AttemptContext } from './queries.js';
+import type { QuestionSet } from './questionSets.js';
 import type { AnswerChange, ChangesRequest } from './schemas.js';
 import { attemptAnswers, attempts, type lateChanges } from './tables.js';
 import { GRACE_PERIOD_MS } from './timer.js';
@@ -45,10 +46,7 @@ const getMergeQuery = definePreparedQuery((transaction) => {
           attempts.currentQuestionIndex,
           sql.placeholder('currentQuestionIndex'),
         ),
-        timePerQ: updateIfProgressIsNewer(
-          attempts.timePerQ,
-          sql`${attempts.timePerQ} || ${sql.placeholder('timePerQ')}::jsonb`,
-        ),
+        questionTimesSec: updateIfProgressIsNewer(attempts.questionTimesSec, sql.placeholder('questionTimesSec')),
         bookmarks: updateIfProgressIsNewer(attempts.bookmarks, sql.placeholder('bookmarks')),
       })
       .where(
@@ -90,6 +88,7 @@ function getHighestSequenceNumber(changes: Pick<AnswerChange, 'sequenceNumber'>[
 export async function mergeChanges(
   { transaction, now }: AttemptContext,
   id: string,
+  { questions }: QuestionSet,
   request: ChangesRequest,
 ): Promise<Attempt | undefined> {
   const { answers, progress } = request;
@@ -101,7 +100,7 @@ export async function mergeChanges(
     highestSequenceNumber: getHighestSequenceNumber(progress ? [...answers, progress] : answers),
     progressSequenceNumber: progress?.sequenceNumber ?? null,
     currentQuestionIndex: progress?.currentQuestionIndex ?? null,
-    timePerQ: JSON.stringify(progress?.timePerQ ?? {}),
+    questionTimesSec: JSON.stringify(progress ? questions.map((question) => progress.timePerQ[question.id] ?? null) : []),
     bookmarks: JSON.stringify(progress?.bookmarks ?? []),
   });
   return attempt;

@@ -10,14 +10,16 @@ import { attemptAnswers, attempts, type AttemptRow } from './tables.js';
 export type AttemptContext = Pick<MemberContext, 'transaction' | 'dependencies' | 'now'>;
 
 /** An attempt without its JSON columns, which grow with the question count. */
-export type Attempt = Omit<AttemptRow, 'timePerQ' | 'bookmarks' | 'topicScores'>;
+export type Attempt = Omit<AttemptRow, 'questionTimesSec' | 'bookmarks' | 'topicScores'>;
 
 export type AnswersByQuestionId = Record<string, Answer>;
+
+export type AnswersByAttemptId = Map<string, AnswersByQuestionId>;
 
 export type ScoreUpdate = Pick<AttemptRow, 'id' | 'topicScores'> & { score: number };
 
 const {
-  timePerQ: _timePerQ,
+  questionTimesSec: _questionTimesSec,
   bookmarks: _bookmarks,
   topicScores: _topicScores,
   ...attemptColumns
@@ -82,7 +84,8 @@ const getAnswersQuery = definePreparedQuery((transaction) =>
 export async function readAnswers(
   transaction: Transaction,
   attemptIds: string[],
-): Promise<Map<string, AnswersByQuestionId>> {
+): Promise<AnswersByAttemptId> {
+  if (attemptIds.length === 0) return new Map();
   const rows = await getAnswersQuery(transaction).execute({ attemptIds });
   return new Map(rows.map(({ attemptId, answers }) => [attemptId, answers]));
 }

@@ -11,8 +11,16 @@ import { questionSets } from './tables.js';
 // A candidate's database role cannot read keys, so this file reads through the owner pool.
 // Callers pass only IDs from rows that row-level security has already returned.
 
-/** `id` is the question's ID, not the version's. */
-export type PinnedQuestion = Omit<QuestionVersionRow, 'questionId' | 'type' | 'correct'> & { key: AnswerKey };
+export type PinnedQuestion = Pick<
+  QuestionVersionRow,
+  'version' | 'stem' | 'options' | 'allowChipReuse' | 'explanation' | 'flashCard' | 'topicId' | 'marks' | 'promptAssets' | 'solutionAssets'
+> & {
+  /** The question's ID, not the version's. */
+  id: string;
+  /** The position in the question set. */
+  index: number;
+  key: AnswerKey;
+};
 
 export type QuestionSet = {
   id: string;
@@ -22,14 +30,15 @@ export type QuestionSet = {
 
 const MAX_CACHED_CHARACTERS = 32 * 1024 * 1024;
 
-export function toPinnedQuestion({
-  questionId,
-  type,
-  correct,
-  ...version
-}: QuestionVersionRow): PinnedQuestion {
-  // Saving a question validates `correct` against `type`, which the column types cannot express.
-  return { ...version, id: questionId, key: { type, correct } as AnswerKey };
+export function getAnswerKey({ type, correct }: Pick<QuestionVersionRow, 'type' | 'correct'>): AnswerKey {
+  // Saving validates `correct` against `type`, which the column types cannot express.
+  return { type, correct } as AnswerKey;
+}
+
+function toPinnedQuestion(row: QuestionVersionRow, index: number): PinnedQuestion {
+  const { version, stem, options, allowChipReuse, explanation, flashCard, topicId, marks, promptAssets, solutionAssets } = row;
+  const key = getAnswerKey(row);
+  return { id: row.questionId, index, key, version, stem, options, allowChipReuse, explanation, flashCard, topicId, marks, promptAssets, solutionAssets };
 }
 
 async function readQuestionSet(owner: Transaction, id: string): Promise<QuestionSet> {
@@ -39,7 +48,7 @@ async function readQuestionSet(owner: Transaction, id: string): Promise<Question
     .innerJoin(questionVersions, sql`${questionVersions.id} = ANY(${questionSets.versionIds})`)
     .where(eq(questionSets.id, id))
     .orderBy(sql`array_position(${questionSets.versionIds}, ${questionVersions.id})`);
-  const pinned = rows.map(({ version }) => toPinnedQuestion(version));
+  const pinned = rows.map(({ version }, index) => toPinnedQuestion(version, index));
   return { id, questions: pinned, questionsById: new Map(pinned.map((question) => [question.id, question])) };
 }
 

@@ -7,7 +7,7 @@ import { loadQuestionSet, type PinnedQuestion } from './questionSets.js';
 import type { AttemptQuestion, AttemptResponse, AttemptStatus, Solution } from './schemas.js';
 import { arrangeOptions, arrangeQuestions, toDisplayedKey, type ArrangedQuestion } from './shuffling.js';
 import type { AttemptRow } from './tables.js';
-import { capTimePerQuestion, getElapsedSec, getGracePeriodEnd, getRemainingSec } from './timer.js';
+import { capQuestionTimes, getElapsedSec, getGracePeriodEnd, getRemainingSec } from './timer.js';
 
 export function toAttemptStatus(attempt: Attempt, now: Date): AttemptStatus {
   return {
@@ -48,9 +48,20 @@ export function toSolution({ question, optionOrder, score }: MarkedQuestion): So
   };
 }
 
-export function getTimePerQuestion(attempt: AttemptRow, now: Date): Record<string, number> {
-  if (attempt.mode === 'learn') return attempt.timePerQ;
-  return capTimePerQuestion(attempt.timePerQ, getElapsedSec(attempt, now));
+/** Returns the seconds per question in the order of the question set. */
+export function getQuestionTimes(attempt: AttemptRow, now: Date): (number | null)[] {
+  if (attempt.mode === 'learn') return attempt.questionTimesSec;
+  return capQuestionTimes(attempt.questionTimesSec, getElapsedSec(attempt, now));
+}
+
+export function getTimePerQuestion(attempt: AttemptRow, questions: readonly PinnedQuestion[], now: Date): Record<string, number> {
+  const timesSec = getQuestionTimes(attempt, now);
+  const timePerQ: Record<string, number> = {};
+  for (const { id, index } of questions) {
+    const seconds = timesSec[index];
+    if (typeof seconds === 'number') timePerQ[id] = seconds;
+  }
+  return timePerQ;
 }
 
 export async function buildAttemptResponse(
@@ -79,7 +90,7 @@ export async function buildAttemptResponse(
     answers: answersByAttemptId.get(attempt.id) ?? {},
     lastSequenceNumber: attempt.lastSequenceNumber,
     currentQuestionIndex: attempt.currentQuestionIndex,
-    timePerQ: getTimePerQuestion(attempt, now),
+    timePerQ: getTimePerQuestion(attempt, questions, now),
     bookmarks: attempt.bookmarks,
   };
 }

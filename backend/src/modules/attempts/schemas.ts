@@ -46,7 +46,7 @@ const progressSchema = z.object({
     .int()
     .min(0)
     .max(MAX_QUESTION_COUNT - 1),
-  timePerQ: z.record(idSchema, z.number().min(0).max(MAX_QUESTION_TIME_SEC)),
+  timePerQ: z.record(z.string().max(36), z.number().min(0).max(MAX_QUESTION_TIME_SEC)),
   bookmarks: z.array(idSchema).max(MAX_QUESTION_COUNT),
 });
 

@@ -5,6 +5,7 @@ import {
   foreignKey,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -93,7 +94,8 @@ export const attempts = pgTable(
     lastSequenceNumber: sequenceNumberColumn().notNull().default(0),
     progressSequenceNumber: sequenceNumberColumn().notNull().default(-1),
     currentQuestionIndex: integer().notNull().default(0),
-    timePerQ: jsonb('time_per_q').$type<Record<string, number>>().notNull().default({}),
+    /** In the order of the question set; null for a question not yet seen. A map by ID would be 10 times larger. */
+    questionTimesSec: json().$type<(number | null)[]>().notNull().default([]),
     bookmarks: jsonb().$type<string[]>().notNull().default([]),
 
     /** Provisional until `finalizedAt` is set. Always null in learn mode. */

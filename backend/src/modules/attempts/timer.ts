@@ -125,16 +125,8 @@ export function endTimer<T extends Timer>(timer: T, now: Date): T {
 }
 
 /** Scales the device-reported times down so that their sum is at most `elapsedSec`. */
-export function capTimePerQuestion(
-  timePerQ: Record<string, number>,
-  elapsedSec: number,
-): Record<string, number> {
-  const totalSec = Object.values(timePerQ).reduce((total, seconds) => total + seconds, 0);
-  if (totalSec <= elapsedSec) return timePerQ;
-  return Object.fromEntries(
-    Object.entries(timePerQ).map(([questionId, seconds]) => [
-      questionId,
-      Math.floor((seconds * elapsedSec) / totalSec),
-    ]),
-  );
+export function capQuestionTimes(timesSec: (number | null)[], elapsedSec: number): (number | null)[] {
+  const totalSec = timesSec.reduce<number>((total, seconds) => total + (seconds ?? 0), 0);
+  if (totalSec <= elapsedSec) return timesSec;
+  return timesSec.map((seconds) => seconds && Math.floor((seconds * elapsedSec) / totalSec));
 }

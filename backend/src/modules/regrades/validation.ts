@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';
-import { countBlanks, findAnswerError, type AnswerKey } from '../attempts/answers.js';
+import { countBlanks, findAnswerError, type AnswerKey, type KeyedQuestion } from '../attempts/answers.js';
 import type { Correction } from '../attempts/corrections.js';
-import { toPinnedQuestion, type PinnedQuestion } from '../attempts/questionSets.js';
+import { getAnswerKey } from '../attempts/questionSets.js';
 import { examQuestions } from '../exams/tables.js';
 import { questionVersions } from '../questions/tables.js';
 import type { RegradePreviewRequest } from './schemas.js';
@@ -12,7 +12,7 @@ function isTextKey(correct: AnswerKey['correct']): correct is string[][] {
   return Array.isArray(correct) && correct.every(Array.isArray);
 }
 
-function findKeyError(question: PinnedQuestion, correct: AnswerKey['correct']): string | null {
+function findKeyError(question: KeyedQuestion, correct: AnswerKey['correct']): string | null {
   const isFill = question.key.type === 'fill';
   if (!isTextKey(correct))
     return isFill ? 'a fill question needs accepted strings per blank' : findAnswerError(question, correct);
@@ -27,13 +27,13 @@ async function readQuestionVersion(
   transaction: Transaction,
   questionId: string,
   version: number,
-): Promise<PinnedQuestion> {
+): Promise<KeyedQuestion> {
   const [row] = await transaction
     .select()
     .from(questionVersions)
     .where(and(eq(questionVersions.questionId, questionId), eq(questionVersions.version, version)));
   if (!row) throw createNotFoundError(`version ${version} of question`, questionId);
-  return toPinnedQuestion(row);
+  return { ...row, key: getAnswerKey(row) };
 }
 
 /** Checks the request against the exam and the question version that it names, and returns what to store. */
@@ -63,7 +63,6 @@ export async function buildCorrection(
 
   const keyError = findKeyError(question, change.correct);
   if (keyError) throw createFieldError('change.correct', 'invalid', keyError);
-  // findKeyError has checked that `correct` has the shape of this type.
-  const key = { type: question.key.type, correct: change.correct } as AnswerKey;
+  const key = getAnswerKey({ type: question.key.type, correct: change.correct });
   return { kind: 'key', key, options: question.options };
 }

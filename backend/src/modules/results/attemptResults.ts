@@ -5,7 +5,7 @@ import { readAssignment } from '../attempts/assignments.js';
 import { markAttempt } from '../attempts/marking.js';
 import { calculatePercent, isPassingScore } from '../attempts/marks.js';
 import type { Release } from '../attempts/release.js';
-import { getTimePerQuestion, toAttemptQuestion, toSolution } from '../attempts/responses.js';
+import { getQuestionTimes, getTimePerQuestion, toAttemptQuestion, toSolution } from '../attempts/responses.js';
 import type { AttemptRow } from '../attempts/tables.js';
 import { getElapsedSec } from '../attempts/timer.js';
 import { readCurrentAttempt } from '../attempts/transitions.js';
@@ -51,7 +51,7 @@ export async function getAttemptResult(context: MemberContext, id: string): Prom
 
   const questions = await markAttempt(context, attempt);
   const getTopicName = await readTopicNames(transaction, attempt.topicScores);
-  const timePerQ = getTimePerQuestion(attempt, now);
+  const timePerQ = getTimePerQuestion(attempt, questions.map(({ question }) => question), now);
   return {
     ...heading,
     attemptNumber: attempt.attemptNumber,
@@ -98,18 +98,19 @@ export async function getAttemptReview(context: MemberContext, id: string): Prom
   const markedQuestions = await markAttempt(context, attempt);
   const questions = markedQuestions.map(({ question }) => question);
   const getTopicName = await readTopicNames(context.transaction, questions);
-  const timePerQ = getTimePerQuestion(attempt, context.now);
+  const timesSec = getQuestionTimes(attempt, context.now);
   return {
     ...heading,
-    questions: markedQuestions.map((marked) => ({
-      ...toAttemptQuestion(marked),
-      ...toSolution(marked),
-      topicName: getTopicName(marked.question.topicId),
-      answer: marked.displayedAnswer,
-      timeSec: timePerQ[marked.question.id] ?? 0,
-      isBookmarked: attempt.bookmarks.includes(marked.question.id),
-      adjustment: marked.score.adjustment,
-    })),
+    // Object.assign, because spreading two objects into a literal is several times slower in V8.
+    questions: markedQuestions.map((marked) =>
+      Object.assign(toAttemptQuestion(marked), toSolution(marked), {
+        topicName: getTopicName(marked.question.topicId),
+        answer: marked.displayedAnswer,
+        timeSec: timesSec[marked.question.index] ?? 0,
+        isBookmarked: attempt.bookmarks.includes(marked.question.id),
+        adjustment: marked.score.adjustment,
+      }),
+    ),
     assets: signContentAssets(
       questions.flatMap(({ promptAssets, solutionAssets }) => [promptAssets, solutionAssets]),
       context.signFileUrl,

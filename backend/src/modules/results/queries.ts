@@ -91,10 +91,9 @@ export async function listResults(transaction: Transaction, filter: ResultFilter
     .orderBy(desc(sql`completed_at`), desc(sql`id`))
     .$dynamic();
   const rows = await (filter.limit === undefined ? query : query.limit(filter.limit));
-  return rows.map((row) => ({
-    ...row,
-    percent: row.score === null ? null : calculatePercent(row.score, row.totalMarks),
-  }));
+  return rows.map((row) =>
+    Object.assign(row, { percent: row.score === null ? null : calculatePercent(row.score, row.totalMarks) }),
+  );
 }
 
 export function isScored(result: Result): result is ScoredResult {
