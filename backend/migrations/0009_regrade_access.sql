@@ -5,7 +5,7 @@ GRANT USAGE ON SEQUENCE corrections_sequence_number_seq TO markwell_request;
 CREATE POLICY authors_write ON corrections FOR ALL
   USING (
     institute_id = (SELECT current_institute_id())
-    AND (SELECT current_member_role()) IN ('admin', 'author')
+    AND (SELECT current_member_role() IN ('admin', 'author'))
   );
 
 ALTER TABLE score_changes ENABLE ROW LEVEL SECURITY;
@@ -13,7 +13,7 @@ GRANT SELECT, INSERT ON score_changes TO markwell_request;
 CREATE POLICY authors_write ON score_changes FOR ALL
   USING (
     institute_id = (SELECT current_institute_id())
-    AND (SELECT current_member_role()) IN ('admin', 'author')
+    AND (SELECT current_member_role() IN ('admin', 'author'))
   );
 CREATE POLICY owners_read ON score_changes FOR SELECT
   USING (

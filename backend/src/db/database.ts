@@ -15,7 +15,8 @@ export type Database = {
   close: () => Promise<void>;
 };
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+/** Also the longest wait for a pooled connection. Just below the app's 15 s, so that a burst of submits queues. */
+const CONNECTION_TIMEOUT_MS = 14_000;
 
 export function createDrizzleHandle(client: pg.Pool | pg.PoolClient): Transaction {
   return drizzle({ client, casing: 'snake_case' });

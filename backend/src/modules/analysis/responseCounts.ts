@@ -31,7 +31,10 @@ export function createResponseCounts(question: PinnedQuestion): ResponseCounts {
 }
 
 /** Counts the wrong blanks of `marked` and returns their keys. */
-function countWrongBlanks({ wrongBlanksByKey }: ResponseCounts, { question, authoredAnswer, score }: MarkedQuestion): string[] {
+function countWrongBlanks(
+  { wrongBlanksByKey }: ResponseCounts,
+  { question, authoredAnswer, score }: MarkedQuestion,
+): string[] {
   const keys: string[] = [];
   for (const [blankIndex, entry] of listAnswerEntries(authoredAnswer).entries()) {
     const text = (typeof entry === 'number' ? question.options[entry] : entry)?.trim();

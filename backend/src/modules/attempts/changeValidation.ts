@@ -23,14 +23,19 @@ function validateProgress({ questionSet, allowBookmark }: PinnedSettings, progre
   const { questionsById } = questionSet;
   const { bookmarks, currentQuestionIndex, timePerQ } = progress;
   if (bookmarks.length > 0 && !allowBookmark) {
-    throw new ApiError(403, 'bookmarks_not_allowed', 'bookmarks must be empty, because allowBookmark is false');
+    throw new ApiError(
+      403,
+      'bookmarks_not_allowed',
+      'bookmarks must be empty, because allowBookmark is false',
+    );
   }
   if (currentQuestionIndex >= questionsById.size) {
     const message = `currentQuestionIndex ${currentQuestionIndex} is out of range for ${questionsById.size} questions`;
     throw new ApiError(400, 'invalid_progress', message);
   }
   const unknownId = [...Object.keys(timePerQ), ...bookmarks].find((id) => !questionsById.has(id));
-  if (unknownId !== undefined) throw new ApiError(400, 'invalid_progress', `question ${unknownId} is not in the attempt`);
+  if (unknownId !== undefined)
+    throw new ApiError(400, 'invalid_progress', `question ${unknownId} is not in the attempt`);
 }
 
 export function validateChanges(settings: PinnedSettings, { answers, progress }: ChangesRequest): void {

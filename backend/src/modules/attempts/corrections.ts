@@ -83,13 +83,23 @@ export function scoreWithCorrections(
 ): CorrectedScore {
   const { options, marks } = question;
   const key = getCorrectedKey(question, corrections);
-  const { awardedMarks, outcome, blankResults } = scoreAnswer({ key, options, marks }, answer, negativeMarkPercent);
+  const { awardedMarks, outcome, blankResults } = scoreAnswer(
+    { key, options, marks },
+    answer,
+    negativeMarkPercent,
+  );
   if (corrections.length === 0) return { key, blankResults, awardedMarks, outcome, adjustment: null };
 
   const override = corrections.findLast((correction) => correction.kind === 'override');
   if (override) {
     const overrideOutcome = getOverrideOutcome(override.marks, marks);
-    return { key, blankResults, awardedMarks: override.marks, outcome: overrideOutcome, adjustment: 'override' };
+    return {
+      key,
+      blankResults,
+      awardedMarks: override.marks,
+      outcome: overrideOutcome,
+      adjustment: 'override',
+    };
   }
   if (hasFullMarks(corrections)) {
     return { key, blankResults, awardedMarks: marks, outcome: 'correct', adjustment: 'fullMarks' };

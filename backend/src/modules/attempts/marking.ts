@@ -99,10 +99,18 @@ export async function markAttempts<Row extends Attempt, Summary>(
 ): Promise<Summary[]> {
   if (rows.length === 0) return [];
   const examIds = [...new Set(rows.map(({ examId }) => examId))];
-  const getBatch = (batchIndex: number): Row[] => rows.slice(batchIndex * MARKING_BATCH_SIZE, (batchIndex + 1) * MARKING_BATCH_SIZE);
-  const readBatchAnswers = (batchIndex: number): Promise<AnswersByAttemptId> => readAnswers(transaction, getBatch(batchIndex).map(({ id }) => id));
+  const getBatch = (batchIndex: number): Row[] =>
+    rows.slice(batchIndex * MARKING_BATCH_SIZE, (batchIndex + 1) * MARKING_BATCH_SIZE);
+  const readBatchAnswers = (batchIndex: number): Promise<AnswersByAttemptId> =>
+    readAnswers(
+      transaction,
+      getBatch(batchIndex).map(({ id }) => id),
+    );
 
-  const [storedRecords, firstAnswers] = await Promise.all([readCorrections(database.owner, examIds), readBatchAnswers(0)]);
+  const [storedRecords, firstAnswers] = await Promise.all([
+    readCorrections(database.owner, examIds),
+    readBatchAnswers(0),
+  ]);
   const records = [...storedRecords, ...pendingRecords];
   const summaries: Summary[] = [];
 
@@ -110,14 +118,19 @@ export async function markAttempts<Row extends Attempt, Summary>(
     for (const attempt of getBatch(batchIndex)) {
       const questionSet = await loadQuestionSet(database, attempt.questionSetId);
       const answers = answersByAttemptId.get(attempt.id) ?? {};
-      summaries.push(summarize({ attempt, questions: markQuestions(attempt, questionSet, answers, records) }));
+      summaries.push(
+        summarize({ attempt, questions: markQuestions(attempt, questionSet, answers, records) }),
+      );
     }
   }
 
   let batchAnswers = firstAnswers;
   for (let batchIndex = 0; summaries.length < rows.length; batchIndex += 1) {
     // PostgreSQL reads the next batch while this one is marked.
-    [batchAnswers] = await Promise.all([readBatchAnswers(batchIndex + 1), markBatch(batchIndex, batchAnswers)]);
+    [batchAnswers] = await Promise.all([
+      readBatchAnswers(batchIndex + 1),
+      markBatch(batchIndex, batchAnswers),
+    ]);
   }
   return summaries;
 }

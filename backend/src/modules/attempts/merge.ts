@@ -46,7 +46,10 @@ const getMergeQuery = definePreparedQuery((transaction) => {
           attempts.currentQuestionIndex,
           sql.placeholder('currentQuestionIndex'),
         ),
-        questionTimesSec: updateIfProgressIsNewer(attempts.questionTimesSec, sql.placeholder('questionTimesSec')),
+        questionTimesSec: updateIfProgressIsNewer(
+          attempts.questionTimesSec,
+          sql.placeholder('questionTimesSec'),
+        ),
         bookmarks: updateIfProgressIsNewer(attempts.bookmarks, sql.placeholder('bookmarks')),
       })
       .where(
@@ -100,7 +103,9 @@ export async function mergeChanges(
     highestSequenceNumber: getHighestSequenceNumber(progress ? [...answers, progress] : answers),
     progressSequenceNumber: progress?.sequenceNumber ?? null,
     currentQuestionIndex: progress?.currentQuestionIndex ?? null,
-    questionTimesSec: JSON.stringify(progress ? questions.map((question) => progress.timePerQ[question.id] ?? null) : []),
+    questionTimesSec: JSON.stringify(
+      progress ? questions.map((question) => progress.timePerQ[question.id] ?? null) : [],
+    ),
     bookmarks: JSON.stringify(progress?.bookmarks ?? []),
   });
   return attempt;

@@ -13,7 +13,16 @@ import { questionSets } from './tables.js';
 
 export type PinnedQuestion = Pick<
   QuestionVersionRow,
-  'version' | 'stem' | 'options' | 'allowChipReuse' | 'explanation' | 'flashCard' | 'topicId' | 'marks' | 'promptAssets' | 'solutionAssets'
+  | 'version'
+  | 'stem'
+  | 'options'
+  | 'allowChipReuse'
+  | 'explanation'
+  | 'flashCard'
+  | 'topicId'
+  | 'marks'
+  | 'promptAssets'
+  | 'solutionAssets'
 > & {
   /** The question's ID, not the version's. */
   id: string;
@@ -36,9 +45,34 @@ export function getAnswerKey({ type, correct }: Pick<QuestionVersionRow, 'type' 
 }
 
 function toPinnedQuestion(row: QuestionVersionRow, index: number): PinnedQuestion {
-  const { version, stem, options, allowChipReuse, explanation, flashCard, topicId, marks, promptAssets, solutionAssets } = row;
+  const {
+    version,
+    stem,
+    options,
+    allowChipReuse,
+    explanation,
+    flashCard,
+    topicId,
+    marks,
+    promptAssets,
+    solutionAssets,
+  } = row;
   const key = getAnswerKey(row);
-  return { id: row.questionId, index, key, version, stem, options, allowChipReuse, explanation, flashCard, topicId, marks, promptAssets, solutionAssets };
+  return {
+    id: row.questionId,
+    index,
+    key,
+    version,
+    stem,
+    options,
+    allowChipReuse,
+    explanation,
+    flashCard,
+    topicId,
+    marks,
+    promptAssets,
+    solutionAssets,
+  };
 }
 
 async function readQuestionSet(owner: Transaction, id: string): Promise<QuestionSet> {

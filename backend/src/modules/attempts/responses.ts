@@ -54,7 +54,11 @@ export function getQuestionTimes(attempt: AttemptRow, now: Date): (number | null
   return capQuestionTimes(attempt.questionTimesSec, getElapsedSec(attempt, now));
 }
 
-export function getTimePerQuestion(attempt: AttemptRow, questions: readonly PinnedQuestion[], now: Date): Record<string, number> {
+export function getTimePerQuestion(
+  attempt: AttemptRow,
+  questions: readonly PinnedQuestion[],
+  now: Date,
+): Record<string, number> {
   const timesSec = getQuestionTimes(attempt, now);
   const timePerQ: Record<string, number> = {};
   for (const { id, index } of questions) {

@@ -5,7 +5,12 @@ import { readAssignment } from '../attempts/assignments.js';
 import { markAttempt } from '../attempts/marking.js';
 import { calculatePercent, isPassingScore } from '../attempts/marks.js';
 import type { Release } from '../attempts/release.js';
-import { getQuestionTimes, getTimePerQuestion, toAttemptQuestion, toSolution } from '../attempts/responses.js';
+import {
+  getQuestionTimes,
+  getTimePerQuestion,
+  toAttemptQuestion,
+  toSolution,
+} from '../attempts/responses.js';
 import type { AttemptRow } from '../attempts/tables.js';
 import { getElapsedSec } from '../attempts/timer.js';
 import { readCurrentAttempt } from '../attempts/transitions.js';
@@ -51,7 +56,11 @@ export async function getAttemptResult(context: MemberContext, id: string): Prom
 
   const questions = await markAttempt(context, attempt);
   const getTopicName = await readTopicNames(transaction, attempt.topicScores);
-  const timePerQ = getTimePerQuestion(attempt, questions.map(({ question }) => question), now);
+  const timePerQ = getTimePerQuestion(
+    attempt,
+    questions.map(({ question }) => question),
+    now,
+  );
   return {
     ...heading,
     attemptNumber: attempt.attemptNumber,
