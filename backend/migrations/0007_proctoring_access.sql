@@ -1,7 +1,7 @@
 -- Candidates only append: they cannot read, change or delete what their phone has reported.
 ALTER TABLE proctor_events ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON proctor_events TO markwell_request;
--- One index condition: a separate role test makes the planner expect no rows and sort instead of using the index.
+-- One condition, so that the monitor's lookups evaluate the whole policy in the index.
 CREATE POLICY admins_read ON proctor_events FOR SELECT
   USING (institute_id = (SELECT current_institute_id() WHERE current_member_role() = 'admin'));
 CREATE POLICY candidates_insert ON proctor_events FOR INSERT
@@ -17,7 +17,7 @@ CREATE POLICY candidates_insert ON proctor_events FOR INSERT
 ALTER TABLE announcements ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON announcements TO markwell_request;
 CREATE POLICY admins_write ON announcements FOR ALL
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
 CREATE POLICY candidates_read ON announcements FOR SELECT
   USING (
     institute_id = (SELECT current_institute_id())
@@ -30,14 +30,14 @@ CREATE POLICY candidates_read ON announcements FOR SELECT
 ALTER TABLE accommodation_changes ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON accommodation_changes TO markwell_request;
 CREATE POLICY admins_write ON accommodation_changes FOR ALL
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
 
 ALTER TABLE meetings ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE (ended_at) ON meetings TO markwell_request;
 CREATE POLICY members_read ON meetings FOR SELECT
   USING (institute_id = (SELECT current_institute_id()));
 CREATE POLICY admins_write ON meetings FOR ALL
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
 
 ALTER TABLE meeting_participants ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON meeting_participants TO markwell_request;

@@ -19,7 +19,7 @@ test('a proctored exam does not start when location is denied, and says why', as
   await page.context().grantPermissions(['camera']);
   await pressButton(page, /^(Allow camera and location|Try again)$/);
 
-  await expect(page.getByText("The exam can't start yet")).toBeVisible();
+  await expect(page.getByText("The exam can't start")).toBeVisible();
   await expect(page.getByText('This exam needs your location to show where it is taken.')).toBeVisible();
   await expectNoSeriousViolations(page);
   const exam = await candidate.api.get('/my/exams/{id}', { path: { id: examId } });

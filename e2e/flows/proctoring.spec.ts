@@ -24,7 +24,7 @@ test("a snapshot from the camera reaches the monitor's card and timeline", async
     (response) => response.url().endsWith('/snapshots') && response.request().method() === 'POST',
   );
   await startProctoredExam(page);
-  await expect(page.getByText('camera and location are monitored')).toBeVisible();
+  await expect(page.getByText('Camera and location are monitored')).toBeVisible();
   await upload;
 
   const adminPage = await openSecondPhone(institute.admin);

@@ -40,6 +40,11 @@ export function isAccessRefused(state: AccessState): state is 'denied' | 'blocke
   return state !== 'granted' && state !== 'undetermined';
 }
 
+/** True when a prompt cannot restore access. */
+export function needsSettings(access: ProctoringAccess): boolean {
+  return Object.values(access).some((state) => state === 'blocked' || state === 'turnedOff');
+}
+
 /** Follows both permissions without prompting, also across a visit to Settings. */
 export function useProctoringAccess(): Result {
   const queryClient = useQueryClient();

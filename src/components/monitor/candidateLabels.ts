@@ -21,7 +21,10 @@ export function getStatePill({ attempt }: MonitoredCandidate): Pill {
 
 export function getFlagPill(flag: MonitorFlag, candidate: MonitoredCandidate): Pill {
   if (flag === 'appExit') {
-    return { label: i18n.t('monitor.flags.appExit', { count: candidate.appExitCount }), tone: 'warning' };
+    const count = candidate.appExitCount;
+    const label =
+      count === 2 ? i18n.t('monitor.flags.appExitTwice') : i18n.t('monitor.flags.appExit', { count });
+    return { label, tone: 'warning' };
   }
   return { label: i18n.t(`monitor.flags.${flag}`), tone: flag === 'noSignal' ? 'danger' : 'warning' };
 }

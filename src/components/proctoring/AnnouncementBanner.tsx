@@ -1,15 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useAttemptAnnouncements } from '../../hooks/useExamControls';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { playWarningHaptic } from '../../utils/haptics';
-import { BottomSheet, Button, Notice, Text } from '../ui';
+import { BottomSheet, Button, Icon, Notice, Text, Touchable } from '../ui';
 import { AnnouncementList } from './AnnouncementList';
 
 type Props = { attemptId: string };
 
-/** Shows the latest announcement until the candidate has opened the list, which stays within reach. */
+/** Highlights the latest announcement until the candidate has read it, then shrinks it to one line. */
 export function AnnouncementBanner({ attemptId }: Props) {
   const { t } = useTranslation();
   const { data: announcements = [] } = useAttemptAnnouncements(attemptId);
@@ -50,7 +51,12 @@ export function AnnouncementBanner({ attemptId }: Props) {
           </Text>
         </Notice>
       ) : (
-        <Button compact variant="text" icon="announce" label={title} onPress={showList} />
+        <Touchable aria-label={title} onPress={showList} style={styles.readRow}>
+          <Icon name="announce" size={15} color="primary" />
+          <Text variant="caption" color="primary" numberOfLines={1} style={styles.readMessage}>
+            {latest.message}
+          </Text>
+        </Touchable>
       )}
       <BottomSheet
         visible={isListVisible}
@@ -63,3 +69,15 @@ export function AnnouncementBanner({ attemptId }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  readRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    marginVertical: -spacing.sm,
+    paddingLeft: 7,
+  },
+  readMessage: { flex: 1 },
+});

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useDevice } from '../../hooks/useAppServices';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
-import { PROCTORING_SENSORS, useProctoringAccess } from '../../hooks/useProctoringAccess';
+import { needsSettings, PROCTORING_SENSORS, useProctoringAccess } from '../../hooks/useProctoringAccess';
 import {
   useExitReports,
   useLocationReports,
@@ -51,7 +51,6 @@ function MonitoringIndicator({ attemptId, isActive }: Omit<Props, 'isProctored'>
   useRevocationReport(reporter, 'location', missingSensors.includes('location'));
 
   const [missingSensor] = missingSensors;
-  const needsSettings = missingSensor && ['blocked', 'turnedOff'].includes(access?.[missingSensor] ?? '');
 
   return (
     <>
@@ -70,7 +69,7 @@ function MonitoringIndicator({ attemptId, isActive }: Omit<Props, 'isProctored'>
           message={t(`monitor.session.revoked.${missingSensor}`)}
           action={{
             label: t('monitor.session.turnOn'),
-            onPress: needsSettings ? () => void openSettings() : requestAccess,
+            onPress: access && needsSettings(access) ? () => void openSettings() : requestAccess,
           }}
         />
       )}

@@ -6,10 +6,12 @@ import { buildMeeting } from '../../../dev/fakeApi/rows/meeting';
 import { renderScreen } from '../../../test/render';
 import { MeetingRoomScreen } from './MeetingRoomScreen';
 
-function renderRoom(meeting = buildMeeting(), role = 'candidate') {
+async function renderRoom(meeting = buildMeeting(), role = 'candidate') {
   const fakeApi = createFakeApi();
   fakeApi.setResponse('getLiveMeeting', { meeting });
-  return renderScreen(MeetingRoomScreen, { fakeApi, role });
+  const result = await renderScreen(MeetingRoomScreen, { fakeApi, role });
+  if (meeting) await screen.findByText('You');
+  return result;
 }
 
 it('says that there is no built-in video', async () => {
@@ -35,8 +37,6 @@ it('says so when the meeting has ended', async () => {
 
 it('offers a candidate no way to end the meeting', async () => {
   await renderRoom();
-
-  await screen.findByText('You');
 
   expect(screen.queryByRole('button', { name: 'End for all' })).toBeNull();
 });

@@ -27,6 +27,15 @@ function renderCheck(purpose = 'start', fakeApi = createFakeApi()) {
   return renderScreen(ProctoringCheckScreen, { fakeApi, params: { examId: 'exam-1', purpose } });
 }
 
+function createApiWithOpenAttempt() {
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse('getMyExam', {
+    ...buildCandidateExam({ openAttemptId: 'attempt-1' }),
+    serverTime: new Date().toISOString(),
+  });
+  return fakeApi;
+}
+
 const findButton = (name: string) => screen.findByRole('button', { name });
 const waitUntilReady = () => screen.findByText('Your phone is ready', {}, { timeout: 3000 });
 
@@ -103,11 +112,7 @@ describe('when the camera is permanently denied', () => {
   });
 
   it('reports the revocation if an attempt is open', async () => {
-    const fakeApi = createFakeApi();
-    fakeApi.setResponse('getMyExam', {
-      ...buildCandidateExam({ openAttemptId: 'attempt-1' }),
-      serverTime: new Date().toISOString(),
-    });
+    const fakeApi = createApiWithOpenAttempt();
 
     await renderCheck('start', fakeApi);
 
@@ -138,6 +143,14 @@ it('blocks the start when the front camera takes no picture', async () => {
     await screen.findByText("The front camera isn't working", {}, { timeout: 10_000, interval: 500 }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start exam' })).toBeDisabled();
+});
+
+it('lets an open attempt resume when the front camera takes no picture', async () => {
+  camera.takePictureAsync.mockRejectedValue(new Error('camera is in use'));
+
+  await renderCheck('start', createApiWithOpenAttempt());
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Resume exam' })).toBeEnabled());
 });
 
 it('uploads nothing during a rehearsal', async () => {

@@ -7,7 +7,7 @@ import { ProctoringDisclosure } from '../../components/proctoring/ProctoringDisc
 import { Button, ErrorNotice, ScreenLayout } from '../../components/ui';
 import { useDevice } from '../../hooks/useAppServices';
 import { useMyExam } from '../../hooks/useMyExams';
-import { isAccessRefused, useProctoringAccess } from '../../hooks/useProctoringAccess';
+import { isAccessRefused, needsSettings, useProctoringAccess } from '../../hooks/useProctoringAccess';
 import { useStartAttempt } from '../../hooks/useStartAttempt';
 import type { StackScreenProps } from '../../navigation/types';
 
@@ -24,7 +24,7 @@ export function ProctoringCheckScreen({ navigation, route }: StackScreenProps<'P
   const states = access ? Object.values(access) : [];
   const isGranted = access?.camera === 'granted' && access.location === 'granted';
   const isRefused = states.some(isAccessRefused);
-  const needsSettings = states.includes('blocked') || states.includes('turnedOff');
+  const canAskAgain = !access || !needsSettings(access);
   const isReady = isGranted && cameraState === 'passed';
   const openAttemptId = exam?.openAttemptId ?? null;
 
@@ -41,9 +41,9 @@ export function ProctoringCheckScreen({ navigation, route }: StackScreenProps<'P
           <Button
             grow
             variant="secondary"
-            label={t(needsSettings ? 'monitor.check.goBack' : 'monitor.check.askAgain')}
+            label={t(canAskAgain ? 'monitor.check.askAgain' : 'monitor.check.goBack')}
             loading={isRequesting}
-            onPress={needsSettings ? () => navigation.goBack() : requestAccess}
+            onPress={canAskAgain ? requestAccess : () => navigation.goBack()}
           />
           <Button grow label={t('monitor.check.openSettings')} onPress={() => void openSettings()} />
         </>
@@ -58,7 +58,8 @@ export function ProctoringCheckScreen({ navigation, route }: StackScreenProps<'P
         grow
         icon="play"
         label={t(openAttemptId ? 'monitor.check.resume' : 'monitor.check.start')}
-        disabled={!isReady}
+        // A failing camera must not keep a candidate from a running timer; the monitor flags it.
+        disabled={!isReady && !openAttemptId}
         loading={startAttempt.isPending}
         onPress={openPlayer}
       />
