@@ -163,6 +163,19 @@ describe('the commit', () => {
     expect(response.body).toEqual({ createdCount: 2, duplicateCount: 0 });
   });
 
+  it('adds nothing when a late question cannot be stored', async () => {
+    const institute = await createInstitute(server);
+    const gift = Array.from({ length: 300 }, (_, index) => `Claim ${index + 1}.{T}`).join('\n\n');
+    const { id } = await requireBody(stageFile(institute, 'bank.gift', gift));
+    await server.dependencies.database.ownerPool.query(
+      `CREATE UNIQUE INDEX ON question_versions (institute_id) WHERE stem IN ('Claim 1.', 'Claim 300.')`,
+    );
+
+    const response = await institute.author.post(`/question-imports/${id}/commit`);
+
+    expect([response.ok, await listBank(institute)]).toEqual([false, []]);
+  });
+
   it('returns 409 while the key is ambiguous', async () => {
     const institute = await createInstitute(server);
     const { id } = await requireBody(stageFile(institute, 'bank.csv', AMBIGUOUS_CSV));

@@ -1,7 +1,7 @@
 import { listBlankNumbers, scanContent } from '../../content/contentTokens.js';
 import { truncateText } from '../notices.js';
 import type { PortableQuestion } from '../parsedQuestion.js';
-import { EXPORT_TAG, formatClozeGap } from '../parsers/cloze.js';
+import { BLANK_ORDER_ELEMENT, EXPORT_TAG, formatClozeGap } from '../parsers/cloze.js';
 import { replaceBlanks } from '../text/blanks.js';
 import { MOODLE_FILE_PREFIX } from '../text/images.js';
 
@@ -86,6 +86,12 @@ function formatByType(question: PortableQuestion, images: ExportedImages): Quest
   return formatChoice(question, [question.correct].flat(), images);
 }
 
+function formatBlankOrder(stem: string): string[] {
+  const blankNumbers = listBlankNumbers(stem);
+  const isInOrder = blankNumbers.every((blankNumber, index) => blankNumber === index + 1);
+  return isInOrder ? [] : [`<${BLANK_ORDER_ELEMENT}>${blankNumbers.join()}</${BLANK_ORDER_ELEMENT}>`];
+}
+
 function formatQuestion(question: PortableQuestion, images: ExportedImages): string {
   const { type, stem, elements } = formatByType(question, images);
   const children = [
@@ -94,6 +100,7 @@ function formatQuestion(question: PortableQuestion, images: ExportedImages): str
     formatContent('generalfeedback', question.explanation, images),
     `<defaultgrade>${question.marks}</defaultgrade>`,
     ...elements,
+    ...formatBlankOrder(question.stem),
     ...(question.flashCard ? [formatContent('hint', question.flashCard, images)] : []),
     `<tags><tag>${formatText(EXPORT_TAG)}</tag></tags>`,
   ];

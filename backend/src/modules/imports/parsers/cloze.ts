@@ -3,6 +3,9 @@ import { BLANK_MARKER } from '../text/blanks.js';
 /** Tags the questions of our own export, whose Markdown and cloze gaps are read back exactly. */
 export const EXPORT_TAG = 'markwell';
 
+/** Moodle numbers blanks by position. This element keeps another order, as in `[[2]] … [[1]]`. */
+export const BLANK_ORDER_ELEMENT = 'blankorder';
+
 const GAP_PATTERN = /\{\d*:SHORTANSWER:((?:\\[^]|[^\\{}])+)\}/g;
 const GAP_ANSWER_PATTERN = /(?:^|~)=((?:\\[^]|[^\\~])+)/g;
 

@@ -48,7 +48,7 @@ function protectLatexCommands(text: string): string {
  * report where embedded answers stood. This rewrites the question as `stem {answers}` in the strict grammar.
  */
 function formatStrictSource({ format, before, answers, after }: GiftParts): string {
-  const stem = after.trim() === '' || /^\s*";\s*$/.test(after) ? before : before + BLANK_MARKER + after;
+  const stem = after.trim() === '' ? before : before + BLANK_MARKER + after;
   const feedbackIndex = answers.includes('####') ? answers.lastIndexOf('####') : answers.length;
   const choices = answers.slice(0, feedbackIndex).trim();
   const feedback = answers.slice(feedbackIndex + 4).trim();

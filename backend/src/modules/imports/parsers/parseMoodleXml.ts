@@ -7,11 +7,11 @@ import {
   type ParsedEntry,
   type QuestionFields,
 } from '../parsedQuestion.js';
-import { BLANK_MARKER, numberBlankMarkers } from '../text/blanks.js';
+import { BLANK_MARKER, numberBlankMarkers, replaceBlanks } from '../text/blanks.js';
 import { convertPlainText } from '../text/convertPlainText.js';
 import { convertText, stripTags, type SourceText, type TextFormat } from '../text/convertText.js';
 import { convertImage, getFileName } from '../text/images.js';
-import { EXPORT_TAG, extractClozeGaps } from './cloze.js';
+import { BLANK_ORDER_ELEMENT, EXPORT_TAG, extractClozeGaps } from './cloze.js';
 import {
   composeExplanation,
   convertAcceptedAnswers,
@@ -159,13 +159,27 @@ function convertByType(source: QuestionSource): ConvertedQuestion {
   }
 }
 
+function restoreBlankOrder(question: ConvertedQuestion, blankOrder: string): ConvertedQuestion {
+  if (blankOrder === '' || (question.type !== 'fill' && question.type !== 'dragdrop')) return question;
+  const blankNumbers = blankOrder.split(',').map(Number);
+  const stem = replaceBlanks(question.stem, (position) => `[[${blankNumbers[position - 1]}]]`);
+  const sortByBlankNumber = <Key>(keys: Key[]): Key[] =>
+    keys.map((key, index) => keys[blankNumbers.indexOf(index + 1)] ?? key);
+  return question.type === 'fill'
+    ? { ...question, stem, correct: sortByBlankNumber(question.correct) }
+    : { ...question, stem, correct: sortByBlankNumber(question.correct) };
+}
+
 function convertQuestion(element: XmlElement, context: ConversionContext): QuestionFields {
   const tags = listChildren(listChildren(element, 'tags')[0], 'tag').map(getText);
   const format = tags.includes(EXPORT_TAG) ? 'native' : 'auto';
   const stem = getSourceText(listChildren(element, 'questiontext')[0], format);
   const source: QuestionSource = { element, stem, format, context };
 
-  const { answers = [], ...fields } = convertByType(source);
+  const { answers = [], ...fields } = restoreBlankOrder(
+    convertByType(source),
+    getChildText(element, BLANK_ORDER_ELEMENT),
+  );
   const combinedFeedback = ['correctfeedback', 'partiallycorrectfeedback', 'incorrectfeedback']
     .flatMap((name) => convertChildren(source, name))
     .filter((text) => text.length >= MIN_COMBINED_FEEDBACK_LENGTH);

@@ -13,7 +13,7 @@ type HtmlElement = {
   querySelector(selector: string): HtmlElement | null | undefined;
 };
 
-const SIMPLE_PARAGRAPH_PATTERN = /^(?:<p>([^<&]*)<\/p>|([^<&]*))$/;
+const SIMPLE_PARAGRAPH_PATTERN = /^(?:<p(?: [^<>]*)?>([^<&]*)(?:<br ?\/?>)?<\/p>|([^<&]*))$/;
 const NESTING_TAG_PATTERN =
   /<(\/?)(?!(?:br|img|hr|p|li|td|th|tr|col|input|meta|source|option|d[dt])\b)[a-z]/gi;
 const FORMULA_PATTERN = /\\\((?:\\[^()]|[^\\])+\\\)|\\\[(?:\\[^[\]]|[^\\])+\\\]|\$\$[^$]+\$\$/g;
@@ -98,7 +98,7 @@ function createConverter(files: AttachedFiles, context: ConversionContext): Turn
 }
 
 export function convertHtml(html: string, files: AttachedFiles, context: ConversionContext): string {
-  // Most texts of a bank have no markup, and building a DOM for each would dominate the import's time.
+  // Most texts of a bank are one plain paragraph, and building a DOM for each would dominate the import's time.
   const simpleMatch = SIMPLE_PARAGRAPH_PATTERN.exec(html.trim());
   if (simpleMatch)
     return convertPlainText((simpleMatch[1] ?? simpleMatch[2] ?? '').replace(/\s+/g, ' ').trim());
