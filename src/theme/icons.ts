@@ -5,7 +5,6 @@ import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
 import ArrowLeftRightIcon from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
-import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
 import AwardIcon from 'lucide-react-native/icons/award';
 import BoldIcon from 'lucide-react-native/icons/bold';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
@@ -50,7 +49,6 @@ import FileTextIcon from 'lucide-react-native/icons/file-text';
 import FileUpIcon from 'lucide-react-native/icons/file-up';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
-import GripVerticalIcon from 'lucide-react-native/icons/grip-vertical';
 import HandIcon from 'lucide-react-native/icons/hand';
 import HeadingIcon from 'lucide-react-native/icons/heading';
 import HouseIcon from 'lucide-react-native/icons/house';
@@ -74,11 +72,8 @@ import LockOpenIcon from 'lucide-react-native/icons/lock-open';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
 import MailIcon from 'lucide-react-native/icons/mail';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import MaximizeIcon from 'lucide-react-native/icons/maximize';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import MessageSquareIcon from 'lucide-react-native/icons/message-square';
-import MicIcon from 'lucide-react-native/icons/mic';
-import MicOffIcon from 'lucide-react-native/icons/mic-off';
 import MinusIcon from 'lucide-react-native/icons/minus';
 import MoonIcon from 'lucide-react-native/icons/moon';
 import PauseIcon from 'lucide-react-native/icons/pause';
@@ -101,7 +96,6 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShareIcon from 'lucide-react-native/icons/share';
 import SheetIcon from 'lucide-react-native/icons/sheet';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
-import ShuffleIcon from 'lucide-react-native/icons/shuffle';
 import SigmaIcon from 'lucide-react-native/icons/sigma';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import SquareIcon from 'lucide-react-native/icons/square';
@@ -147,7 +141,6 @@ export const icons = {
   more: EllipsisVerticalIcon,
   search: SearchIcon,
   filter: ListFilterIcon,
-  sort: ArrowUpDownIcon,
   edit: PencilIcon,
   delete: TrashIcon,
   copy: CopyIcon,
@@ -199,7 +192,6 @@ export const icons = {
   fontSize: ALargeSmallIcon,
   lightTheme: SunIcon,
   darkTheme: MoonIcon,
-  fullScreen: MaximizeIcon,
   phone: SmartphoneIcon,
   saved: CloudCheckIcon,
   saving: CloudUploadIcon,
@@ -233,16 +225,12 @@ export const icons = {
   monitor: ActivityIcon,
   meeting: VideoIcon,
   meetingOff: VideoOffIcon,
-  microphone: MicIcon,
-  microphoneOff: MicOffIcon,
   hangUp: PhoneOffIcon,
   announce: MegaphoneIcon,
   send: SendIcon,
   flag: FlagIcon,
-  shuffle: ShuffleIcon,
   random: DicesIcon,
   repeat: RepeatIcon,
-  drag: GripVerticalIcon,
   singleChoice: CircleDotIcon,
   multiChoice: CopyCheckIcon,
   fillBlank: TextCursorInputIcon,
