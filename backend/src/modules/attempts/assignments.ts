@@ -85,7 +85,7 @@ async function toAssignments(
   });
 }
 
-export async function listAssignments(
+export async function listAssignmentsWithUsage(
   context: AttemptContext,
   ...conditions: (SQL | undefined)[]
 ): Promise<Assignment[]> {

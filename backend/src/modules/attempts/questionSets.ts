@@ -11,18 +11,9 @@ import { questionSets } from './tables.js';
 // A candidate's database role cannot read keys, so this file reads through the owner pool.
 // Callers pass only IDs from rows that row-level security has already returned.
 
-export type PinnedQuestion = Pick<
+export type PinnedQuestion = Omit<
   QuestionVersionRow,
-  | 'version'
-  | 'stem'
-  | 'options'
-  | 'allowChipReuse'
-  | 'explanation'
-  | 'flashCard'
-  | 'topicId'
-  | 'marks'
-  | 'promptAssets'
-  | 'solutionAssets'
+  'instituteId' | 'questionId' | 'type' | 'correct' | 'createdBy' | 'createdAt'
 > & {
   /** The question's ID, not the version's. */
   id: string;
@@ -45,33 +36,20 @@ export function getAnswerKey({ type, correct }: Pick<QuestionVersionRow, 'type' 
 }
 
 function toPinnedQuestion(row: QuestionVersionRow, index: number): PinnedQuestion {
-  const {
-    version,
-    stem,
-    options,
-    allowChipReuse,
-    explanation,
-    flashCard,
-    topicId,
-    marks,
-    promptAssets,
-    solutionAssets,
-  } = row;
-  const key = getAnswerKey(row);
   return {
     id: row.questionId,
     index,
-    key,
-    version,
-    stem,
-    options,
-    allowChipReuse,
-    explanation,
-    flashCard,
-    topicId,
-    marks,
-    promptAssets,
-    solutionAssets,
+    key: getAnswerKey(row),
+    version: row.version,
+    stem: row.stem,
+    options: row.options,
+    allowChipReuse: row.allowChipReuse,
+    explanation: row.explanation,
+    flashCard: row.flashCard,
+    topicId: row.topicId,
+    marks: row.marks,
+    promptAssets: row.promptAssets,
+    solutionAssets: row.solutionAssets,
   };
 }
 

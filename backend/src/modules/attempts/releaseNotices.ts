@@ -4,7 +4,7 @@ import { isAnyOf } from '../../db/queryHelpers.js';
 import type { MailMessage } from '../../mail/mailer.js';
 import { examAssignments, exams } from '../exams/tables.js';
 import { enqueueMail } from '../outbox/service.js';
-import { listAssignments, type Assignment } from './assignments.js';
+import { listAssignmentsWithUsage, type Assignment } from './assignments.js';
 import { isFinalized, type AttemptContext } from './queries.js';
 import { listRecipients, type Recipient } from './recipients.js';
 import { getRelease } from './release.js';
@@ -64,7 +64,7 @@ export async function queueReleaseNotices(context: AttemptContext): Promise<bool
   const claimed = await claimAttempts(context);
   if (claimed.length === 0) return false;
 
-  const assignments = await listAssignments(
+  const assignments = await listAssignmentsWithUsage(
     context,
     isAnyOf(
       examAssignments.examId,

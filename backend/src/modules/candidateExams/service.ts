@@ -5,7 +5,11 @@ import type { Transaction } from '../../db/database.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../db/pagination.js';
 import { isAnyOf } from '../../db/queryHelpers.js';
 import { createNotFoundError } from '../../errors.js';
-import { listAssignments, openAttemptIdOfAssignment, type Assignment } from '../attempts/assignments.js';
+import {
+  listAssignmentsWithUsage,
+  openAttemptIdOfAssignment,
+  type Assignment,
+} from '../attempts/assignments.js';
 import { findStartRefusal, getExamAvailability, isLearnModeAvailable } from '../attempts/release.js';
 import { examAssignments, examQuestions, exams } from '../exams/tables.js';
 import { questions, questionVersions } from '../questions/tables.js';
@@ -68,7 +72,7 @@ function toCandidateExam(
 async function readCandidateExams(context: MemberContext, examIds: string[]): Promise<CandidateExam[]> {
   const { transaction, dependencies, actor, now } = context;
   const [assignments, results, totals] = await Promise.all([
-    listAssignments(
+    listAssignmentsWithUsage(
       context,
       eq(examAssignments.memberId, actor.memberId),
       isAnyOf(examAssignments.examId, examIds),
