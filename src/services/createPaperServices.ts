@@ -10,7 +10,6 @@ import type { CoreServices } from './createCoreServices';
 import { registerUploadQueue } from './registerUploadQueue';
 
 const AUTOSAVE_DELAY_MS = 1000;
-const HAND_IN_QUERY_KEYS = [['papers'], ['myExams'], ['results']];
 
 type SheetUpload = { handIn: SheetHandIn; draftDirectory: string };
 
@@ -34,8 +33,9 @@ export function createPaperServices(core: CoreServices): PaperServices {
         uploadAnswerSheet(apiClient, payload.handIn, files, transfer),
       async onDelivered({ payload }) {
         await device.files.remove(payload.draftDirectory);
+        const queryKeys = [['papers'], ['myExams'], ['results'], ['pageDraft', payload.draftDirectory]];
         // Awaited, so that the receipt is on screen by the time the upload's progress disappears.
-        await Promise.all(HAND_IN_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+        await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
       },
     }),
     correctionDrafts: registerUploadQueue<CorrectionDraft>(core, {

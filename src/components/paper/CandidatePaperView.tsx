@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCandidatePaper, useDownloadPaper, type ReadablePaper } from '../../hooks/useCandidatePaper';
 import { useMember } from '../../hooks/useSession';
-import { useSheetUpload } from '../../hooks/useSheetUpload';
+import { usePageDraft, useSheetUpload } from '../../hooks/useSheetUpload';
 import { formatDateTimeWithZone } from '../../utils/dates';
 import { formatPercent } from '../../utils/numbers';
 import { Button, Fact, Notice, QueryPlaceholder, ScreenLayout, SectionHeading, useSnackbar } from '../ui';
@@ -16,7 +16,9 @@ export function CandidatePaperView({ examId }: { examId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paperQuery = useCandidatePaper(examId);
-  const upload = useSheetUpload(examId, useMember().id);
+  const member = useMember();
+  const upload = useSheetUpload(examId, member.id);
+  const draftPageCount = usePageDraft(examId, member.id).query.data?.length ?? 0;
   const paper = paperQuery.data;
   const openUpload = () => navigation.navigate('AnswerSheetUpload', { examId });
 
@@ -47,6 +49,9 @@ export function CandidatePaperView({ examId }: { examId: string }) {
         action={viewablePages.length > 0 ? readAction : undefined}
       />
       {upload && <SheetUploadStatus upload={upload} onEditPages={openUpload} />}
+      {!upload && draftPageCount > 0 && !paper.hasResult && (
+        <Notice tone="warning" message={t('paper.upload.draftPages', { count: draftPageCount })} action={{ label: t('paper.upload.openDraft'), onPress: openUpload }} />
+      )}
       {sheet && <SheetReceiptCard sheet={sheet} hasResult={paper.hasResult} />}
       {availability === 'upcoming' && (
         <Notice

@@ -102,9 +102,14 @@ function PageSurface({ page, viewport, onTap, onStroke, onSwipe }: SurfaceProps)
     .minDistance(1)
     .runOnJS(true)
     .onBegin((position) => setStroke([convertToStoredPoint(zoom.convertToContentPoint(position))]))
-    .onUpdate((position) =>
-      setStroke([...strokePoints.current, convertToStoredPoint(zoom.convertToContentPoint(position))]),
-    )
+    // A second finger starts a pinch, and iOS would keep reporting the first one's movement.
+    .onTouchesDown(({ numberOfTouches }) => {
+      if (numberOfTouches > 1) setStroke([]);
+    })
+    .onUpdate((position) => {
+      if (strokePoints.current.length === 0) return;
+      setStroke([...strokePoints.current, convertToStoredPoint(zoom.convertToContentPoint(position))]);
+    })
     .onFinalize((_event, isCompleted) => {
       if (isCompleted && strokePoints.current.length > 1) onStroke?.(strokePoints.current);
       setStroke([]);

@@ -10,6 +10,8 @@ import { clamp } from '../../utils/numbers';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 70;
+/** Lets the top of the page be pulled out from under the controls that float there. */
+const TOP_OVERSCROLL = 48;
 
 type Options = { viewport: Size; content: Size; onSwipe: (pageOffset: 1 | -1) => void };
 
@@ -24,10 +26,10 @@ type PageZoom = {
 };
 
 /** Centres content that is smaller than the viewport, and keeps larger content covering it. */
-function clampOffset(offset: number, viewportLength: number, contentLength: number): number {
+function clampOffset(offset: number, viewportLength: number, contentLength: number, maxOffset = 0): number {
   'worklet';
   const slack = viewportLength - contentLength;
-  return slack >= 0 ? slack / 2 : clamp(offset, slack, 0);
+  return slack >= 0 ? slack / 2 : clamp(offset, slack, maxOffset);
 }
 
 /** Unlike ZoomView's content, a page fills the width and is taller than the viewport, so it pans at every scale. */
@@ -40,7 +42,7 @@ export function usePageZoom({ viewport, content, onSwipe }: Options): PageZoom {
     return {
       scale,
       x: clampOffset(x, viewport.width, content.width * scale),
-      y: clampOffset(y, viewport.height, content.height * scale),
+      y: clampOffset(y, viewport.height, content.height * scale, TOP_OVERSCROLL),
     };
   }
 

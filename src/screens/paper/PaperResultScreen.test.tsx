@@ -28,5 +28,5 @@ it('embeds every page in the exported PDF', async () => {
 });
 
 it("keeps an examiner's note as text in the exported PDF", async () => {
-  expect(await exportHtml()).toMatch(/Also x &(lt|#60); -3/);
+  expect(await exportHtml()).toContain('Also x &#60; -3');
 });
