@@ -20,12 +20,13 @@ import {
 } from '../lib/papersApi';
 import { useApiClient } from './useAppServices';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { RESULTS_QUERY_KEY } from './useResults';
 
 /** Returns a function that refreshes every view of papers, sheets and their marks. */
 export function useRefreshPapers(): () => void {
   const queryClient = useQueryClient();
   return () => {
-    for (const key of ['papers', 'gradebook']) void queryClient.invalidateQueries({ queryKey: [key] });
+    for (const queryKey of [['papers'], RESULTS_QUERY_KEY]) void queryClient.invalidateQueries({ queryKey });
   };
 }
 

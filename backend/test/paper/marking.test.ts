@@ -85,10 +85,10 @@ describe('saving marks', () => {
   });
 });
 
-describe('an exam without a scheme', () => {
+describe('the marking scheme', () => {
   const scheme = [{ label: 'Essay', maxMarks: 10 }];
 
-  it("takes the first examiner's rows and refuses the second's", async () => {
+  it("takes the first examiner's rows when it is empty, and refuses the second's", async () => {
     const { examiner, institute, examId } = await createPaperExam(server, { paper: { scheme: [] } });
     const colleague = await addMember(institute, 'examiner');
     await requireBody(examiner.patch(`/papers/${examId}`, { scheme }));
@@ -99,7 +99,7 @@ describe('an exam without a scheme', () => {
     expect((await colleague.get(`/papers/${examId}`)).body.scheme).toMatchObject(scheme);
   });
 
-  it('cannot be reached again once a sheet is corrected', async () => {
+  it('is fixed once a sheet is corrected', async () => {
     const { author, examId } = await createCorrectedSheet();
 
     const response = await author.patch(`/papers/${examId}`, { scheme: [] });

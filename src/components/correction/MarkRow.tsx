@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { listQuickScores } from '../../lib/paper/correctionEdits';
+import { listPartialScores } from '../../lib/paper/correctionEdits';
 import { formatRowTitle } from '../../lib/paper/formatRowTitle';
 import type { SchemeRow } from '../../lib/papersApi';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
@@ -29,6 +29,27 @@ export function MarkRow({ row, score, onChange }: Props) {
     score === undefined ? `– / ${formatNumber(row.maxMarks)}` : formatScore(score, row.maxMarks);
   const stepBy = (delta: number) =>
     onChange(clamp(Number(formatNumber((score ?? 0) + delta)), 0, row.maxMarks), false);
+
+  function renderQuickScore(quickScore: number) {
+    const isFullMarks = quickScore === row.maxMarks;
+    const unselectedColor = isFullMarks ? 'success' : 'text';
+    return (
+      <Touchable
+        key={quickScore}
+        aria-label={t('paper.correction.giveMark', { title, count: quickScore })}
+        onPress={() => onChange(quickScore, true)}
+        style={[
+          styles.quickScore,
+          isFullMarks && styles.fullScore,
+          quickScore === score && styles.selectedScore,
+        ]}
+      >
+        <Text variant="button" tabular color={quickScore === score ? 'onPrimary' : unselectedColor}>
+          {formatNumber(quickScore)}
+        </Text>
+      </Touchable>
+    );
+  }
 
   return (
     <Stack gap="sm">
@@ -68,25 +89,19 @@ export function MarkRow({ row, score, onChange }: Props) {
         />
       </Row>
 
-      <ScrollView
-        key={row.label}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.quickScores}
-      >
-        {listQuickScores(row.maxMarks).map((quickScore) => (
-          <Touchable
-            key={quickScore}
-            aria-label={t('paper.correction.giveMark', { title, count: quickScore })}
-            onPress={() => onChange(quickScore, true)}
-            style={[styles.quickScore, quickScore === score && styles.selectedScore]}
-          >
-            <Text variant="button" tabular color={quickScore === score ? 'onPrimary' : 'text'}>
-              {formatNumber(quickScore)}
-            </Text>
-          </Touchable>
-        ))}
-      </ScrollView>
+      {/* Full marks stay outside the scroller, so that they are always one tap away. */}
+      <Row gap="xs">
+        <ScrollView
+          key={row.label}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.quickScores}
+        >
+          {listPartialScores(row.maxMarks).map(renderQuickScore)}
+        </ScrollView>
+        <View style={styles.fullMarks}>{renderQuickScore(row.maxMarks)}</View>
+      </Row>
 
       {isTyping && (
         <MarkEntrySheet row={row} score={score} onChange={onChange} onClose={() => setIsTyping(false)} />
@@ -128,6 +143,8 @@ function MarkEntrySheet({ row, score, onChange, onClose }: Props & { onClose: ()
 const useStyles = createThemedStyles((colors) => ({
   titles: { flex: 1 },
   value: { minWidth: 60, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  scroller: { flex: 1 },
+  fullMarks: { minWidth: 60 },
   quickScores: { flexGrow: 1, gap: spacing.xs },
   quickScore: {
     flexGrow: 1,
@@ -138,5 +155,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.muted,
   },
+  fullScore: { backgroundColor: colors.successTint },
   selectedScore: { backgroundColor: colors.primary },
 }));

@@ -50,7 +50,11 @@ export function CandidatePaperView({ examId }: { examId: string }) {
       />
       {upload && <SheetUploadStatus upload={upload} onEditPages={openUpload} />}
       {!upload && draftPageCount > 0 && !paper.hasResult && (
-        <Notice tone="warning" message={t('paper.upload.draftPages', { count: draftPageCount })} action={{ label: t('paper.upload.openDraft'), onPress: openUpload }} />
+        <Notice
+          tone="warning"
+          message={t('paper.upload.draftPages', { count: draftPageCount })}
+          action={{ label: t('paper.upload.openDraft'), onPress: openUpload }}
+        />
       )}
       {sheet && <SheetReceiptCard sheet={sheet} hasResult={paper.hasResult} />}
       {availability === 'upcoming' && (

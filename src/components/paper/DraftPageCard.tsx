@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 import { Card, IconButton, IconTile, OverflowMenu, Row, Stack, Text, type MenuItem } from '../ui';
 import { PageThumbnail } from './PageThumbnail';
 
-const PREVIEW_ASPECT_RATIO = 0.8;
+const PREVIEW_ASPECT_RATIO = 3 / 4;
 const CARD_BORDER_WIDTH = 1;
 
 type Props = {

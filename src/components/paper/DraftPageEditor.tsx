@@ -99,22 +99,24 @@ export function DraftPageEditor({ pages, maxPageCount, onChange, disabled }: Pro
         {picker.data?.problems.map((problem, index) => (
           <PickProblemNotice key={index} problem={problem} maxPageCount={maxPageCount} />
         ))}
-        <Row wrap gap="md" align="stretch">
-          {pages.map((page, index) => (
-            <DraftPageCard
-              key={page.id}
-              page={page}
-              index={index}
-              pageCount={pages.length}
-              width={cardWidth}
-              onPreview={() => previewPage(page)}
-              onRotate={() => replacePage(page, { ...page, quarterTurns: (page.quarterTurns + 1) % 4 })}
-              onMove={(toIndex) => onChange(moveItem(pages, index, toIndex))}
-              onRetake={() => retakePage(page)}
-              onRemove={() => void removePage(page, index + 1)}
-            />
-          ))}
-        </Row>
+        {pages.length > 0 && (
+          <Row wrap gap="md" align="stretch">
+            {pages.map((page, index) => (
+              <DraftPageCard
+                key={page.id}
+                page={page}
+                index={index}
+                pageCount={pages.length}
+                width={cardWidth}
+                onPreview={() => previewPage(page)}
+                onRotate={() => replacePage(page, { ...page, quarterTurns: (page.quarterTurns + 1) % 4 })}
+                onMove={(toIndex) => onChange(moveItem(pages, index, toIndex))}
+                onRetake={() => retakePage(page)}
+                onRemove={() => void removePage(page, index + 1)}
+              />
+            ))}
+          </Row>
+        )}
       </Stack>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +12,7 @@ import { clamp } from '../../utils/numbers';
 import { Notice } from '../ui';
 import { AnnotatedPage } from './AnnotatedPage';
 import { usePageZoom } from './usePageZoom';
+import { usePenStroke } from './usePenStroke';
 
 /** Points are on the stored page, before its rotation. */
 type PageInput = {
@@ -70,9 +71,6 @@ function PageSurface({ page, viewport, onTap, onStroke, onSwipe }: SurfaceProps)
   const content = { width: viewport.width, height: viewport.width / getAspectRatio(page) };
   const zoom = usePageZoom({ viewport, content, onSwipe });
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  // Gesture events can arrive faster than renders, so the ref holds the stroke and the state only displays it.
-  const strokePoints = useRef<Point[]>([]);
-  const [visiblePoints, setVisiblePoints] = useState<Point[]>([]);
   const { quarterTurns = 0, annotations = [] } = page.markup ?? {};
 
   function convertToStoredPoint(contentPoint: Point): Point {
@@ -80,10 +78,9 @@ function PageSurface({ page, viewport, onTap, onStroke, onSwipe }: SurfaceProps)
     return { x: roundFraction(x), y: roundFraction(y) };
   }
 
-  function setStroke(points: Point[]) {
-    strokePoints.current = points;
-    setVisiblePoints(points);
-  }
+  const stroke = usePenStroke(zoom.convertToContentPoint, (points) =>
+    onStroke?.(points.map(convertToStoredPoint)),
+  );
 
   const tap = Gesture.Tap()
     .withTestId('page-tap')
@@ -93,26 +90,6 @@ function PageSurface({ page, viewport, onTap, onStroke, onSwipe }: SurfaceProps)
     .onEnd((position, isCompleted) => {
       const { x, y } = zoom.convertToContentPoint(position);
       if (isCompleted && Math.min(x, y) >= 0 && Math.max(x, y) <= 1) onTap?.(convertToStoredPoint({ x, y }));
-    });
-
-  const draw = Gesture.Pan()
-    .withTestId('page-draw')
-    .enabled(onStroke !== undefined)
-    .maxPointers(1)
-    .minDistance(1)
-    .runOnJS(true)
-    .onBegin((position) => setStroke([convertToStoredPoint(zoom.convertToContentPoint(position))]))
-    // A second finger starts a pinch, and iOS would keep reporting the first one's movement.
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches > 1) setStroke([]);
-    })
-    .onUpdate((position) => {
-      if (strokePoints.current.length === 0) return;
-      setStroke([...strokePoints.current, convertToStoredPoint(zoom.convertToContentPoint(position))]);
-    })
-    .onFinalize((_event, isCompleted) => {
-      if (isCompleted && strokePoints.current.length > 1) onStroke?.(strokePoints.current);
-      setStroke([]);
     });
 
   if (hasLoadFailed) {
@@ -132,9 +109,10 @@ function PageSurface({ page, viewport, onTap, onStroke, onSwipe }: SurfaceProps)
     zoom.pan.minPointers(onStroke ? 2 : 1),
     zoom.doubleTap.enabled(!onTap && !onStroke),
     tap,
-    draw,
+    stroke.gesture.enabled(onStroke !== undefined),
   );
-  const strokeInProgress = visiblePoints.length > 1 ? [createPenStroke(visiblePoints)] : [];
+  const strokeInProgress =
+    stroke.points.length > 1 ? [createPenStroke(stroke.points.map(convertToStoredPoint))] : [];
 
   return (
     <GestureDetector gesture={gesture}>

@@ -8,10 +8,10 @@ import type { PaperFormValues, SavedPaperExam } from '../../lib/paper/paperForm'
 import { MAX_PAPER_PAGE_COUNT } from '../../lib/papersApi';
 import { TopicMultiPicker } from '../bank/TopicPicker';
 import { CandidatePicker } from '../exams/CandidatePicker';
+import { ExamWindowFields } from '../exams/ExamWindowFields';
 import {
   Card,
   FieldMessage,
-  FormDateTimeField,
   FormNumberField,
   FormSwitchRow,
   FormTextField,
@@ -53,22 +53,11 @@ export function PaperFields({ saved, isSaving }: Props) {
         name="audience"
         render={({ field }) => <CandidatePicker value={field.value} onChange={field.onChange} />}
       />
-      <FormDateTimeField
+      <ExamWindowFields
         control={control}
-        name="opensAt"
-        rules={{ deps: 'closesAt' }}
-        label={t('exams.fields.opensAt')}
-        hint={t('paper.import.opensHint')}
-      />
-      <FormDateTimeField
-        control={control}
-        name="closesAt"
-        rules={{
-          validate: (value, { opensAt }) =>
-            new Date(value) > new Date(opensAt) || t('exams.errors.closes_before_opening'),
-        }}
-        label={t('paper.import.due')}
-        hint={t('paper.import.dueHint')}
+        openingHint={t('paper.import.opensHint')}
+        closingLabel={t('paper.import.due')}
+        closingHint={t('paper.import.dueHint')}
       />
 
       <SectionHeading title={t('exams.sections.scoring')} />

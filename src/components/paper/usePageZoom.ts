@@ -89,6 +89,7 @@ export function usePageZoom({ viewport, content, onSwipe }: Options): PageZoom {
   });
 
   function convertToContentPoint(position: { x: number; y: number }): Point {
+    'worklet';
     const { scale, x, y } = limitCamera(camera.get());
     return { x: (position.x - x) / (content.width * scale), y: (position.y - y) / (content.height * scale) };
   }

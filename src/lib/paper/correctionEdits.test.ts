@@ -1,5 +1,5 @@
 import { layOutAnnotations, rotatePoint } from './annotationLayout';
-import { applyStamp, listQuickScores, sumScores } from './correctionEdits';
+import { applyStamp, listPartialScores, sumScores } from './correctionEdits';
 import { createNextRow } from './schemeRows';
 
 const POINT = { x: 0.25, y: 0.125 };
@@ -36,11 +36,11 @@ describe('stamping', () => {
 });
 
 it.each([
-  [0.5, [0, 0.5]],
-  [2.5, [0, 1, 2, 2.5]],
-  [25, [0, 3, 6, 9, 12, 15, 18, 21, 24, 25]],
-])('offers one-tap scores for a maximum of %d', (maxMarks, expectedScores) => {
-  expect(listQuickScores(maxMarks)).toEqual(expectedScores);
+  [0.5, [0]],
+  [2.5, [0, 1, 2]],
+  [25, [0, 3, 6, 9, 12, 15, 18, 21, 24]],
+])('offers one-tap scores below a maximum of %d', (maxMarks, expectedScores) => {
+  expect(listPartialScores(maxMarks)).toEqual(expectedScores);
 });
 
 it('sums scores without floating-point error', () => {

@@ -9,7 +9,7 @@ const MAX_ANNOTATION_COUNT = 500;
 const MAX_STROKE_POINT_COUNT = 2000;
 /** How near a tap must be to reach an annotation, as a fraction of the page. */
 const HIT_RADIUS = 0.035;
-const MAX_QUICK_SCORE_COUNT = 11;
+const MAX_PARTIAL_SCORE_COUNT = 10;
 
 export function getMarkup(correction: Correction, pageIndex: number): PageMarkup {
   return correction.pageMarkups[pageIndex] ?? { quarterTurns: 0, annotations: [] };
@@ -90,10 +90,10 @@ export function findNextUnmarkedIndex(
   return unmarkedIndexes.find((rowIndex) => rowIndex > index) ?? unmarkedIndexes[0] ?? index;
 }
 
-/** The scores offered as one tap: 0 to `maxMarks`, in whole steps that keep the list short. */
-export function listQuickScores(maxMarks: number): number[] {
-  const step = Math.ceil(maxMarks / (MAX_QUICK_SCORE_COUNT - 1));
-  return [...Array.from({ length: Math.ceil(maxMarks / step) }, (_, index) => index * step), maxMarks];
+/** The scores below `maxMarks` that are offered as one tap, in whole steps that keep the list short. */
+export function listPartialScores(maxMarks: number): number[] {
+  const step = Math.ceil(maxMarks / MAX_PARTIAL_SCORE_COUNT);
+  return Array.from({ length: Math.ceil(maxMarks / step) }, (_, index) => index * step);
 }
 
 export function isCorrectionEmpty({ marks, comment, pageMarkups }: Correction): boolean {

@@ -68,7 +68,8 @@ export function CorrectionQueueScreen({ navigation }: Props) {
 
   const examOptions = exams.map((option) => ({
     value: option.examId,
-    label: [option.title, countAwaitingSheets(option)].filter(Boolean).join(' · '),
+    label:
+      countAwaitingSheets(option) > 0 ? `${option.title} (${countAwaitingSheets(option)})` : option.title,
   }));
 
   return (

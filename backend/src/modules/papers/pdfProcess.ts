@@ -1,6 +1,6 @@
 // The entry point of the child process that `renderPdf` forks. It renders one PDF and exits.
 import { readFile } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { PDFiumLibrary, type PDFiumDocument, type PDFiumPage } from '@hyzyla/pdfium';
 import sharp from 'sharp';
 import type { PageImage, PdfRenderRequest, PdfRenderResponse } from './renderPdf.js';
@@ -43,8 +43,8 @@ async function renderFile(request: PdfRenderRequest): Promise<PdfRenderResponse>
   }
 }
 
-// The server's requests take precedence over rendering.
-setPriority(constants.priority.PRIORITY_LOW);
+// The server's requests take precedence over rendering. Only root may lower a nice value.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 sharp.cache(false);
 
 process.once('message', async (request: PdfRenderRequest) => {
