@@ -55,9 +55,12 @@ function proposeKey(headers: string[], rows: SheetRow[], roles: ColumnRole[]): K
 
   const keyColumns = roles.flatMap((role, index) => {
     if (role !== 'key') return [];
-    const readings = inferKeyNotations(
+    const allReadings = inferKeyNotations(
       choiceRows.map(({ cells, options }) => ({ key: cells[index] ?? '', options })),
     );
+    // A header such as our export's "Correct letter" settles options that are themselves letters.
+    const namesLetters = /letter/i.test(headers[index] ?? '');
+    const readings = allReadings.filter(({ notation }) => !namesLetters || notation === 'letter');
     const [reading] = readings;
     return reading && readings.length === 1 && reading.fitCount >= choiceRows.length / 2
       ? [{ index, reading }]
