@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { and, eq, max, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { LongRunningContext, MemberContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
@@ -11,6 +12,9 @@ import { proctorEvents } from './tables.js';
 
 const SNAPSHOT_MAX_DIMENSION = 480;
 const EMPTY_DETAILS = { lat: null, lng: null, accuracyM: null, imageKey: null, durationSec: null };
+
+// A snapshot holds a database connection and a libuv thread, which saving an answer must never wait for.
+const limitSnapshots = pLimit(2);
 
 type NewEvent = ProctorEventInput | (SnapshotInput & { kind: 'snapshot'; imageKey: string });
 
@@ -95,7 +99,7 @@ export async function recordEvent(context: MemberContext, event: NewEvent): Prom
   return rowCount === 1;
 }
 
-export async function recordSnapshot(
+async function storeSnapshot(
   context: LongRunningContext,
   input: SnapshotInput,
   imagePath: string,
@@ -112,4 +116,12 @@ export async function recordSnapshot(
     const isNew = await recordEvent(memberContext, { ...input, kind: 'snapshot', imageKey });
     if (isNew) await context.dependencies.fileStorage.write(imageKey, image.data);
   });
+}
+
+export function recordSnapshot(
+  context: LongRunningContext,
+  input: SnapshotInput,
+  imagePath: string,
+): Promise<void> {
+  return limitSnapshots(() => storeSnapshot(context, input, imagePath));
 }
