@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { and, eq, max, sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { LongRunningContext, MemberContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
@@ -12,9 +11,6 @@ import { proctorEvents } from './tables.js';
 
 const SNAPSHOT_MAX_DIMENSION = 480;
 const EMPTY_DETAILS = { lat: null, lng: null, accuracyM: null, imageKey: null, durationSec: null };
-
-// A snapshot holds a database connection and a libuv thread, which saving an answer must never wait for.
-const limitSnapshots = pLimit(2);
 
 type NewEvent = ProctorEventInput | (SnapshotInput & { kind: 'snapshot'; imageKey: string });
 
@@ -99,7 +95,7 @@ export async function recordEvent(context: MemberContext, event: NewEvent): Prom
   return rowCount === 1;
 }
 
-async function storeSnapshot(
+export async function recordSnapshot(
   context: LongRunningContext,
   input: SnapshotInput,
   imagePath: string,
@@ -116,12 +112,4 @@ async function storeSnapshot(
     const isNew = await recordEvent(memberContext, { ...input, kind: 'snapshot', imageKey });
     if (isNew) await context.dependencies.fileStorage.write(imageKey, image.data);
   });
-}
-
-export function recordSnapshot(
-  context: LongRunningContext,
-  input: SnapshotInput,
-  imagePath: string,
-): Promise<void> {
-  return limitSnapshots(() => storeSnapshot(context, input, imagePath));
 }
