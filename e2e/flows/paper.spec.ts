@@ -1,5 +1,12 @@
 import { expect, restartApp, test } from '../support/fixtures';
-import { drawPage, getPageCanvas, handInSheet, pickFiles, publishPaperExam } from '../support/paper';
+import {
+  dragOnPage,
+  drawPage,
+  getPageCanvas,
+  handInSheet,
+  pickFiles,
+  publishPaperExam,
+} from '../support/paper';
 
 test('an author imports a PDF after a damaged one was refused', async ({ page, institute, openApp }) => {
   await page.setContent('<h1>Algebra</h1><p>Solve 2x + 6 = 14.</p>');
@@ -45,7 +52,8 @@ test('a paper is read and a sheet handed in offline, across restarts', async ({
   await expect(page.getByText('Downloaded. You can read it')).toBeVisible();
 
   await context.setOffline(true);
-  await restartApp(page, examRoute);
+  await restartApp(page);
+  await page.getByRole('button', { name: /Algebra paper/ }).click();
   await page.getByRole('button', { name: 'Read the paper' }).click();
   await expect(getPageCanvas(page).locator('img')).toHaveJSProperty('naturalWidth', 2000);
   await page.getByRole('button', { name: 'Back' }).click();
@@ -86,4 +94,24 @@ test("the first examiner's questions apply to the next sheet", async ({ page, in
 
   await expect(page.getByRole('heading', { name: 'Tomas Lind' })).toBeVisible();
   await expect(page.getByRole('tab', { name: /not marked/ })).toHaveCount(2);
+});
+
+test('the question paper turns by swiping and zooms by double tap', async ({ page, institute, openApp }) => {
+  const candidate = await institute.addMember('candidate', 'Asha Rao');
+  const photo = await drawPage(page, ['Solve 2x + 6 = 14.']);
+  const examId = await publishPaperExam(institute.admin, [candidate], [photo, photo]);
+  await openApp(candidate, { screen: 'PaperExam', params: { examId } });
+  await page.getByRole('button', { name: 'Read the paper' }).click();
+  const getImageWidth = async () => (await getPageCanvas(page).locator('img').boundingBox())?.width ?? 0;
+
+  await getPageCanvas(page).hover();
+  await dragOnPage(page, [
+    [300, 300],
+    [60, 300],
+  ]);
+  await expect(getPageCanvas(page)).toHaveAccessibleName('Page 2 of 2');
+  const fittedWidth = await getImageWidth();
+  await getPageCanvas(page).dblclick();
+
+  await expect.poll(getImageWidth).toBeGreaterThan(2 * fittedWidth);
 });

@@ -62,6 +62,25 @@ describe('annotating', () => {
     ]);
   });
 
+  it('stores a tick on a zoomed page in the coordinates of the original', async () => {
+    const rendered = await renderSheet(MARKED);
+    const focus = { focalX: 0, focalY: 0 };
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('page-pinch'), [
+        { state: State.BEGAN, scale: 1, ...focus },
+        { state: State.ACTIVE, scale: 1, ...focus },
+        { scale: 2, ...focus },
+        { state: State.END, scale: 2, ...focus },
+      ]),
+    );
+    await tapPage(50, 70);
+
+    expect((await saveMarks(rendered)).pageMarkups[0].annotations).toEqual([
+      { kind: 'tick', x: 0.25, y: 0.25 },
+    ]);
+  });
+
   it('draws a pen stroke', async () => {
     await renderSheet();
     await press('Pen');
@@ -148,7 +167,7 @@ describe('marking', () => {
     await press('Decrease Question 1');
     await press('Save amendment');
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Recount');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Reason'), 'Recount'));
     await press('Amend result');
 
     await waitFor(() =>

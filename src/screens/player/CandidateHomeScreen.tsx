@@ -9,6 +9,7 @@ import { LatestResultSection } from '../../components/home/LatestResultSection';
 import { StoredAttemptCard } from '../../components/home/StoredAttemptCard';
 import { MyLessonsSection } from '../../components/lessons/MyLessonsSection';
 import { MeetingBanner } from '../../components/meeting/MeetingBanner';
+import { DownloadedPapersSection } from '../../components/paper/DownloadedPapersSection';
 import { Button, EmptyState, ListSkeleton, QueryView, ScreenLayout, Skeleton } from '../../components/ui';
 import { useMyExams } from '../../hooks/useMyExams';
 import { useMember } from '../../hooks/useSession';
@@ -39,6 +40,7 @@ export function CandidateHomeScreen(): ReactElement {
       {storedAttempts.map((attempt) => (
         <StoredAttemptCard key={attempt.id} attempt={attempt} />
       ))}
+      {examsQuery.isError && !examsQuery.data && <DownloadedPapersSection />}
       <QueryView query={examsQuery} skeleton={<HomeSkeleton />}>
         {(exams) =>
           exams.length === 0 && (
