@@ -23,9 +23,9 @@ function createPreviewApp() {
 }
 
 function createPhoneApp() {
-  // The machine that serves the bundle also runs the server.
+  // The machine that serves the bundle also runs the server. Only Expo Go is told that machine's address.
   const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  const device = createNativeDeviceServices(`http://${host}:${apiPort}`);
+  const device = createNativeDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${apiPort}`);
   return createApp(createAppServices({ ...device, VideoRoom: PlaceholderVideoRoom }));
 }
 

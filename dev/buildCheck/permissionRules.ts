@@ -24,7 +24,9 @@ export type ManifestPermission = { $: { 'android:name': string; 'tools:node'?: s
 
 function comparePermissions(platform: string, requested: string[], expected: string[]): string[] {
   return [
-    ...requested.filter((name) => !expected.includes(name)).map((name) => `${platform} requests unused ${name}`),
+    ...requested
+      .filter((name) => !expected.includes(name))
+      .map((name) => `${platform} requests unused ${name}`),
     ...expected.filter((name) => !requested.includes(name)).map((name) => `${platform} lacks ${name}`),
   ];
 }

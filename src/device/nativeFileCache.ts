@@ -9,10 +9,16 @@ const getFile = (path: string): File => new File(Paths.document, path);
 /** Writes to a temporary file first, so that an interrupted write never leaves a partial file at `path`. */
 async function replaceFile(path: string, write: (temporaryFile: File) => unknown): Promise<string> {
   const temporaryFile = new File(Paths.cache, randomUUID());
-  await write(temporaryFile);
   const destination = getFile(path);
-  destination.parentDirectory.create({ intermediates: true, idempotent: true });
-  await temporaryFile.move(destination, { overwrite: true });
+  try {
+    await write(temporaryFile);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    // An overwrite deletes and then renames. Done asynchronously, a read in between would find no file.
+    temporaryFile.moveSync(destination, { overwrite: true });
+  } catch (error) {
+    if (temporaryFile.exists) temporaryFile.delete();
+    throw error;
+  }
   return destination.uri;
 }
 

@@ -1,5 +1,6 @@
-import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
+import { SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 
+import { processScaledImage } from './scaledImages';
 import type { FileCache, LocalFile } from './types';
 
 export type PageImageFile = LocalFile & { width: number; height: number };
@@ -14,25 +15,13 @@ function listEncodings(type: string): SaveOptions[] {
   return type === 'image/png' ? [{ format: SaveFormat.PNG }, ...JPEG_ENCODINGS] : JPEG_ENCODINGS;
 }
 
-/** Decodes any image that the phone can read, HEIC included, and saves it upright, scaled and under 5 MB. */
-export async function convertPageImage(
+/** Saves the image upright, scaled and under 5 MB. */
+export function convertPageImage(
   files: Pick<FileCache, 'getSize'>,
   source: Pick<LocalFile, 'uri' | 'type'>,
   quarterTurns = 0,
 ): Promise<PageImageFile> {
-  const context = ImageManipulator.manipulate(source.uri);
-  if (quarterTurns > 0) context.rotate(quarterTurns * 90);
-  // A picker's dimensions can be missing or ignore the EXIF orientation, so the decoded image's are used.
-  let image = await context.renderAsync();
-
-  try {
-    if (Math.max(image.width, image.height) > MAX_PAGE_DIMENSION) {
-      context.resize(
-        image.width > image.height ? { width: MAX_PAGE_DIMENSION } : { height: MAX_PAGE_DIMENSION },
-      );
-      image.release();
-      image = await context.renderAsync();
-    }
+  return processScaledImage(source.uri, { maxDimension: MAX_PAGE_DIMENSION, quarterTurns }, async (image) => {
     for (const encoding of listEncodings(source.type)) {
       const { uri, width, height } = await image.saveAsync(encoding);
       if ((await files.getSize(uri)) <= MAX_PAGE_BYTES) {
@@ -40,9 +29,5 @@ export async function convertPageImage(
       }
     }
     throw new Error(`image ${source.uri} exceeds ${MAX_PAGE_BYTES} bytes at the lowest quality`);
-  } finally {
-    // A decoded photo takes 48 MB or more, and garbage collection would free it too late for 20 pages.
-    image.release();
-    context.release();
-  }
+  });
 }

@@ -1,4 +1,5 @@
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 
@@ -39,6 +40,7 @@ export function SessionNavigator({ initialRoute }: Props) {
       documentTitle={{ enabled: false }}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
+      <NavigationBar style={isDark ? 'light' : 'dark'} />
       {member ? <MemberNavigator role={member.role} /> : <EntryNavigator isSignedIn={isSignedIn} />}
     </NavigationContainer>
   );
