@@ -7,9 +7,11 @@ import { getEnvironment } from '../support/environment';
 import {
   chooseOption,
   DRAG_DROP_QUESTION,
+  dragBlank,
   FILL_QUESTION,
   fillBlankByDragging,
   fillBlankByTapping,
+  getBlank,
   MULTI_QUESTION,
   pressButton,
   publishExamForCandidate,
@@ -119,6 +121,35 @@ for (const [method, fillBlank] of Object.entries({
     await expect(page.getByRole('button', { name: /^Blank \d/ })).toHaveText(PLANETS);
   });
 }
+
+test('two placed chips are swapped by dragging one onto the other', async ({ page, institute, openApp }) => {
+  const { candidate } = await publishExamForCandidate(institute, [DRAG_DROP_QUESTION]);
+  await openApp(candidate);
+  await startExam(page);
+  await fillBlankByTapping(page, 'light', 1);
+  await fillBlankByTapping(page, 'oxygen', 3);
+
+  await dragBlank(page, 1, getBlank(page, 3));
+
+  await expect(page.getByRole('button', { name: /^Blank \d/ })).toHaveText(['oxygen', '2', 'light', '4']);
+});
+
+test('a flash card below the fold scrolls into view', async ({ page, institute, openApp }) => {
+  const flashCard = 'Mitochondria make most of the ATP.';
+  const { candidate, examId } = await publishExamForCandidate(
+    institute,
+    [{ ...SINGLE_QUESTION, flashCard }],
+    {
+      learnModeAvailability: 'always',
+    },
+  );
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(candidate, { screen: 'LearnSession', params: { examId } });
+
+  await pressButton(page, 'Show card');
+
+  await expect(page.getByText(flashCard)).toBeInViewport({ ratio: 1 });
+});
 
 test('no question type has a serious accessibility violation', async ({ page, institute, openApp }) => {
   const questions = [SINGLE_QUESTION, MULTI_QUESTION, FILL_QUESTION, DRAG_DROP_QUESTION];

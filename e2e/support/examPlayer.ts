@@ -158,6 +158,14 @@ export async function fillBlankByDragging(page: Page, chipText: string, blankNum
   await expect(blank).toHaveText(chipText);
 }
 
+export async function dragBlank(page: Page, blankNumber: number, target: Locator): Promise<void> {
+  const end = await getCentre(target);
+  await getBlank(page, blankNumber).hover();
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 10 });
+  await page.mouse.up();
+}
+
 export async function fetchOpenAttempt({ api }: Account, examId: string): Promise<Attempt> {
   const { openAttemptId } = await api.get('/my/exams/{id}', { path: { id: examId } });
   if (!openAttemptId) throw new Error(`exam ${examId} has no open attempt`);

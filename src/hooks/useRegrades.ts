@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef } from 'react';
 
 import type { RequestBody } from '../lib/apiTypes';
 import {
@@ -52,14 +52,20 @@ export function useRegradePreview(
   });
 }
 
-/** One ID for as long as the caller is mounted, so that sending again after a failure records one correction. */
+/** Sending the same input again keeps its ID and records one correction. The server ignores new input under a known ID. */
 function useCorrectionMutation<Input>(
   send: (id: string, input: Input) => Promise<CorrectionRecord>,
 ): UseMutationResult<CorrectionRecord, Error, Input> {
   const queryClient = useQueryClient();
-  const [id] = useState(useDevice().createUuid);
+  const { createUuid } = useDevice();
+  const lastRequest = useRef<{ id: string; inputJson: string }>(undefined);
+
   return useMutation({
-    mutationFn: (input: Input) => send(id, input),
+    mutationFn(input: Input) {
+      const inputJson = JSON.stringify(input);
+      if (lastRequest.current?.inputJson !== inputJson) lastRequest.current = { id: createUuid(), inputJson };
+      return send(lastRequest.current.id, input);
+    },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: RESULTS_QUERY_KEY }),
   });
 }

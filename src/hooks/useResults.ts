@@ -14,6 +14,7 @@ import { useApiClient } from './useAppServices';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export const RESULTS_QUERY_KEY = ['results'];
+export const REVIEWS_QUERY_KEY = [...RESULTS_QUERY_KEY, 'review'];
 
 export function useResults(memberId: string | undefined): PagedQuery<ResultSummary> {
   const apiClient = useApiClient();
@@ -48,7 +49,7 @@ export function useAttemptResult(attemptId: string): UseQueryResult<AttemptResul
 export function useAttemptReview(attemptId: string): UseQueryResult<AttemptReview> {
   const apiClient = useApiClient();
   return useQuery({
-    queryKey: [...RESULTS_QUERY_KEY, attemptId, 'review'],
+    queryKey: [...REVIEWS_QUERY_KEY, attemptId],
     queryFn: ({ signal }) => getAttemptReview(apiClient, attemptId, signal),
   });
 }

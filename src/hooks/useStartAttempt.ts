@@ -5,6 +5,7 @@ import type { CandidateExam } from '../lib/attemptsApi';
 import { isResumable } from '../sync/attemptStorage';
 import { useDevice } from './useAppServices';
 import { MY_EXAMS_QUERY_KEY } from './useMyExams';
+import { REVIEWS_QUERY_KEY } from './useResults';
 import { useAttemptSyncStore } from './useStoredAttempts';
 
 /** Starts or resumes the exam with the given ID, and resolves to the attempt's ID. */
@@ -28,6 +29,8 @@ export function useStartAttempt(): UseMutationResult<string, Error, string> {
       const attempt = await downloadAttempt(examId, exam?.openAttemptId ?? newAttemptId);
       return attempt.id;
     },
+    // The server refuses a review during an attempt, but a cached one would open without asking it.
+    onSuccess: () => queryClient.removeQueries({ queryKey: REVIEWS_QUERY_KEY }),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: MY_EXAMS_QUERY_KEY }),
   });
 }

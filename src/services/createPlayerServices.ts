@@ -27,7 +27,10 @@ export function createPlayerServices(core: CoreServices): PlayerServices {
     const queue = createAnswerQueue(memberId);
     const storage = createAttemptStorage(memberId, files);
     const apiClient = core.getMemberApiClient(memberId);
-    return { queue, syncStore: createAttemptSyncStore({ queue, storage, serverClock, apiClient }) };
+    // A queued submission can be delivered while any screen is showing.
+    const onAttemptFinalized = () => void core.queryClient.invalidateQueries();
+    const syncStore = createAttemptSyncStore({ queue, storage, serverClock, apiClient, onAttemptFinalized });
+    return { queue, syncStore };
   }
 
   function getMemberServices(memberId: string): MemberServices {

@@ -37,6 +37,18 @@ describe('the device clock', () => {
     expect(getRemainingSec(phone)).toBe(DURATION_SEC - 300);
   });
 
+  it('gains no time when moved back across a forced reboot', async () => {
+    const { phone } = await launchAttempt();
+    await phone.setConnected(false);
+    await advanceSeconds(300);
+    phone.reboot();
+    phone.moveWallClock(-HOUR_MS);
+
+    await phone.launch();
+
+    expect(getRemainingSec(phone)).toBe(DURATION_SEC - 300);
+  });
+
   it('costs no time when moved forward in the background, once the server responds', async () => {
     const { fakeApi, server, phone } = await launchAttempt();
     fakeApi.setResponse('submitAttempt', ({ body }) => server.storeChanges(body));
@@ -192,6 +204,20 @@ describe('a pause', () => {
     fakeApi.setOffline(true);
 
     await expect(phone.getState().resume()).rejects.toThrow();
+
+    expect(phone.getState().phase).toBe('paused');
+  });
+
+  it('keeps the questions hidden when it is resumed again after a failure', async () => {
+    const { fakeApi, phone } = await launchAttempt({ allowPause: true });
+    await phone.getState().pause();
+    fakeApi.setOffline(true);
+    await expect(phone.getState().resume()).rejects.toThrow();
+
+    phone
+      .getState()
+      .resume()
+      .catch(() => undefined);
 
     expect(phone.getState().phase).toBe('paused');
   });

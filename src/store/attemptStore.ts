@@ -23,6 +23,7 @@ import { toggleItem } from '../utils/arrays';
 import type { AttemptSyncStore } from './attemptSyncStore';
 
 const DEADLINE_CHECK_INTERVAL_MS = 250;
+const CLOCK_CHECKPOINT_INTERVAL_MS = 5000;
 
 /** `unstored`: an answer is neither on the server nor in the phone's storage. */
 export type SaveState = 'saved' | 'saving' | 'offline' | 'unstored';
@@ -195,9 +196,12 @@ export function createAttemptStore(attempt: Attempt, dependencies: Dependencies)
       },
 
       resume() {
-        const serverTime = new Date(serverClock.getTimeMs()).toISOString();
-        resumingStatus = { ...lastStatus, state: 'inProgress', serverTime };
-        refreshState();
+        // Otherwise each resume that times out would show the questions while the server's timer stands still.
+        if (syncStore.getState().isServerReachable) {
+          const serverTime = new Date(serverClock.getTimeMs()).toISOString();
+          resumingStatus = { ...lastStatus, state: 'inProgress', serverTime };
+          refreshState();
+        }
         return changeTimer(resumeAttempt);
       },
 
@@ -205,8 +209,10 @@ export function createAttemptStore(attempt: Attempt, dependencies: Dependencies)
         const deadlineInterval = setInterval(() => {
           if (readSyncedState().phase !== get().phase) refreshState();
         }, DEADLINE_CHECK_INTERVAL_MS);
+        const checkpointInterval = setInterval(serverClock.recordCheckpoint, CLOCK_CHECKPOINT_INTERVAL_MS);
         const stopFunctions = [
           () => clearInterval(deadlineInterval),
+          () => clearInterval(checkpointInterval),
           queue.subscribe(refreshState),
           syncStore.subscribe((state, previousState) => {
             refreshState();

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { ApiClient } from '../lib/apiClient';
 import { isApiError } from '../lib/apiError';
 import {
@@ -23,6 +24,8 @@ type StatusRequest<Status> = (apiClient: ApiClient) => Promise<Status>;
 export type AttemptSyncState = {
   /** The attempts stored on this phone, by ID. */
   summaries: Record<string, AttemptSummary>;
+  /** The attempts whose submission waits in the queue. */
+  submittingAttemptIds: string[];
   /** False from a failed request or a lost connection until the next response. */
   isServerReachable: boolean;
   isForeground: boolean;
@@ -50,6 +53,7 @@ type Dependencies = {
   storage: AttemptStorage;
   serverClock: ServerClock;
   apiClient: ApiClient;
+  onAttemptFinalized: () => void;
 };
 
 // The stored attempt is a cache: the queue and the server hold every answer when it cannot be written.
@@ -57,7 +61,7 @@ const ignoreCacheFailure = () => undefined;
 
 /** Keeps one member's stored attempts and the server in step, whether or not the player is on screen. */
 export function createAttemptSyncStore(dependencies: Dependencies): AttemptSyncStore {
-  const { queue, storage, serverClock, apiClient } = dependencies;
+  const { queue, storage, serverClock, apiClient, onAttemptFinalized } = dependencies;
 
   return createStore<AttemptSyncState>((set, get) => {
     let restoration: Promise<void> | undefined;
@@ -77,6 +81,14 @@ export function createAttemptSyncStore(dependencies: Dependencies): AttemptSyncS
         serverClock.restore(),
       ]);
       set({ summaries: Object.fromEntries(summaries.map((summary) => [summary.id, summary])) });
+      refreshSubmittingAttemptIds();
+      queue.subscribe(refreshSubmittingAttemptIds);
+    }
+
+    function refreshSubmittingAttemptIds() {
+      const submissions = queue.listUnsentChanges().filter((change) => change.kind === 'submission');
+      const submittingAttemptIds = submissions.map((change) => change.attemptId);
+      if (!shallow(submittingAttemptIds, get().submittingAttemptIds)) set({ submittingAttemptIds });
     }
 
     function setSummary(summary: AttemptSummary) {
@@ -105,6 +117,7 @@ export function createAttemptSyncStore(dependencies: Dependencies): AttemptSyncS
       if (!summary) return;
       const status = mergeStatus(summary.status, receivedStatus);
       setSummary({ ...summary, status });
+      if (status.finalizedAt && !summary.status.finalizedAt) onAttemptFinalized();
       if (hasStatusChanged(status, summary.status)) {
         await storage.saveSummary({ ...summary, status }).catch(ignoreCacheFailure);
       }
@@ -112,6 +125,7 @@ export function createAttemptSyncStore(dependencies: Dependencies): AttemptSyncS
 
     return {
       summaries: {},
+      submittingAttemptIds: [],
       isServerReachable: true,
       isForeground: true,
       requestStatus,

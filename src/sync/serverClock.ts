@@ -12,6 +12,8 @@ export type ServerClock = {
   synchronize: (serverTime: string, requestTimeMs: number) => void;
   /** Continues from the checkpoint of the previous process. Later calls have no effect. */
   restore: () => Promise<void>;
+  /** Bounds the time that a forced reboot loses, since no suspend precedes it and it resets the uptime. */
+  recordCheckpoint: () => void;
   suspend: () => Promise<void>;
   resume: () => Promise<void>;
 };
@@ -72,6 +74,10 @@ export function createServerClock(deviceClock: DeviceServices['clock']): ServerC
     },
 
     restore: () => (restoration ??= restoreCheckpoint()),
+
+    recordCheckpoint() {
+      if (!isSuspended) void saveCheckpoint();
+    },
 
     suspend() {
       isSuspended = true;

@@ -15,6 +15,8 @@ export type TestPhone = {
   launch: () => Promise<void>;
   /** Stops the app and discards its memory. */
   kill: () => void;
+  /** Like `kill`, and resets the uptime. */
+  reboot: () => void;
   getState: () => AttemptState;
   getServices: () => AppServices;
   setAppState: (appState: AppStateStatus) => Promise<void>;
@@ -83,6 +85,10 @@ export function createTestPhone(fakeApi: FakeApi): TestPhone {
       await jest.advanceTimersByTimeAsync(0);
     },
     kill,
+    reboot() {
+      kill();
+      bootTimeMs = Date.now();
+    },
     getState: () => getApp().getState(),
     getServices: () => getApp().services,
     async setAppState(appState) {

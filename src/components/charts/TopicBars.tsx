@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
-import { useTheme } from '../../theme';
-import { clamp, formatScore } from '../../utils/numbers';
-import { Card, Row, Stack, Text } from '../ui';
+import { formatScore } from '../../utils/numbers';
+import { Card, Text } from '../ui';
+import { BarRow } from './BarRow';
 
-const BAR_HEIGHT = 8;
 const WEAK_RATIO = 0.5;
 
 type TopicScore = { topicId: string; name: string; score: number; totalMarks: number };
@@ -19,7 +16,6 @@ export function TopicBars({
   formatValue = (topic) => formatScore(topic.score, topic.totalMarks),
 }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (topicScores.length === 0) return null;
 
   return (
@@ -28,31 +24,17 @@ export function TopicBars({
         {title ?? t('results.scoreByTopic')}
       </Text>
       {topicScores.map((topic) => {
-        const ratio = topic.totalMarks > 0 ? clamp(topic.score / topic.totalMarks, 0, 1) : 0;
+        const ratio = topic.totalMarks > 0 ? topic.score / topic.totalMarks : 0;
         return (
-          <View key={topic.topicId} accessible role="img" aria-label={`${topic.name}: ${formatValue(topic)}`}>
-            <Stack gap="xs">
-              <Row justify="space-between">
-                <Text style={styles.name}>{topic.name}</Text>
-                <Text variant="label" tabular>
-                  {formatValue(topic)}
-                </Text>
-              </Row>
-              <Svg width="100%" height={BAR_HEIGHT}>
-                <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.muted} />
-                <Rect
-                  width={`${ratio * 100}%`}
-                  height={BAR_HEIGHT}
-                  rx={BAR_HEIGHT / 2}
-                  fill={ratio < WEAK_RATIO ? colors.warning : colors.primary}
-                />
-              </Svg>
-            </Stack>
-          </View>
+          <BarRow
+            key={topic.topicId}
+            label={topic.name}
+            valueText={formatValue(topic)}
+            ratio={ratio}
+            color={ratio < WEAK_RATIO ? 'warning' : 'primary'}
+          />
         );
       })}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ name: { flex: 1 } });

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useAttemptSyncStore } from '../../hooks/useStoredAttempts';
 import { isResumable, type AttemptSummary } from '../../sync/attemptStorage';
 import { HeroCard, Notice } from '../ui';
 
@@ -9,10 +11,24 @@ import { HeroCard, Notice } from '../ui';
 export function StoredAttemptCard({ attempt }: { attempt: AttemptSummary }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSubmitting = useStore(useAttemptSyncStore(), (state) =>
+    state.submittingAttemptIds.includes(attempt.id),
+  );
   const openPlayer = () => navigation.navigate('ExamPlayer', { attemptId: attempt.id });
   const openProctoringCheck = () =>
     navigation.navigate('ProctoringCheck', { examId: attempt.examId, purpose: 'start' });
 
+  if (isSubmitting) {
+    return (
+      <Notice
+        tone="warning"
+        icon="offline"
+        title={attempt.examTitle}
+        message={t('player.home.submissionUnsent')}
+        action={{ label: t('player.home.details'), onPress: openPlayer }}
+      />
+    );
+  }
   if (isResumable(attempt)) {
     return (
       <HeroCard

@@ -8,9 +8,9 @@ import type { Attempt, AttemptQuestion } from '../../lib/attemptsApi';
 import { FontScaleProvider } from '../../theme';
 import { isAnswered, type Answer } from '../../utils/answers';
 import { playSuccessHaptic, playWarningHaptic } from '../../utils/haptics';
+import { DisplaySettingsButton } from '../player/DisplaySettingsButton';
 import { QuestionScrollView } from '../question/QuestionScrollView';
 import { QuestionView } from '../question/QuestionView';
-import { DisplaySettingsButton } from '../results/DisplaySettingsButton';
 import { OUTCOME_STYLES } from '../results/outcomeStyles';
 import { Button, ProgressBar, Row, ScreenLayout, StatusPill, Text, useSnackbar } from '../ui';
 import { FlashCard } from './FlashCard';
@@ -86,7 +86,15 @@ export function LearnQuestion({ attempt, question, round }: Props) {
       belowHeader={progress}
       footer={footer}
     >
-      <QuestionScrollView>
+      <QuestionScrollView
+        feedback={
+          card && (
+            <FontScaleProvider fontSize={fontSize}>
+              <FlashCard card={card} />
+            </FontScaleProvider>
+          )
+        }
+      >
         <FontScaleProvider fontSize={fontSize}>
           <QuestionView
             question={question}
@@ -96,7 +104,6 @@ export function LearnQuestion({ attempt, question, round }: Props) {
             answerKey={card?.correct}
             blankResults={isAnswered(answer) ? card?.blankResults : null}
           />
-          {card && <FlashCard card={card} />}
         </FontScaleProvider>
       </QuestionScrollView>
     </ScreenLayout>

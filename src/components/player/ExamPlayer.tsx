@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useInstitute } from '../../hooks/useSession';
 import type { AttemptStore } from '../../store/attemptStore';
 import { AnnouncementBanner } from '../proctoring/AnnouncementBanner';
 import { ProctoringSession } from '../proctoring/ProctoringSession';
@@ -31,8 +30,6 @@ export function ExamPlayer({ store, onLeave, onContinueHere, onShowResult }: Pro
   const { attempt } = store.getState();
   const phase = useStore(store, (state) => state.phase);
   const isAnswering = phase === 'answering';
-  // Without a logo the institute's name takes the width that the controls leave.
-  const hasRoomForTitle = useInstitute().logoUrl !== null || !isAnswering;
   const [overlay, setOverlay] = useState<PlayerOverlay | null>(null);
 
   useDiscardGuard(isAnswering, {
@@ -78,10 +75,8 @@ export function ExamPlayer({ store, onLeave, onContinueHere, onShowResult }: Pro
       hideOfflineNotice
       scroll={!isAnswering}
       onBack={isAnswering ? null : undefined}
-      headerTitle={hasRoomForTitle ? attempt.examTitle : undefined}
-      headerRight={
-        isAnswering && <PlayerControls store={store} onOpenDisplaySettings={() => openOverlay('display')} />
-      }
+      headerTitle={attempt.examTitle}
+      headerRight={isAnswering && <PlayerControls store={store} />}
       belowHeader={
         <>
           {isAnswering && <PlayerProgress store={store} />}

@@ -1,4 +1,5 @@
 import { useNetInfo } from '@react-native-community/netinfo';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -35,6 +36,7 @@ export function ResumeButton({ store }: Props): ReactElement {
   const { t } = useTranslation();
   const { showError } = useSnackbar();
   const isDisconnected = useNetInfo().isConnected === false;
+  const resume = useMutation({ mutationFn: store.getState().resume, onError: showError });
 
   return (
     <Button
@@ -42,7 +44,8 @@ export function ResumeButton({ store }: Props): ReactElement {
       icon={isDisconnected ? 'offline' : 'play'}
       label={t(isDisconnected ? 'player.pause.reconnect' : 'player.pause.resume')}
       disabled={isDisconnected}
-      onPress={() => void store.getState().resume().catch(showError)}
+      loading={resume.isPending}
+      onPress={() => resume.mutate()}
     />
   );
 }

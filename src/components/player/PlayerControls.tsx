@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AttemptStore } from '../../store/attemptStore';
-import { IconButton } from '../ui';
+import { DisplaySettingsButton } from './DisplaySettingsButton';
 import { ExamTimer } from './ExamTimer';
 import { PauseButton } from './PauseButton';
 
-type Props = { store: AttemptStore; onOpenDisplaySettings: () => void };
-
-export function PlayerControls({ store, onOpenDisplaySettings }: Props): ReactElement {
-  const { t } = useTranslation();
-
+export function PlayerControls({ store }: { store: AttemptStore }): ReactElement {
   return (
     <View style={styles.controls}>
       <ExamTimer store={store} />
       {store.getState().attempt.allowPause && <PauseButton store={store} />}
-      <IconButton icon="fontSize" label={t('player.display.title')} onPress={onOpenDisplaySettings} />
+      <DisplaySettingsButton />
     </View>
   );
 }

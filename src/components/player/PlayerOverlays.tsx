@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { AttemptStore } from '../../store/attemptStore';
-import { DisplaySettingsSheet } from './DisplaySettingsSheet';
 import { NavigatorSheet } from './NavigatorSheet';
 import { SubmitDialog } from './SubmitDialog';
 
-export type PlayerOverlay = 'navigator' | 'display' | 'submit';
+export type PlayerOverlay = 'navigator' | 'submit';
 
 type Props = {
   store: AttemptStore;
@@ -31,7 +30,6 @@ export function PlayerOverlays({ store, overlay, onChange, onLeave }: Props): Re
         onLeave={leaveExam}
         onSubmit={() => onChange('submit')}
       />
-      <DisplaySettingsSheet isVisible={overlay === 'display'} onDismiss={closeOverlay} />
       {overlay === 'submit' && <SubmitDialog store={store} onDismiss={closeOverlay} />}
     </>
   );

@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { summarizeRichText } from '../../lib/richText/summarizeRichText';
+import { spacing } from '../../theme';
 import { getBlankChipIndexes, isAnswered } from '../../utils/answers';
 import { RichText } from '../content/RichText';
-import { Card, Row, Stack, Text, Touchable } from '../ui';
-import { BlankBox } from './BlankBox';
+import { Card, Row, Text } from '../ui';
 import { BlankKeyList } from './BlankKeyList';
-import { assignChip, countBlanks } from './blanks';
-import { DraggableChip, StaticChip } from './DraggableChip';
+import { assignChip, countBlanks, swapChips } from './blanks';
+import { DraggableChip, FloatingChip, StaticChip } from './DraggableChip';
+import { DropBlank } from './DropBlank';
 import { ReadOnlyBlank } from './ReadOnlyBlank';
 import type { QuestionViewProps } from './types';
+import type { DragSource } from './useChipDrag';
 import { useDropTargets } from './useDropTargets';
 
 /** The first of the two taps that fill a blank, in either order. */
@@ -21,13 +23,22 @@ export function DragDropQuestion(props: QuestionViewProps): ReactElement {
   const { stem, options, allowChipReuse = false } = question;
   const { t } = useTranslation();
   const [selection, setSelection] = useState<Selection>({});
-  const { registerBlank, dragHandlers, draggedChipIndex, hoveredBlankIndex } = useDropTargets(fillBlank);
+  const { registerBlank, registerContainer, dragHandlers, dragSource, dragPosition, hoveredBlankIndex } =
+    useDropTargets(dropChip);
   const chipIndexes = getBlankChipIndexes(answer, countBlanks(stem));
 
-  function fillBlank(blankIndex: number, chipIndex: number | null) {
-    const nextChipIndexes = assignChip(chipIndexes, { blankIndex, chipIndex, allowChipReuse });
+  function changeAnswer(nextChipIndexes: (number | null)[]) {
     setSelection({});
     onAnswerChange?.(isAnswered(nextChipIndexes) ? nextChipIndexes : null);
+  }
+
+  function fillBlank(blankIndex: number, chipIndex: number | null) {
+    changeAnswer(assignChip(chipIndexes, { blankIndex, chipIndex, allowChipReuse }));
+  }
+
+  function dropChip(blankIndex: number, source: DragSource) {
+    if (source.kind === 'chip') fillBlank(blankIndex, source.index);
+    else changeAnswer(swapChips(chipIndexes, source.index, blankIndex));
   }
 
   function pressChip(chipIndex: number) {
@@ -60,18 +71,16 @@ export function DragDropQuestion(props: QuestionViewProps): ReactElement {
     const isTargeted = hoveredBlankIndex === blankIndex || selection.blankIndex === blankIndex;
     return (
       <View ref={(view) => registerBlank(blankIndex, view)} collapsable={false}>
-        <Touchable
-          aria-label={t(option ? 'question.filledBlank' : 'question.emptyBlank', {
-            number: blankNumber,
-            text,
-          })}
-          accessibilityHint={t(option ? 'question.filledBlankHint' : 'question.emptyBlankHint')}
+        <DropBlank
+          blankIndex={blankIndex}
+          text={text}
+          isHighlighted={isTargeted || selection.chipIndex !== undefined}
+          isDragged={dragSource?.kind === 'blank' && dragSource.index === blankIndex}
+          dragHandlers={dragHandlers}
           onPress={() => pressBlank(blankIndex)}
         >
-          <BlankBox blankNumber={blankNumber} isHighlighted={isTargeted || selection.chipIndex !== undefined}>
-            {content}
-          </BlankBox>
-        </Touchable>
+          {content}
+        </DropBlank>
       </View>
     );
   }
@@ -88,7 +97,7 @@ export function DragDropQuestion(props: QuestionViewProps): ReactElement {
         text={option}
         assets={assets}
         isSelected={selection.chipIndex === chipIndex}
-        isDragged={draggedChipIndex === chipIndex}
+        isDragged={dragSource?.kind === 'chip' && dragSource.index === chipIndex}
         dragHandlers={dragHandlers}
         onPress={() => pressChip(chipIndex)}
       />
@@ -96,7 +105,7 @@ export function DragDropQuestion(props: QuestionViewProps): ReactElement {
   }
 
   return (
-    <Stack gap="md">
+    <View ref={registerContainer} collapsable={false} style={styles.container}>
       <Card>
         <RichText source={stem} assets={assets} variant="question" renderBlank={renderBlank} />
       </Card>
@@ -114,6 +123,15 @@ export function DragDropQuestion(props: QuestionViewProps): ReactElement {
           <Row wrap>{options.map(renderChip)}</Row>
         </>
       )}
-    </Stack>
+      {dragSource?.kind === 'blank' && (
+        <FloatingChip
+          text={getOption(chipIndexes[dragSource.index])}
+          assets={assets}
+          position={dragPosition}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: spacing.md } });

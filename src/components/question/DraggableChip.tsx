@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { ContentAssets } from '../../lib/richText/contentAssets';
 import { summarizeRichText } from '../../lib/richText/summarizeRichText';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
@@ -24,7 +24,10 @@ export function DraggableChip(props: Props): ReactElement {
   const { chipIndex, text, assets, isSelected, isDragged, dragHandlers, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { gesture, setOriginView, animatedStyle } = useChipDrag(chipIndex, dragHandlers);
+  const { gesture, setOriginView, animatedStyle } = useChipDrag(
+    { kind: 'chip', index: chipIndex },
+    dragHandlers,
+  );
   const isActive = isSelected || isDragged;
 
   return (
@@ -65,6 +68,22 @@ export function StaticChip({ text, assets, isUsed }: ChipProps & { isUsed: boole
   );
 }
 
+type FloatingChipProps = ChipProps & { position: SharedValue<{ x: number; y: number }> };
+
+/** A blank cannot be raised above the words around it, so this copy of its chip follows the finger. */
+export function FloatingChip({ text, assets, position }: FloatingChipProps): ReactElement {
+  const styles = useStyles();
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
+  }));
+
+  return (
+    <Animated.View aria-hidden style={[styles.chip, styles.activeChip, styles.floating, animatedStyle]}>
+      <RichText source={text} assets={assets} variant="option" color="onPrimary" />
+    </Animated.View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   origin: { maxWidth: '100%', borderRadius: radius.tile, backgroundColor: colors.muted },
   raised: { zIndex: 1 },
@@ -81,5 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   activeChip: { borderColor: colors.primary, backgroundColor: colors.primary },
+  floating: { position: 'absolute', top: 0, left: 0, maxWidth: '100%', pointerEvents: 'none' },
   hidden: { opacity: 0, pointerEvents: 'none' },
 }));

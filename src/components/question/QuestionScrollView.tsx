@@ -1,6 +1,7 @@
 import { createContext, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../theme';
 
 // Under half a blank's height, so that a chip can rest on any fully visible blank without scrolling.
@@ -20,19 +21,25 @@ export type DragScroller = {
 
 export const DragScrollerContext = createContext<DragScroller | null>(null);
 
-type Props = { children: ReactNode };
+type Props = {
+  children: ReactNode;
+  /** Follows the question, and is scrolled into view when it appears. */
+  feedback?: ReactNode;
+};
 
 /** Scrolls a question clear of the keyboard, and towards an off-screen blank while a chip is dragged. */
-export function QuestionScrollView({ children }: Props): ReactElement {
+export function QuestionScrollView({ children, feedback }: Props): ReactElement {
   const viewport = useRef<View>(null);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const layout = useRef({ top: 0, height: 0, contentHeight: 0, offset: 0, dragY: 0 });
   const interval = useRef<ReturnType<typeof setInterval>>(undefined);
+  const isMotionReduced = useReducedMotion();
 
   const dragScroller = useMemo<DragScroller>(
     () => ({
       start(onScroll) {
         const startOffset = layout.current.offset;
+        const startDragY = layout.current.dragY;
         let offset = startOffset;
         viewport.current?.measureInWindow((_x, top, _width, height) => {
           Object.assign(layout.current, { top, height });
@@ -41,8 +48,9 @@ export function QuestionScrollView({ children }: Props): ReactElement {
         interval.current = setInterval(() => {
           const { top, height, contentHeight, dragY } = layout.current;
           const isAtTopEdge = dragY < top + EDGE_HEIGHT && offset > 0;
-          // A drag usually starts at the bottom edge, so it scrolls down only to undo scrolling up.
-          const isAtBottomEdge = dragY > top + height - EDGE_HEIGHT && offset < startOffset;
+          // A drag often starts at the bottom edge, which alone must not scroll.
+          const mayScrollDown = offset < startOffset || dragY > startDragY + EDGE_HEIGHT;
+          const isAtBottomEdge = dragY > top + height - EDGE_HEIGHT && mayScrollDown;
           if (height === 0 || (!isAtTopEdge && !isAtBottomEdge)) return;
           const nextOffset = offset + (isAtTopEdge ? -SCROLL_STEP : SCROLL_STEP);
           offset = Math.max(0, Math.min(nextOffset, contentHeight - height));
@@ -60,8 +68,22 @@ export function QuestionScrollView({ children }: Props): ReactElement {
 
   useEffect(() => dragScroller.stop, [dragScroller]);
 
+  function scrollToFeedback({ nativeEvent: { layout: feedbackLayout } }: LayoutChangeEvent) {
+    const y = getOffsetToShow(feedbackLayout, layout.current.height);
+    if (y <= layout.current.offset) return;
+    // A native scroll view clamps the offset to its content size, which grows after this event.
+    requestAnimationFrame(() => scrollView.current?.scrollTo({ y, animated: !isMotionReduced }));
+  }
+
   return (
-    <View ref={viewport} collapsable={false} style={styles.viewport}>
+    <View
+      ref={viewport}
+      collapsable={false}
+      style={styles.viewport}
+      onLayout={(event) => {
+        layout.current.height = event.nativeEvent.layout.height;
+      }}
+    >
       <KeyboardAwareScrollView
         ref={scrollView}
         bottomOffset={KEYBOARD_OFFSET}
@@ -76,9 +98,15 @@ export function QuestionScrollView({ children }: Props): ReactElement {
         contentContainerStyle={styles.content}
       >
         <DragScrollerContext value={dragScroller}>{children}</DragScrollerContext>
+        {feedback ? <View onLayout={scrollToFeedback}>{feedback}</View> : null}
       </KeyboardAwareScrollView>
     </View>
   );
+}
+
+/** The least offset that shows the whole view, or its top when it is taller than the viewport. */
+function getOffsetToShow({ y, height }: { y: number; height: number }, viewportHeight: number): number {
+  return Math.min(y - spacing.sm, y + height + spacing.lg - viewportHeight);
 }
 
 const styles = StyleSheet.create({

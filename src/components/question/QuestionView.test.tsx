@@ -100,18 +100,47 @@ describe('fill in the blank', () => {
 });
 
 describe('drag and drop', () => {
-  /** The chip is measured first, at y = 300, and then the two blanks, at y = 0 and y = 100. */
-  function dragChip(chipIndex: number, distanceY: number, endState: State = State.END) {
+  /** The dragged view is measured first, and then the two blanks, at y = 0 and y = 100. */
+  function dragView(testId: string, startY: number, distanceY: number, endState: State = State.END) {
     const measureInWindow = jest.mocked(View.prototype.measureInWindow);
-    for (const y of [300, 0, 100]) measureInWindow.mockImplementationOnce((report) => report(0, y, 100, 44));
+    for (const y of [startY, 0, 100])
+      measureInWindow.mockImplementationOnce((report) => report(0, y, 100, 44));
     act(() =>
-      fireGestureHandler(getByGestureTestId(`chip-${chipIndex}`), [
-        { state: State.BEGAN, absoluteY: 320 },
-        { state: State.ACTIVE, absoluteY: 320 + distanceY },
-        { state: endState, absoluteY: 320 + distanceY },
+      fireGestureHandler(getByGestureTestId(testId), [
+        { state: State.BEGAN, absoluteY: startY },
+        { state: State.ACTIVE, absoluteY: startY + distanceY },
+        { state: endState, absoluteY: startY + distanceY },
       ]),
     );
   }
+
+  const dragChip = (chipIndex: number, distanceY: number, endState?: State) =>
+    dragView(`chip-${chipIndex}`, 300, distanceY, endState);
+  const dragFirstBlank = (distanceY: number) => dragView('blank-0', 0, distanceY);
+
+  it('moves a placed chip to the empty blank that it is dropped on', async () => {
+    const onAnswerChange = await renderAnswerable(DRAG_DROP, [1, null]);
+
+    dragFirstBlank(100);
+
+    expect(onAnswerChange).toHaveBeenLastCalledWith([null, 1]);
+  });
+
+  it('swaps a placed chip with the one that it is dropped on', async () => {
+    const onAnswerChange = await renderAnswerable(DRAG_DROP, [1, 0]);
+
+    dragFirstBlank(100);
+
+    expect(onAnswerChange).toHaveBeenLastCalledWith([0, 1]);
+  });
+
+  it('keeps a placed chip that is dropped outside the blanks', async () => {
+    const onAnswerChange = await renderAnswerable(DRAG_DROP, [1, 0]);
+
+    dragFirstBlank(300);
+
+    expect(onAnswerChange).not.toHaveBeenCalled();
+  });
 
   it('fills the blank that a chip is dropped on', async () => {
     const onAnswerChange = await renderAnswerable(DRAG_DROP);

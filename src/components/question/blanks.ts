@@ -25,6 +25,17 @@ export function assignChip(
   });
 }
 
+export function swapChips(
+  chipIndexes: (number | null)[],
+  firstBlankIndex: number,
+  secondBlankIndex: number,
+): (number | null)[] {
+  return chipIndexes.map((chipIndex, index) => {
+    if (index === firstBlankIndex) return chipIndexes[secondBlankIndex] ?? null;
+    return index === secondBlankIndex ? (chipIndexes[firstBlankIndex] ?? null) : chipIndex;
+  });
+}
+
 export type Frame = { x: number; y: number; width: number; height: number };
 
 /** Returns the index of the blank that chipFrame overlaps, the nearest one if it overlaps several. */

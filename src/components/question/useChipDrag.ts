@@ -16,12 +16,15 @@ import { DragScrollerContext, type DragScroller } from './QuestionScrollView';
 const ACTIVATION_DISTANCE = 4;
 const RETURN_DURATION_MS = 160;
 
+/** Where a drag begins: a chip below the question, or a filled blank. */
+export type DragSource = { kind: 'chip' | 'blank'; index: number };
+
 /** Frames are in the window coordinates of the moment when the drag began. */
 export type ChipDragHandlers = {
-  onDragStart: (chipIndex: number) => void;
+  onDragStart: (source: DragSource) => void;
   onDragMove: (frame: Frame) => void;
   /** frame is null for a cancelled drag. Returns whether the chip was dropped into a blank. */
-  onDragEnd: (chipIndex: number, frame: Frame | null) => boolean;
+  onDragEnd: (source: DragSource, frame: Frame | null) => boolean;
 };
 
 type ChipDrag = {
@@ -37,7 +40,7 @@ type Touch = { absoluteX: number; absoluteY: number };
 type DragPosition = { origin: Frame; firstTouch: Touch; touch: Touch; scrollDistance: number };
 
 type GestureOptions = {
-  chipIndex: number;
+  source: DragSource;
   handlers: ChipDragHandlers;
   position: DragPosition;
   originView: View | null;
@@ -45,7 +48,7 @@ type GestureOptions = {
   translation: SharedValue<{ x: number; y: number }>;
 };
 
-export function useChipDrag(chipIndex: number, handlers: ChipDragHandlers): ChipDrag {
+export function useChipDrag(source: DragSource, handlers: ChipDragHandlers): ChipDrag {
   const scroller = useContext(DragScrollerContext);
   const [originView, setOriginView] = useState<View | null>(null);
   const [position] = useState(() => createDragPosition({ absoluteX: 0, absoluteY: 0 }));
@@ -54,7 +57,7 @@ export function useChipDrag(chipIndex: number, handlers: ChipDragHandlers): Chip
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: translation.get().x }, { translateY: translation.get().y }],
   }));
-  const gesture = createChipGesture({ chipIndex, handlers, position, originView, scroller, translation });
+  const gesture = createChipGesture({ source, handlers, position, originView, scroller, translation });
 
   return { gesture, setOriginView, animatedStyle };
 }
@@ -77,7 +80,7 @@ function getFrame(position: DragPosition): Frame {
 }
 
 function createChipGesture(options: GestureOptions): PanGesture {
-  const { chipIndex, handlers, position, originView, scroller, translation } = options;
+  const { source, handlers, position, originView, scroller, translation } = options;
 
   function moveChip(movement: Partial<DragPosition>) {
     const frame = getFrame(Object.assign(position, movement));
@@ -87,7 +90,7 @@ function createChipGesture(options: GestureOptions): PanGesture {
   }
 
   return Gesture.Pan()
-    .withTestId(`chip-${chipIndex}`)
+    .withTestId(`${source.kind}-${source.index}`)
     .minDistance(ACTIVATION_DISTANCE)
     .runOnJS(true)
     .onBegin((touch) => {
@@ -97,14 +100,14 @@ function createChipGesture(options: GestureOptions): PanGesture {
       });
     })
     .onStart((touch) => {
-      handlers.onDragStart(chipIndex);
+      handlers.onDragStart(source);
       moveChip({ touch });
       scroller?.start((scrollDistance) => moveChip({ scrollDistance }));
     })
     .onUpdate((touch) => moveChip({ touch }))
     .onEnd((_touch, isCompleted) => {
       scroller?.stop();
-      const isDropped = handlers.onDragEnd(chipIndex, isCompleted ? getFrame(position) : null);
+      const isDropped = handlers.onDragEnd(source, isCompleted ? getFrame(position) : null);
       translation.set(withTiming({ x: 0, y: 0 }, { duration: isDropped ? 0 : RETURN_DURATION_MS }));
     });
 }

@@ -19,7 +19,8 @@ export function ScoreRing({ percent, size = 120, tone = 'primary' }: Props) {
   const { foreground } = useToneColors(tone);
   const isCompact = size <= COMPACT_MAX_SIZE;
   const label = formatPercent(percent, isCompact ? 0 : 2);
-  const fontSize = size * (isCompact ? 0.26 : 0.19);
+  // A label with two decimals shrinks to stay clear of the ring.
+  const fontSize = size * (isCompact ? 0.26 : Math.min(0.19, 0.98 / label.length));
   const strokeWidth = size * 0.09;
   const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;

@@ -131,6 +131,31 @@ describe('mark override', () => {
     expect(await screen.findByText('Say why the mark changes.')).toBeOnTheScreen();
   });
 
+  async function saveAfterFailure(secondMarks) {
+    fakeApi.setError('overrideMark', { status: 409, code: 'conflict' });
+    await renderAsAuthor(AttemptReviewScreen);
+    await pressButton('Change mark');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Ambiguous wording');
+    for (const [index, marks] of ['0.5', secondMarks].entries()) {
+      fireEvent.changeText(screen.getByLabelText('Marks out of 1'), marks);
+      await pressButton('Save');
+      await waitFor(() => expect(fakeApi.getRequests('overrideMark')).toHaveLength(index + 1));
+    }
+    return fakeApi.getRequests('overrideMark').map(({ body }) => body.id);
+  }
+
+  it('keeps its ID when it is sent again unchanged', async () => {
+    const [firstId, secondId] = await saveAfterFailure('0.5');
+
+    expect(secondId).toBe(firstId);
+  });
+
+  it('takes a new ID when the marks are edited after a failure', async () => {
+    const [firstId, secondId] = await saveAfterFailure('0.25');
+
+    expect(secondId).not.toBe(firstId);
+  });
+
   it('sends the marks and the reason', async () => {
     await renderAsAuthor(AttemptReviewScreen);
     await pressButton('Change mark');

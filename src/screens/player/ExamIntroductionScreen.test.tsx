@@ -2,7 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildCandidateExam } from '../../../dev/fakeApi/rows/player';
+import { buildAttemptReview } from '../../../dev/fakeApi/rows/results';
 import { renderScreen } from '../../../test/render';
+import { REVIEWS_QUERY_KEY } from '../../hooks/useResults';
 import type { CandidateExam } from '../../lib/attemptsApi';
 import { ExamIntroductionScreen } from './ExamIntroductionScreen';
 
@@ -62,6 +64,17 @@ it('resumes with the ID of the open attempt, so that no new one can be created',
   fireEvent.press(screen.getByLabelText('Resume exam'));
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.params).toEqual({ attemptId: 'attempt-7' }));
+});
+
+it("discards an earlier attempt's cached review when a new attempt starts", async () => {
+  const { services, navigation } = await renderIntroduction();
+  const reviewKey = [...REVIEWS_QUERY_KEY, 'attempt-0'];
+  services.queryClient.setQueryData(reviewKey, buildAttemptReview());
+
+  fireEvent.press(screen.getByLabelText('Start exam'));
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('ExamPlayer'));
+
+  expect(services.queryClient.getQueryData(reviewKey)).toBeUndefined();
 });
 
 it('leads a proctored exam to the permission check without starting it', async () => {

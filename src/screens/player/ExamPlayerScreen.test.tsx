@@ -44,6 +44,12 @@ it('offers neither pause nor bookmarks unless the exam allows them', async () =>
   expect(screen.queryByLabelText(/Pause|Bookmark/)).toBeNull();
 });
 
+it('shows the exam title when the institute has no logo', async () => {
+  await renderPlayer({ examTitle: 'Biology midterm' });
+
+  expect(screen.getByRole('heading', { name: 'Biology midterm' })).toBeOnTheScreen();
+});
+
 it('hides the question while the exam is paused', async () => {
   await renderPlayer({ allowPause: true });
 

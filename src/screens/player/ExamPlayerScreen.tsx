@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ExamPlayer } from '../../components/player/ExamPlayer';
@@ -11,7 +10,6 @@ import type { StackScreenProps } from '../../navigation/types';
 
 export function ExamPlayerScreen({ navigation, route }: StackScreenProps<'ExamPlayer'>): ReactElement {
   const { attemptId } = route.params;
-  const queryClient = useQueryClient();
   const syncStore = useAttemptSyncStore();
   const storeQuery = useAttemptStore(attemptId);
   const store = storeQuery.data;
@@ -20,7 +18,6 @@ export function ExamPlayerScreen({ navigation, route }: StackScreenProps<'ExamPl
 
   function showResult() {
     void syncStore.getState().removeAttempt(attemptId);
-    void queryClient.invalidateQueries();
     navigation.replace('AttemptResult', { attemptId });
   }
 

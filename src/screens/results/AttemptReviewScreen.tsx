@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DisplaySettingsButton } from '../../components/results/DisplaySettingsButton';
+import { DisplaySettingsButton } from '../../components/player/DisplaySettingsButton';
 import { ReviewList } from '../../components/results/ReviewList';
 import { DetailSkeleton, EmptyState, QueryView, ScreenLayout } from '../../components/ui';
 import { useAttemptResult, useAttemptReview } from '../../hooks/useResults';

@@ -56,6 +56,30 @@ describe('result', () => {
     });
   });
 
+  it('shares a PDF with the questions before release', async () => {
+    fakeApi.setResponse('getAttemptResult', UNRELEASED_RESULT);
+
+    expect((await exportPdf()).html).toContain('Stem 1');
+  });
+
+  it('shows the times of a short exam as rows', async () => {
+    const questions = [{ id: 'question-1', timeSec: 3, outcome: null }];
+    fakeApi.setResponse('getAttemptResult', buildAttemptResult({ questions }));
+
+    await renderAsCandidate(AttemptResultScreen);
+
+    expect(await screen.findByText('3 s')).toBeOnTheScreen();
+  });
+
+  it('says when no question has a time', async () => {
+    const questions = [{ id: 'question-1', timeSec: 0, outcome: null }];
+    fakeApi.setResponse('getAttemptResult', buildAttemptResult({ questions }));
+
+    await renderAsCandidate(AttemptResultScreen);
+
+    expect(await screen.findByText('No time was recorded on any question.')).toBeOnTheScreen();
+  });
+
   it('requests no answers for the PDF before release', async () => {
     fakeApi.setResponse('getAttemptResult', UNRELEASED_RESULT);
 
