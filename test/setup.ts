@@ -1,7 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -25,6 +26,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
+
+// TanStack Query and FlashList set state from a timer and an animation frame, which no test step can wrap.
+notifyManager.setNotifyFunction((notify) => act(() => notify()));
+const requestUnwrappedFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestUnwrappedFrame((timeMs) => act(() => void callback(timeMs)));
 
 // The default of one second fails on a busy machine, where a first render also loads modules.
 configure({ asyncUtilTimeout: 10_000 });

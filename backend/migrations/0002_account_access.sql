@@ -48,7 +48,7 @@ GRANT SELECT, UPDATE ON institutes TO markwell_request;
 CREATE POLICY members_read ON institutes FOR SELECT
   USING (id = (SELECT current_institute_id()));
 CREATE POLICY admins_update ON institutes FOR UPDATE
-  USING (id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
 
 ALTER TABLE members ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE ON members TO markwell_request;
@@ -56,23 +56,23 @@ GRANT SELECT, INSERT, UPDATE ON members TO markwell_request;
 CREATE POLICY members_read ON members FOR SELECT
   USING (
     institute_id = (SELECT current_institute_id())
-    AND ((SELECT current_member_role()) <> 'candidate' OR id = (SELECT current_member_id()) OR role <> 'candidate')
+    AND ((SELECT current_member_role() <> 'candidate') OR id = (SELECT current_member_id()) OR role <> 'candidate')
   );
 CREATE POLICY admins_insert ON members FOR INSERT
-  WITH CHECK (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  WITH CHECK (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
 CREATE POLICY admins_update ON members FOR UPDATE
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
 
 ALTER TABLE groups ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE, DELETE ON groups TO markwell_request;
 CREATE POLICY staff_read ON groups FOR SELECT
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) <> 'candidate');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() <> 'candidate'));
 CREATE POLICY admins_write ON groups FOR ALL
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
 
 ALTER TABLE group_members ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE, DELETE ON group_members TO markwell_request;
 CREATE POLICY staff_read ON group_members FOR SELECT
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) <> 'candidate');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() <> 'candidate'));
 CREATE POLICY admins_write ON group_members FOR ALL
-  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role()) = 'admin');
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));

@@ -27,6 +27,27 @@ export function createFieldError(fieldPath: string, fieldCode: string, message: 
   return new ApiError(400, 'invalid_input', message, { fields: { [fieldPath]: fieldCode } });
 }
 
+/** Throws a 400 whose `fields` has `<fieldPath>.<index>` for each of `ids` that `foundRows` lacks. */
+export function requireAllFound(
+  ids: readonly string[],
+  foundRows: readonly { id: string }[],
+  { fieldPath, fieldCode }: { fieldPath: string; fieldCode: string },
+): void {
+  const foundIds = new Set(foundRows.map(({ id }) => id));
+  const fieldEntries = ids.flatMap((id, index) =>
+    foundIds.has(id) ? [] : [[`${fieldPath}.${index}`, fieldCode]],
+  );
+  if (fieldEntries.length === 0) return;
+  throw new ApiError(
+    400,
+    'invalid_input',
+    `${fieldEntries.length} of ${fieldPath} are invalid: ${fieldCode}`,
+    {
+      fields: Object.fromEntries(fieldEntries),
+    },
+  );
+}
+
 export function createVersionConflictError(
   resourceName: string,
   current: { id: string; version: number },

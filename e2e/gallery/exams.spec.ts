@@ -1,3 +1,4 @@
+import { createDraftExam, createQuestion, createTopic } from '../support/authoring';
 import { demoAccount, expect, test, type Account } from '../support/fixtures';
 
 async function findExamParams({ api }: Account, search: string): Promise<{ examId: string | undefined }> {
@@ -83,4 +84,44 @@ test('exam builder', async ({ page, gallery, openApp }) => {
   await gallery.capture('builder-schedule');
   await page.getByLabel('Negative marking (%)').scrollIntoViewIfNeeded();
   await gallery.capture('builder-scoring');
+});
+
+test('exam builder with a second author', async ({ page, gallery, institute, openApp }) => {
+  const { admin } = institute;
+  const author = await institute.addMember('author', 'Ben Carter');
+  const candidate = await institute.addMember('candidate', 'Asha Rao');
+  const topicId = await createTopic(admin, 'Cell biology');
+  const kept = await createQuestion(admin, { topicId });
+  const deleted = await createQuestion(admin, { topicId, stem: 'Which organelle digests waste?' });
+  const exam = await createDraftExam(admin, {
+    questionIds: [kept.id, deleted.id],
+    answerRelease: 'afterClose',
+  });
+  await openApp(admin, { screen: 'ExamBuilder', params: { examId: exam.id } });
+  await page.getByLabel('Title').fill('Cells quiz');
+
+  await author.api.put('/exams/{id}', {
+    path: { id: exam.id },
+    body: { ...exam, candidateIds: [candidate.member.id] },
+  });
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByText('Ben Carter changed this too')).toBeVisible();
+  await gallery.capture('builder-conflict');
+  await page.getByRole('button', { name: 'Keep these choices' }).click();
+
+  await author.api.delete('/questions/{id}', { path: { id: deleted.id } });
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByText(/Someone deleted this question/)).toBeVisible();
+  await gallery.capture('builder-deleted-question');
+
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await expect(page.getByText('Ready to publish')).toBeVisible();
+  await gallery.capture('builder-ready');
+  await page.getByRole('button', { name: 'Publish now' }).click();
+
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.getByRole('radio', { name: /Practice/ }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByText('Show the answers sooner?')).toBeVisible();
+  await gallery.capture('builder-earlier-release');
 });

@@ -17,8 +17,10 @@ import type {
   ExposureQuery,
 } from '../lib/examsApi';
 import { listCandidateIds } from '../lib/membersApi';
+import { copyPaper, type Paper } from '../lib/papersApi';
 import { useApiClient } from './useAppServices';
 import { useAuthoringMutation, type AuthoringMutation } from './useAuthoringMutation';
+import { useIdempotentMutation } from './useIdempotentMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export function useExams(filters: ExamFilters): PagedQuery<ExamSummary> {
@@ -81,6 +83,15 @@ export function usePublishExam(): AuthoringMutation<Exam, string> {
 
 export function useCloseExam(): AuthoringMutation<Exam, string> {
   return useAuthoringMutation(examsApi.closeExam);
+}
+
+export function useCopyPaperExam(
+  sourceId: string,
+): UseMutationResult<Paper, Error, { title: string; opensAt: string }> {
+  const apiClient = useApiClient();
+  return useIdempotentMutation(['exams'], (copy, copyId) =>
+    copyPaper(apiClient, sourceId, { ...copy, copyId }),
+  );
 }
 
 export function useDeleteExam(): AuthoringMutation<void, string> {

@@ -32,6 +32,16 @@ export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 
+/** Returns the entries of the request's list `fieldPath` that `error` names by index. */
+export function listRefusedItems<Item>(
+  error: unknown,
+  fieldPath: string,
+  sentItems: readonly Item[],
+): Item[] {
+  const fields = isApiError(error) ? error.fields : undefined;
+  return sentItems.filter((_, index) => fields?.[`${fieldPath}.${index}`] !== undefined);
+}
+
 /** A proxy can answer with HTML, and a text request leaves a JSON error unparsed. */
 function parseErrorBody(data: unknown): ApiError['body'] {
   try {

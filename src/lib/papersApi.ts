@@ -44,3 +44,7 @@ export function getPaperProgress(apiClient: ApiClient, id: string): Promise<Pape
 export function listHandIns(apiClient: ApiClient, id: string, query: HandInQuery): Promise<Page<HandIn>> {
   return apiClient.get('/papers/{id}/hand-ins', { path: { id }, query });
 }
+
+export function copyPaper(apiClient: ApiClient, id: string, body: RequestBody<'copyPaper'>): Promise<Paper> {
+  return apiClient.post('/papers/{id}/copy', { path: { id }, body });
+}

@@ -93,3 +93,40 @@ describe('account deletion', () => {
     expect((await admin.delete('/me')).body.code).toBe('last_admin');
   });
 });
+
+describe('own name', () => {
+  async function signInUnnamedCandidate() {
+    const { admin } = await createInstitute(server);
+    const { email } = await requireBody(
+      admin.post('/members', { email: generateEmail(), role: 'candidate' }),
+    );
+    return signInByCode(server, email);
+  }
+
+  it('cannot be changed by a candidate whom the institute has named', async () => {
+    const { candidate } = await createInstitute(server);
+
+    expect((await candidate.patch('/me', { displayName: 'Tomas Lind' })).body.code).toBe('name_locked');
+  });
+
+  it('can be entered once by a candidate who was invited without one', async () => {
+    const candidate = await signInUnnamedCandidate();
+
+    const { body } = await candidate.patch('/me', { displayName: 'Asha Rao' });
+
+    expect(body).toMatchObject({ member: { displayName: 'Asha Rao' }, canRename: false });
+  });
+
+  it("accepts a repeat of the candidate's request", async () => {
+    const candidate = await signInUnnamedCandidate();
+    await candidate.patch('/me', { displayName: 'Asha Rao' });
+
+    expect((await candidate.patch('/me', { displayName: 'Asha Rao' })).status).toBe(200);
+  });
+
+  it('can be changed by staff', async () => {
+    const { author } = await createInstitute(server);
+
+    expect((await author.patch('/me', { displayName: 'Dr Osei' })).status).toBe(200);
+  });
+});

@@ -75,8 +75,16 @@ describe('saving', () => {
     const exam = await createDraftExam(institute);
 
     expect((await editExam(exam, { candidateIds: [admin.id] })).body.fields).toEqual({
-      candidateIds: 'unknown_candidate',
+      'candidateIds.0': 'unknown_candidate',
     });
+  });
+
+  it('names the index of a question that was deleted from the bank', async () => {
+    const [kept, deleted] = await Promise.all([createQuestion(institute), createQuestion(institute)]);
+    const exam = await createDraftExam(institute, { questionIds: [kept.id, deleted.id] });
+    await author.delete(`/questions/${deleted.id}`);
+
+    expect((await editExam(exam, {})).body.fields).toEqual({ 'questionIds.1': 'unknown_question' });
   });
 
   it('appends only the questions that the exam lacks', async () => {
@@ -195,6 +203,16 @@ describe('assignments', () => {
     await admin.delete(`/members/${candidate.id}`);
 
     expect(await countCandidates(exam)).toBe(0);
+  });
+
+  it('return after an edit of the exam between the removal and its undoing', async () => {
+    const exam = await createPublishedExam(institute);
+    await admin.delete(`/members/${candidate.id}`);
+    await requireBody(editExam(exam, { title: 'Biology resit', candidateIds: [] }));
+
+    await admin.post(`/members/${candidate.id}/restore`);
+
+    expect(await countCandidates(exam)).toBe(1);
   });
 
   it('return when the removal is undone', async () => {

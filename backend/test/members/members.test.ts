@@ -38,6 +38,28 @@ describe('inviting', () => {
     expect((await admin.patch(`/members/${invite.id}`, { email })).body.email).toBe(email);
   });
 
+  it('replaces a name derived from the email when the email is corrected', async () => {
+    const invite = await requireBody(
+      admin.post('/members', { email: 'ahsa@example.org', role: 'candidate' }),
+    );
+
+    const { body } = await admin.patch(`/members/${invite.id}`, { email: 'asha@example.org' });
+
+    expect(body.displayName).toBe('asha');
+  });
+
+  it('sends the invite again when the removal of an invitee is undone', async () => {
+    const { id, email } = await requireBody(
+      admin.post('/members', { email: generateEmail(), role: 'author' }),
+    );
+    await admin.delete(`/members/${id}`);
+
+    await admin.post(`/members/${id}/restore`);
+    await server.runJobs();
+
+    expect(server.sentMail.filter(({ recipient }) => recipient === email)).toHaveLength(2);
+  });
+
   it("refuses to change an active member's email", async () => {
     expect((await admin.patch(`/members/${candidate.id}`, { email: generateEmail() })).body.code).toBe(
       'email_locked',

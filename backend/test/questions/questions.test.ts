@@ -134,6 +134,17 @@ describe('moving and deleting', () => {
     expect(await listIds({ topicId: topic.id })).toEqual([question.id]);
   });
 
+  it('keeps a question deleted when it is moved concurrently', async () => {
+    const [question, topic] = await Promise.all([createQuestion(institute), createTopic(author, 'Genetics')]);
+
+    await Promise.all([
+      author.post('/questions/move', { questionIds: [question.id], topicId: topic.id }),
+      admin.delete(`/questions/${question.id}`),
+    ]);
+
+    expect(await listIds({})).toEqual([]);
+  });
+
   it('returns 409 for a question of a published exam', async () => {
     const exam = await createPublishedExam(institute);
 

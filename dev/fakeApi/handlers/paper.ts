@@ -15,6 +15,7 @@ export function createPaperHandlers(): FakeHandlers {
   return {
     getPaper: () => buildPaper(),
     updatePaper: () => buildPaper(),
+    copyPaper: ({ body }) => buildPaper({ examId: body.copyId, title: body.title }),
     uploadPaper: () => buildPaper(),
     getMyPaper: () => buildCandidatePaper({ sheet: ownSheet }),
     listPaperProgress: () => ({ items: [], nextCursor: null }),

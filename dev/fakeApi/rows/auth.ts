@@ -15,6 +15,7 @@ export function buildMe(role: Role = 'candidate', overrides: Partial<Me> = {}): 
   return {
     user: { id: 'signed-in-user', email: member.email, hasPassword: true, isCurrentPasswordRequired: true },
     member,
+    canRename: role !== 'candidate',
     institute,
     memberships: [{ memberId: member.id, instituteName: institute.name, role, isInvite: false }],
     ...overrides,

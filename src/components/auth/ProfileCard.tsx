@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRenameSelf } from '../../hooks/useAccount';
-import { useMember } from '../../hooks/useSession';
+import { useMe, useMember } from '../../hooks/useSession';
 import { MemberCard } from '../institute/MemberCard';
-import { IconButton } from '../ui';
+import { Fact, IconButton } from '../ui';
 import { NameSheet } from './NameSheet';
 
 export function ProfileCard() {
   const { t } = useTranslation();
   const member = useMember();
+  const { canRename } = useMe();
   const rename = useRenameSelf();
   const [isEditing, setIsEditing] = useState(false);
 
@@ -18,19 +19,24 @@ export function ProfileCard() {
       <MemberCard
         member={member}
         action={
-          <IconButton
-            icon="edit"
-            variant="tonal"
-            label={t('auth.profile.editName')}
-            onPress={() => setIsEditing(true)}
-          />
+          canRename && (
+            <IconButton
+              icon="edit"
+              variant="tonal"
+              label={t('auth.profile.editName')}
+              onPress={() => setIsEditing(true)}
+            />
+          )
         }
       />
+      {member.role === 'candidate' && (
+        <Fact icon="info" label={t(canRename ? 'auth.profile.nameMissing' : 'auth.errors.name_locked')} />
+      )}
       {isEditing && (
         <NameSheet
           title={t('auth.profile.editName')}
           label={t('auth.profile.name')}
-          hint={t('auth.profile.nameHint')}
+          hint={t(member.role === 'candidate' ? 'auth.profile.finalNameHint' : 'auth.profile.nameHint')}
           initialName={member.displayName}
           onSave={(name) => rename.mutateAsync(name)}
           onClose={() => setIsEditing(false)}

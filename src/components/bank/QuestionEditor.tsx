@@ -36,9 +36,11 @@ type Props = {
   question?: Question;
   /** Starts a new question from the content of `question` instead of editing it. */
   isCopy?: boolean;
+  /** The topic that a new question starts with. */
+  topicId?: string;
 };
 
-export function QuestionEditor({ question, isCopy }: Props) {
+export function QuestionEditor({ question, isCopy, topicId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const device = useDevice();
@@ -52,8 +54,11 @@ export function QuestionEditor({ question, isCopy }: Props) {
   const [conflictingQuestion, setConflictingQuestion] = useState<Question | null>(null);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const form = useForm({
-    defaultValues: question ? convertToQuestionValues(question) : createEmptyQuestionValues(),
+    defaultValues: question
+      ? convertToQuestionValues(question)
+      : { ...createEmptyQuestionValues(), topicId: topicId ?? null },
   });
+  const baseValues = baseQuestion ? convertToQuestionValues(baseQuestion) : createEmptyQuestionValues();
   const { leaveWithoutPrompt } = useDiscardGuard(form.formState.isDirty);
 
   function closeEditor(message: string) {
@@ -63,7 +68,6 @@ export function QuestionEditor({ question, isCopy }: Props) {
 
   function handleSaveError(error: Error) {
     if (isApiError(error, 'version_conflict')) setConflictingQuestion(error.body.current as Question);
-    else if (isApiError(error, 'not_found')) setBaseQuestion(undefined);
     else applyFieldErrors(error, form);
   }
 
@@ -97,7 +101,7 @@ export function QuestionEditor({ question, isCopy }: Props) {
           <QuestionMenu question={baseQuestion} onDeleted={() => closeEditor(t('bank.editor.deleted'))} />
         )
       }
-      belowHeader={saveQuestion.isError && <SaveErrorNotice error={saveQuestion.error} />}
+      belowHeader={saveQuestion.isError && <ErrorNotice error={saveQuestion.error} />}
       footer={
         <>
           <Button grow variant="secondary" icon="show" label={t('common.preview')} onPress={openPreview} />
@@ -134,8 +138,12 @@ export function QuestionEditor({ question, isCopy }: Props) {
       {conflictingQuestion && (
         <FormConflictSheet
           form={form}
-          sections={listQuestionConflictSections(topics)}
-          originalValues={baseQuestion ? convertToQuestionValues(baseQuestion) : createEmptyQuestionValues()}
+          sections={listQuestionConflictSections(
+            topics,
+            baseValues,
+            convertToQuestionValues(conflictingQuestion),
+          )}
+          originalValues={baseValues}
           theirValues={convertToQuestionValues(conflictingQuestion)}
           editorName={conflictingQuestion.updatedByName}
           onMerged={() => adoptAsBase(conflictingQuestion)}
@@ -143,14 +151,5 @@ export function QuestionEditor({ question, isCopy }: Props) {
         />
       )}
     </ScreenLayout>
-  );
-}
-
-function SaveErrorNotice({ error }: { error: Error }) {
-  const { t } = useTranslation();
-  return isApiError(error, 'not_found') ? (
-    <Notice tone="warning" message={t('bank.editor.deletedByOther')} />
-  ) : (
-    <ErrorNotice error={error} />
   );
 }

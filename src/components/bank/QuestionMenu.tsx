@@ -5,6 +5,7 @@ import { useDeleteQuestion } from '../../hooks/useQuestions';
 import type { Question } from '../../lib/questionsApi';
 import { summarizeRichText } from '../../lib/richText/summarizeRichText';
 import type { StackNavigation } from '../../navigation/types';
+import { truncateText } from '../../utils/text';
 import { OverflowMenu, useConfirm, useSnackbar } from '../ui';
 
 const MAX_QUOTED_STEM_LENGTH = 120;
@@ -19,11 +20,10 @@ export function QuestionMenu({ question, onDeleted }: Props) {
   const deleteQuestion = useDeleteQuestion();
 
   async function confirmDelete() {
-    const stem = summarizeRichText(question.stem);
     const isConfirmed = await confirm({
       title: t('bank.deleteTitle', { count: 1 }),
       message: t('bank.editor.deleteMessage', {
-        stem: stem.length > MAX_QUOTED_STEM_LENGTH ? `${stem.slice(0, MAX_QUOTED_STEM_LENGTH)}…` : stem,
+        stem: truncateText(summarizeRichText(question.stem), MAX_QUOTED_STEM_LENGTH),
       }),
       confirmLabel: t('common.delete'),
       destructive: true,

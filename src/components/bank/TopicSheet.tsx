@@ -33,6 +33,12 @@ export function TopicSheet({ title, selectedIds, onSelect, onClose, isMultiple }
   const [isCreating, setIsCreating] = useState(false);
   const [search, setSearch] = useState('');
 
+  function startCreating() {
+    // The search field unmounts, and returns empty.
+    setSearch('');
+    setIsCreating(true);
+  }
+
   function selectCreatedTopic(topicId: string) {
     setIsCreating(false);
     onSelect(topicId);
@@ -48,13 +54,7 @@ export function TopicSheet({ title, selectedIds, onSelect, onClose, isMultiple }
 
   const footer = (
     <>
-      <Button
-        grow
-        variant="secondary"
-        icon="add"
-        label={t('bank.topics.new')}
-        onPress={() => setIsCreating(true)}
-      />
+      <Button grow variant="secondary" icon="add" label={t('bank.topics.new')} onPress={startCreating} />
       {isMultiple && <Button grow label={t('common.done')} onPress={onClose} />}
     </>
   );

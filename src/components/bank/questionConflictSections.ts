@@ -24,15 +24,42 @@ function describeAnswer(values: QuestionFormValues): string[] {
   ];
 }
 
-export function listQuestionConflictSections(topics: Topic[]): ConflictSection<QuestionFormValues>[] {
+function listContentSections(
+  original: QuestionFormValues,
+  theirs: QuestionFormValues,
+): ConflictSection<QuestionFormValues>[] {
+  const answerSection: ConflictSection<QuestionFormValues> = {
+    label: i18n.t('bank.editor.answer'),
+    keys: ['type', 'choices', 'acceptedAnswers', 'blankChips', 'distractors', 'allowChipReuse'],
+    describe: (values) =>
+      [i18n.t(`common.questionTypes.${values.type}`), ...describeAnswer(values)].join('\n'),
+  };
+  // Saving renumbers the blanks, so after their edit of the stem neither key fits the other author's stem.
+  const isKeyTiedToStem =
+    theirs.stem !== original.stem && (hasBlanks(original.type) || hasBlanks(theirs.type));
+  if (!isKeyTiedToStem) {
+    return [
+      { label: i18n.t('bank.editor.stem'), keys: ['stem'], describe: ({ stem }) => stem },
+      answerSection,
+    ];
+  }
+
   return [
-    { label: i18n.t('bank.editor.stem'), keys: ['stem'], describe: ({ stem }) => stem },
     {
-      label: i18n.t('bank.editor.answer'),
-      keys: ['type', 'choices', 'acceptedAnswers', 'blankChips', 'distractors', 'allowChipReuse'],
-      describe: (values) =>
-        [i18n.t(`common.questionTypes.${values.type}`), ...describeAnswer(values)].join('\n'),
+      label: i18n.t('bank.editor.stemAndAnswer'),
+      keys: ['stem', ...answerSection.keys],
+      describe: (values) => `${values.stem}\n\n${answerSection.describe(values)}`,
     },
+  ];
+}
+
+export function listQuestionConflictSections(
+  topics: Topic[],
+  original: QuestionFormValues,
+  theirs: QuestionFormValues,
+): ConflictSection<QuestionFormValues>[] {
+  return [
+    ...listContentSections(original, theirs),
     {
       label: i18n.t('bank.editor.explanation'),
       keys: ['explanation'],

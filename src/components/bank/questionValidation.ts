@@ -25,6 +25,8 @@ export function validateChoices({ type, choices }: QuestionFormValues): string |
   const filledChoices = choices.filter((choice) => choice.text.trim() !== '');
   const correctCount = filledChoices.filter((choice) => choice.isCorrect).length;
   if (filledChoices.length < MIN_OPTION_COUNT) return i18n.t('bank.validation.tooFewOptions');
+  if (new Set(filledChoices.map(({ text }) => text.trim())).size < filledChoices.length)
+    return i18n.t('bank.validation.duplicateOptions');
   if (correctCount === 0) return i18n.t('bank.validation.correctRequired');
   if (type === 'single' && correctCount > 1) return i18n.t('bank.validation.onlyOneCorrect');
   return true;

@@ -17,14 +17,15 @@ import {
   FormConflictSheet,
   Notice,
   ScreenLayout,
-  useConfirm,
   useDiscardGuard,
   useSnackbar,
 } from '../ui';
 import { listExamConflictSections } from './examConflictSections';
 import { ExamFields } from './ExamFields';
-import { buildExamInput, convertToExamValues, isExtendedAfterRelease, type ExamFormValues } from './examForm';
+import { buildExamInput, convertToExamValues, type ExamFormValues } from './examForm';
 import { PublishSheet } from './PublishSheet';
+import { findSaveRecovery, type BaseVersion } from './saveRecovery';
+import { useReleaseConfirmation } from './useReleaseConfirmation';
 
 type Props = { initialValues: ExamFormValues; exam?: Exam };
 
@@ -33,13 +34,13 @@ export function ExamBuilder({ initialValues, exam }: Props) {
   const navigation = useNavigation<StackNavigation>();
   const apiClient = useApiClient();
   const device = useDevice();
-  const confirm = useConfirm();
+  const confirmRelease = useReleaseConfirmation();
   const { showMessage, showError } = useSnackbar();
   const saveExam = useSaveExam();
 
   const [examId] = useState(() => exam?.id ?? device.createUuid());
-  // The server's version that the form's edits apply to; `exam` is undefined until a new exam is saved.
-  const [base, setBase] = useState({ exam, values: initialValues });
+  const [base, setBase] = useState<BaseVersion>({ exam, values: initialValues });
+  const [recoveryMessage, setRecoveryMessage] = useState<string>();
   const [conflict, setConflict] = useState<ExamWithQuestions | null>(null);
   const [examToPublish, setExamToPublish] = useState<Exam | null>(null);
   const form = useForm({ defaultValues: initialValues });
@@ -51,23 +52,23 @@ export function ExamBuilder({ initialValues, exam }: Props) {
     leaveWithoutPrompt(() => navigation.popTo('ExamDetail', { examId }));
   }
 
-  function handleSaveError(error: Error) {
-    // The 409 body has the other author's question IDs only, and the comparison shows their stems.
-    if (isApiError(error, 'version_conflict'))
+  function handleSaveError(error: Error, sentValues: ExamFormValues) {
+    const recovery = findSaveRecovery(error, sentValues, base);
+    setRecoveryMessage(recovery?.message);
+    if (recovery) {
+      form.reset({ ...form.getValues(), ...recovery.changes }, { keepDefaultValues: true });
+      setBase(recovery.base ?? base);
+    } else if (isApiError(error, 'version_conflict')) {
+      // The 409 body has the other author's question IDs only, and the comparison shows their stems.
       getExamWithQuestions(apiClient, examId).then(setConflict, showError);
-    else applyFieldErrors(error, form);
+    } else {
+      applyFieldErrors(error, form);
+    }
   }
 
   async function save(values: ExamFormValues, onSaved: (savedExam: Exam) => void) {
     Keyboard.dismiss();
-    if (isExtendedAfterRelease(base.exam, values)) {
-      const isConfirmed = await confirm({
-        title: t('exams.extension.title'),
-        message: t('exams.extension.message'),
-        confirmLabel: t('exams.extension.confirm'),
-      });
-      if (!isConfirmed) return;
-    }
+    if (base.exam && !(await confirmRelease(base.exam, values))) return;
     saveExam.mutate(
       { id: examId, input: buildExamInput(values, base.exam?.version ?? 0) },
       {
@@ -76,7 +77,7 @@ export function ExamBuilder({ initialValues, exam }: Props) {
           form.reset(values, { keepValues: true });
           onSaved(savedExam);
         },
-        onError: handleSaveError,
+        onError: (error) => handleSaveError(error, values),
       },
     );
   }
@@ -119,7 +120,7 @@ export function ExamBuilder({ initialValues, exam }: Props) {
     <Button
       grow
       label={t('exams.builder.saveChanges')}
-      loading={saveExam.isPending}
+      loading={saveExam.isPending || form.formState.isSubmitting}
       onPress={() => submitForm(finishEditing)}
     />
   );
@@ -127,7 +128,9 @@ export function ExamBuilder({ initialValues, exam }: Props) {
   return (
     <ScreenLayout
       headerTitle={t(exam ? 'exams.builder.editTitle' : 'exams.builder.newTitle')}
-      belowHeader={saveExam.isError && <SaveErrorNotice error={saveExam.error} />}
+      belowHeader={
+        saveExam.isError && <SaveErrorNotice error={saveExam.error} recoveryMessage={recoveryMessage} />
+      }
       footer={footer}
     >
       <ExamFields control={form.control} examId={examId} savedExam={base.exam} />
@@ -153,9 +156,10 @@ export function ExamBuilder({ initialValues, exam }: Props) {
   );
 }
 
-/** The question and candidate pickers have no error text of their own, so theirs is shown here. */
-function SaveErrorNotice({ error }: { error: Error }) {
-  const { questionIds, candidateIds, groupIds } = getFieldErrorMessages(error);
-  const message = questionIds ?? candidateIds ?? groupIds;
+function SaveErrorNotice({ error, recoveryMessage }: { error: Error; recoveryMessage: string | undefined }) {
+  if (recoveryMessage) return <Notice tone="warning" message={recoveryMessage} />;
+
+  // The question list has no error text of its own.
+  const message = getFieldErrorMessages(error).questionIds;
   return message ? <Notice tone="danger" message={message} /> : <ErrorNotice error={error} />;
 }

@@ -16,12 +16,12 @@ import {
   Text,
 } from '../ui';
 import { CandidatePicker } from './CandidatePicker';
-import { isExtendedAfterRelease, RULE_SWITCHES, type ExamFormValues } from './examForm';
+import { MAX_TITLE_LENGTH, RULE_SWITCHES, type ExamFormValues } from './examForm';
 import { ExamQuestionsField } from './ExamQuestionsField';
 import { ExamWindowFields } from './ExamWindowFields';
 import { ModeRulesField } from './ModeRulesField';
+import { isExtendedAfterRelease } from './releaseRisks';
 
-const MAX_TITLE_LENGTH = 200;
 const MAX_DURATION_MIN = 600;
 const MAX_ATTEMPT_COUNT = 10;
 

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseExam, useDeleteExam } from '../../hooks/useExams';
+import { useDevice } from '../../hooks/useAppServices';
+import { useCloseExam, useCopyPaperExam, useDeleteExam } from '../../hooks/useExams';
 import type { Exam } from '../../lib/examsApi';
 import { OverflowMenu, useConfirm, useSnackbar, type MenuItem } from '../ui';
+import { createCopyTitle, createEmptyExamValues } from './examForm';
 
 type Props = { exam: Exam; onEdit: () => void };
 
@@ -14,7 +16,25 @@ export function ExamMenu({ exam, onEdit }: Props) {
   const { showMessage, showError } = useSnackbar();
   const closeExam = useCloseExam();
   const deleteExam = useDeleteExam();
+  const copyPaperExam = useCopyPaperExam(exam.id);
+  const { clock } = useDevice();
   const { id, title, kind, status } = exam;
+
+  /** A paper's copy is saved at once, because the server copies its files. */
+  function duplicateExam() {
+    if (kind === 'online') return navigation.navigate('ExamBuilder', { examId: id, isCopy: true });
+
+    copyPaperExam.mutate(
+      { title: createCopyTitle(title), opensAt: createEmptyExamValues(clock.now()).opensAt },
+      {
+        onSuccess({ examId }) {
+          showMessage(t('exams.builder.copySaved'));
+          navigation.navigate('PaperImport', { examId });
+        },
+        onError: showError,
+      },
+    );
+  }
 
   async function confirmClose() {
     const isConfirmed = await confirm({
@@ -42,14 +62,12 @@ export function ExamMenu({ exam, onEdit }: Props) {
     if (isConfirmed) deleteExam.mutate(id, { onSuccess: handleDeleted, onError: showError });
   }
 
-  const items: MenuItem[] = [{ label: t('common.edit'), icon: 'edit', onPress: onEdit }];
-  if (kind === 'online')
-    items.push({
-      label: t('common.duplicate'),
-      icon: 'copy',
-      onPress: () => navigation.navigate('ExamBuilder', { examId: id, isCopy: true }),
-    });
-  if (status === 'published')
+  const items: MenuItem[] = [
+    { label: t('common.edit'), icon: 'edit', onPress: onEdit },
+    { label: t('common.duplicate'), icon: 'copy', disabled: copyPaperExam.isPending, onPress: duplicateExam },
+  ];
+  // Closing an exam that has not opened would release its key or paper before anyone has sat it.
+  if (exam.isOpen)
     items.push({ label: t('exams.close.action'), icon: 'stop', destructive: true, onPress: confirmClose });
   if (!exam.isLocked)
     items.push({ label: t('common.delete'), icon: 'delete', destructive: true, onPress: confirmDelete });

@@ -3,6 +3,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useExposedQuestions } from '../../hooks/useExams';
+import { MAX_EXAM_QUESTION_COUNT } from '../../lib/examsApi';
 import { moveItem } from '../../utils/arrays';
 import { formatNumber } from '../../utils/numbers';
 import { Button, Notice, Row, SectionHeading, Stack, Text } from '../ui';
@@ -101,6 +102,7 @@ export function ExamQuestionsField({ control, examId, isLocked }: Props) {
             variant="tonal"
             icon="random"
             label={t('exams.random.open')}
+            disabled={questions.length >= MAX_EXAM_QUESTION_COUNT}
             onPress={() => setOpenSheet('random')}
           />
         </Row>

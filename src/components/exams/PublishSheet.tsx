@@ -5,6 +5,7 @@ import type { Exam } from '../../lib/examsApi';
 import { formatDateTimeWithZone } from '../../utils/dates';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { BottomSheet, Button, ErrorNotice, Notice, useSnackbar } from '../ui';
+import { getModePreset } from './examForm';
 import { PublishChecklist } from './PublishChecklist';
 
 type Props = { exam: Exam; onPublished: () => void; onClose: () => void };
@@ -14,6 +15,7 @@ export function PublishSheet({ exam, onPublished, onClose }: Props) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
   const publishExam = usePublishExam();
+  const preset = getModePreset(exam);
   const isReady = exam.publishBlockers.length === 0;
 
   function handlePublished() {
@@ -42,6 +44,13 @@ export function PublishSheet({ exam, onPublished, onClose }: Props) {
       }
     >
       <PublishChecklist exam={exam} />
+      {isReady && preset && (
+        <Notice
+          tone={preset === 'formal' ? 'neutral' : 'warning'}
+          icon={preset === 'formal' ? 'lock' : 'show'}
+          message={t(`exams.presets.${preset}.description`)}
+        />
+      )}
       {isReady ? (
         <Notice
           icon="mail"

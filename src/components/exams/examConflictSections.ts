@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import { summarizeRichText } from '../../lib/richText/summarizeRichText';
 import { formatDateTimeWithZone } from '../../utils/dates';
 import type { ConflictSection } from '../ui';
-import { describeAudience } from './audience';
+import { createAudienceConflictSection } from './audience';
 import { RULE_SWITCHES, type ExamFormValues } from './examForm';
 
 function describeModeRules({ modeRules: { answerRelease, learnModeAvailability } }: ExamFormValues): string {
@@ -24,11 +24,7 @@ export function listExamConflictSections(): ConflictSection<ExamFormValues>[] {
       describe: ({ questions }) =>
         questions.map(({ stem }, index) => `${index + 1}. ${summarizeRichText(stem)}`).join('\n'),
     },
-    {
-      label: i18n.t('exams.audience.label'),
-      keys: ['audience'],
-      describe: ({ audience }) => describeAudience(audience),
-    },
+    createAudienceConflictSection(),
     { label: i18n.t('exams.sections.modeRules'), keys: ['modeRules'], describe: describeModeRules },
     {
       label: i18n.t('exams.sections.schedule'),

@@ -1,11 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfHour } from 'date-fns/startOfHour';
 
+import { i18n } from '../../i18n';
 import type { Exam, ExamInput, ExamWithQuestions } from '../../lib/examsApi';
 import type { Question } from '../../lib/questionsApi';
+import { truncateText } from '../../utils/text';
 import type { Audience } from './audience';
 
 const DEFAULT_WINDOW_DAYS = 7;
+export const MAX_TITLE_LENGTH = 200;
 
 export type PickedQuestion = Pick<Question, 'id' | 'stem' | 'topicName' | 'marks'>;
 export type ModeRules = Pick<Exam, 'answerRelease' | 'learnModeAvailability'>;
@@ -112,11 +115,6 @@ export function buildExamInput(values: ExamFormValues, version: number): ExamInp
   };
 }
 
-/** Whether `values` give more time or attempts on an exam whose key some candidates have already seen. */
-export function isExtendedAfterRelease(
-  exam: Exam | undefined,
-  values: Pick<ExamFormValues, 'closesAt' | 'maxAttempts'>,
-): boolean {
-  if (!exam?.hasReleasedAnswers) return false;
-  return new Date(values.closesAt) > new Date(exam.closesAt) || values.maxAttempts > exam.maxAttempts;
+export function createCopyTitle(title: string): string {
+  return truncateText(i18n.t('exams.builder.copyTitle', { title }), MAX_TITLE_LENGTH - 1);
 }

@@ -9,8 +9,14 @@ import { useIsPickingPages } from '../../hooks/usePagePicker';
 import { getSavedPaperExam, usePaperImport } from '../../hooks/usePaperImport';
 import { useRefreshPapers } from '../../hooks/usePapers';
 import { isApiError } from '../../lib/apiError';
-import { convertToPaperValues, createEmptyPaperValues, type SavedPaperExam } from '../../lib/paper/paperForm';
+import {
+  convertToPaperValues,
+  createEmptyPaperValues,
+  type PaperFormValues,
+  type SavedPaperExam,
+} from '../../lib/paper/paperForm';
 import type { StackNavigation } from '../../navigation/types';
+import { removeRefusedAudience } from '../exams/audience';
 import { PublishSheet } from '../exams/PublishSheet';
 import {
   applyFieldErrors,
@@ -54,10 +60,17 @@ export function PaperForm({ initial }: { initial?: SavedPaperExam }) {
     openExamDetail();
   }
 
-  function handleSaveError(error: Error) {
-    if (isApiError(error, 'version_conflict'))
+  function handleSaveError(error: Error, sentValues: PaperFormValues) {
+    const audience = removeRefusedAudience(error, sentValues.audience);
+    if (audience) {
+      form.setValue('audience', audience, { shouldDirty: true });
+      save.reset();
+      showMessage(t('exams.recovery.audience'));
+    } else if (isApiError(error, 'version_conflict')) {
       getSavedPaperExam(apiClient, examId).then(setConflict, showError);
-    else applyFieldErrors(error, form);
+    } else {
+      applyFieldErrors(error, form);
+    }
   }
 
   function submitForm(onSaved: () => void) {

@@ -1,17 +1,13 @@
 import { i18n } from '../../i18n';
 import type { PaperFormValues } from '../../lib/paper/paperForm';
 import { formatDateTimeWithZone } from '../../utils/dates';
-import { describeAudience } from '../exams/audience';
+import { createAudienceConflictSection } from '../exams/audience';
 import type { ConflictSection } from '../ui';
 
 export function listPaperConflictSections(): ConflictSection<PaperFormValues>[] {
   return [
     { label: i18n.t('exams.fields.title'), keys: ['title'], describe: ({ title }) => title },
-    {
-      label: i18n.t('exams.audience.label'),
-      keys: ['audience'],
-      describe: ({ audience }) => describeAudience(audience),
-    },
+    createAudienceConflictSection(),
     {
       label: i18n.t('exams.fields.opensAt'),
       keys: ['opensAt'],

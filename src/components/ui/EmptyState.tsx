@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   createThemedStyles,
@@ -11,8 +11,12 @@ import {
 } from '../../theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Stack } from './Layout';
 import { Text } from './Text';
+
+// Below this window height, the full-size picture pushes the message and its action off the screen.
+const COMPACT_MAX_HEIGHT = 640;
 
 type Props = {
   icon: IconName;
@@ -27,13 +31,19 @@ export function EmptyState({ icon, title, message, tone = 'primary', action, sec
   const styles = useStyles();
   const { background } = useToneColors(tone);
 
+  const isCompact = useWindowDimensions().height < COMPACT_MAX_HEIGHT;
+
   return (
-    <Stack gap="sm" style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: background }]}>
-        <View style={styles.tile}>
-          <Icon name={icon} size={40} color={toneColorNames[tone].foreground} />
+    <Stack gap="sm" style={[styles.container, isCompact && styles.compactContainer]}>
+      {isCompact ? (
+        <IconTile icon={icon} tone={tone} size={56} />
+      ) : (
+        <View style={[styles.circle, { backgroundColor: background }]}>
+          <View style={styles.tile}>
+            <Icon name={icon} size={40} color={toneColorNames[tone].foreground} />
+          </View>
         </View>
-      </View>
+      )}
       <Text variant="heading" align="center">
         {title}
       </Text>
@@ -60,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compactContainer: { paddingVertical: spacing.sm },
   circle: {
     width: 132,
     height: 132,

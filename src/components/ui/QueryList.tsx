@@ -56,9 +56,11 @@ export function QueryList<Item extends object>({
     );
   }
 
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-      void query.fetchNextPage();
+  async function handleEndReached() {
+    if (!query.hasNextPage || query.isFetchNextPageError) return;
+    // By default fetchNextPage cancels a running refetch, which would leave the rows from before a save.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

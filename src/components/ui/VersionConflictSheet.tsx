@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toggleItem } from '../../utils/arrays';
@@ -25,6 +25,8 @@ type Props<Name extends string> = {
   /** Receives the names of the fields for which the other author's version was chosen. */
   onResolve: (theirFieldNames: Name[]) => void;
   onClose: () => void;
+  /** Shown above the choices. */
+  children?: ReactNode;
 };
 
 /** Shows both authors' text for each differing field and lets the user choose per field. */
@@ -37,6 +39,7 @@ function ConflictChoices<Name extends string>({
   fields,
   onResolve,
   onClose,
+  children,
 }: Omit<Props<Name>, 'visible'>) {
   const { t } = useTranslation();
   const [theirFieldNames, setTheirFieldNames] = useState(() =>
@@ -55,6 +58,7 @@ function ConflictChoices<Name extends string>({
       footer={<Button grow label={t('common.conflict.apply')} onPress={() => onResolve(theirFieldNames)} />}
     >
       <Text color="textSecondary">{t('common.conflict.message')}</Text>
+      {children}
       {fields
         .filter((field) => field.mine !== field.theirs)
         .map((field) => (

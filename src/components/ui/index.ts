@@ -1,5 +1,6 @@
 export * from './Avatar';
 export * from './BottomSheet';
+export * from './BrandProvider';
 export * from './Button';
 export * from './Card';
 export * from './ChoiceCards';
@@ -18,7 +19,6 @@ export * from './HeroCard';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
-export * from './InstituteMark';
 export * from './Layout';
 export * from './ListRow';
 export * from './MarkwellMark';

@@ -1,5 +1,5 @@
 export type BankParamList = {
-  /** With `isCopy`, starts a new question from the content of `questionId`. */
-  QuestionEditor: { questionId?: string; isCopy?: boolean } | undefined;
+  /** With `isCopy`, starts a new question from the content of `questionId`. `topicId` presets a new one's topic. */
+  QuestionEditor: { questionId?: string; isCopy?: boolean; topicId?: string } | undefined;
   Topics: undefined;
 };

@@ -15,13 +15,19 @@ const INVITE = {
 
 describe('profile', () => {
   it('shows the new name after a rename', async () => {
-    await renderScreen(ProfileScreen);
+    await renderScreen(ProfileScreen, { role: 'author' });
 
     await pressButton('Edit your name');
     await typeInto('Your name', 'Asha R. Rao');
     await pressButton('Save');
 
     expect(await screen.findByText('Asha R. Rao')).toBeOnTheScreen();
+  });
+
+  it('offers a named candidate no rename', async () => {
+    await renderScreen(ProfileScreen, { role: 'candidate' });
+
+    expect(screen.queryByLabelText('Edit your name')).toBeNull();
   });
 
   it('changes the theme', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
+import { buildQuestion } from '../../../dev/fakeApi/rows/bank';
 import { buildExam } from '../../../dev/fakeApi/rows/exams';
 import { buildPage } from '../../../dev/fakeApi/rows/institute';
 import { renderScreen } from '../../../test/render';
@@ -84,4 +85,15 @@ it('reports the selected questions that a published exam kept', async () => {
   fireEvent.press(await screen.findByText('Delete'));
 
   expect(await screen.findByText(/1 was kept because a published exam uses it/)).toBeOnTheScreen();
+});
+
+it('keeps the selection from an earlier filter when all listed questions are selected', async () => {
+  const { fakeApi } = await selectQuestion();
+  fakeApi.setResponse('listQuestions', buildPage([buildQuestion({ id: 'other', stem: 'What is osmosis?' })]));
+  fireEvent.press(screen.getByText('Multiple choice'));
+  await screen.findByText('What is osmosis?');
+
+  fireEvent.press(screen.getByLabelText('Select all listed questions'));
+
+  expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });

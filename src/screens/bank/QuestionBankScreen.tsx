@@ -13,10 +13,12 @@ import {
   OverflowMenu,
   QueryList,
   ScreenLayout,
+  useSnackbar,
   type MenuItem,
 } from '../../components/ui';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useQuestions } from '../../hooks/useQuestions';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { MAX_EXAM_QUESTION_COUNT } from '../../lib/examsApi';
 import type { Question, QuestionFilters } from '../../lib/questionsApi';
 import type { TabScreenProps } from '../../navigation/types';
@@ -24,6 +26,7 @@ import { toggleItem } from '../../utils/arrays';
 
 export function QuestionBankScreen({ navigation }: TabScreenProps<'QuestionBank'>) {
   const { t } = useTranslation();
+  const { showMessage } = useSnackbar();
   const isFocused = useIsFocused();
   const [filters, setFilters] = useState<QuestionFilters>({});
   // Null outside selection mode.
@@ -33,17 +36,21 @@ export function QuestionBankScreen({ navigation }: TabScreenProps<'QuestionBank'
   const isBankEmpty =
     questionsQuery.data?.length === 0 && !questionsQuery.isPlaceholderData && !hasActiveFilter(filters);
 
+  useRefetchOnFocus(['questions', 'topics']);
+
   const endSelection = () => setSelectedIds(null);
   useHardwareBack(endSelection, isFocused && selectedIds !== null);
 
   function selectQuestions(questionIds: string[]) {
+    if (questionIds.length > MAX_EXAM_QUESTION_COUNT)
+      showMessage(t('bank.selectionLimit', { max: MAX_EXAM_QUESTION_COUNT }));
     setSelectedIds(questionIds.slice(0, MAX_EXAM_QUESTION_COUNT));
   }
 
   const addAction = {
     label: t('bank.add'),
     icon: 'add',
-    onPress: () => navigation.navigate('QuestionEditor'),
+    onPress: () => navigation.navigate('QuestionEditor', { topicId: filters.topicId }),
   } as const;
   const importAction = {
     label: t('bank.import'),
@@ -72,7 +79,9 @@ export function QuestionBankScreen({ navigation }: TabScreenProps<'QuestionBank'
       <IconButton
         icon="selectAll"
         label={t('bank.selectListed')}
-        onPress={() => selectQuestions(questions.map(({ id }) => id))}
+        onPress={() =>
+          selectQuestions([...new Set([...(selectedIds ?? []), ...questions.map(({ id }) => id)])])
+        }
       />
       <Button compact variant="text" label={t('common.cancel')} onPress={endSelection} />
     </>

@@ -6,11 +6,11 @@ import { useQuestionForEditing } from '../../hooks/useQuestions';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function QuestionEditorScreen({ route }: StackScreenProps<'QuestionEditor'>) {
-  const { questionId, isCopy } = route.params ?? {};
+  const { questionId, isCopy, topicId } = route.params ?? {};
   return questionId ? (
     <SavedQuestionEditor key={questionId} questionId={questionId} isCopy={isCopy} />
   ) : (
-    <QuestionEditor />
+    <QuestionEditor topicId={topicId} />
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ExamBuilder } from '../../components/exams/ExamBuilder';
-import { convertToExamValues, createEmptyExamValues } from '../../components/exams/examForm';
+import { convertToExamValues, createCopyTitle, createEmptyExamValues } from '../../components/exams/examForm';
 import { QueryPlaceholder, ScreenLayout } from '../../components/ui';
 import { useDevice } from '../../hooks/useAppServices';
 import { useExamForEditing } from '../../hooks/useExams';
@@ -37,7 +37,7 @@ function SavedExamBuilder({ examId, isCopy }: { examId: string; isCopy?: boolean
         ...values,
         opensAt,
         closesAt,
-        title: t('exams.builder.copyTitle', { title: values.title }),
+        title: createCopyTitle(values.title),
       }}
     />
   );

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildExam } from '../../../dev/fakeApi/rows/exams';
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import type { Role } from '../../lib/apiTypes';
 import type { Exam } from '../../lib/examsApi';
@@ -60,4 +62,56 @@ it('goes back after deleting a draft', async () => {
 
   await screen.findByText('Exam deleted');
   expect(navigation.getCurrentRoute()?.name).toBe('Previous');
+});
+
+it('does not offer to close an exam that has not opened', async () => {
+  await openDetail('author', { status: 'published', isOpen: false });
+
+  await pressButton('More actions');
+
+  await screen.findByText('Duplicate');
+  expect(screen.queryByText('Close early')).toBeNull();
+});
+
+it("opens a paper exam's duplicate for editing", async () => {
+  const { fakeApi, navigation } = await openDetail('author', { kind: 'paper' });
+  await pressButton('More actions');
+
+  fireEvent.press(await screen.findByText('Duplicate'));
+
+  await screen.findByText('The copy is saved as a draft');
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'PaperImport',
+    params: { examId: fakeApi.getRequests('copyPaper')[0]?.body.copyId },
+  });
+});
+
+it('explains why an exam that a candidate has worked on cannot be deleted', async () => {
+  const { fakeApi } = await openDetail('author', OPEN_EXAM);
+  fakeApi.setError('deleteExam', { status: 409, code: 'exam_in_use' });
+  await pressButton('More actions');
+
+  fireEvent.press(await screen.findByText('Delete'));
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/already worked on this exam/)).toBeOnTheScreen();
+});
+
+it("shows another author's change on returning to the screen", async () => {
+  const { fakeApi, navigation } = await openDetail('author', OPEN_EXAM);
+  await pressButton('Gradebook');
+  fakeApi.setResponse('getExam', buildExam({ title: 'Biology resit' }));
+
+  act(() => navigation.goBack());
+
+  expect(await screen.findByText('Biology resit')).toBeOnTheScreen();
+});
+
+it('reports a failed pull to refresh', async () => {
+  const { fakeApi } = await openDetail('author', OPEN_EXAM);
+  fakeApi.setOffline(true);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText("Can't reach the server, try again")).toBeOnTheScreen();
 });

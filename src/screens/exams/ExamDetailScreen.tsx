@@ -20,6 +20,7 @@ import {
   StatusPill,
 } from '../../components/ui';
 import { useExam } from '../../hooks/useExams';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { Exam } from '../../lib/examsApi';
 import type { StackScreenProps } from '../../navigation/types';
 import { formatRelativeTime } from '../../utils/dates';
@@ -28,6 +29,7 @@ import { formatNumber } from '../../utils/numbers';
 export function ExamDetailScreen({ route }: StackScreenProps<'ExamDetail'>) {
   const { t } = useTranslation();
   const examQuery = useExam(route.params.examId);
+  useRefetchOnFocus(['exams']);
   if (examQuery.data) return <ExamOverview exam={examQuery.data} onRefresh={examQuery.refetch} />;
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExamRow } from '../../components/exams/ExamRow';
 import { Button, EmptyState, FilterChips, QueryList, ScreenLayout, SearchField } from '../../components/ui';
 import { useExams } from '../../hooks/useExams';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { ExamFilters } from '../../lib/examsApi';
 import type { TabScreenProps } from '../../navigation/types';
 
@@ -13,6 +14,7 @@ export function ExamListScreen({ navigation }: TabScreenProps<'ExamList'>) {
   const { t } = useTranslation();
   const [filters, setFilters] = useState<ExamFilters>({});
   const examsQuery = useExams(filters);
+  useRefetchOnFocus(['exams']);
   const hasNoExams =
     examsQuery.data?.length === 0 && !examsQuery.isPlaceholderData && !filters.search && !filters.status;
 

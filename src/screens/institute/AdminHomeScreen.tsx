@@ -6,12 +6,14 @@ import { StartMeetingCard } from '../../components/meeting/StartMeetingCard';
 import { LiveExamList } from '../../components/monitor/LiveExamList';
 import { HeroCard, IconButton, ListRow, ScreenLayout, SectionHeading } from '../../components/ui';
 import { useMemberCounts } from '../../hooks/useMembers';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../../navigation/types';
 
 export function AdminHomeScreen({ navigation }: TabScreenProps<'AdminHome'>) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const hasNoCandidates = useMemberCounts().data?.candidate === 0;
+  useRefetchOnFocus(['members']);
 
   return (
     <ScreenLayout

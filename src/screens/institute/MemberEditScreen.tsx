@@ -24,7 +24,8 @@ export function MemberEditScreen({ navigation, route }: StackScreenProps<'Member
     defaultValues: { email, role, displayName, rollNumber: rollNumber ?? '' },
   });
   const updateMember = useUpdateMember(member.id);
-  const { leaveWithoutPrompt } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, dirtyFields } = form.formState;
+  const { leaveWithoutPrompt } = useDiscardGuard(isDirty);
 
   function confirmRole(values: MemberFormValues): Promise<boolean> {
     return confirm({
@@ -39,17 +40,15 @@ export function MemberEditScreen({ navigation, route }: StackScreenProps<'Member
 
   const submit = form.handleSubmit(async (values) => {
     if (values.role !== role && !(await confirmRole(values))) return;
-    const newEmail = values.email.trim();
-    updateMember.mutate(
-      { ...values, email: newEmail === email ? undefined : newEmail },
-      {
-        onSuccess() {
-          showMessage(t('institute.saved'));
-          leaveWithoutPrompt(() => navigation.goBack());
-        },
-        onError: (error) => applyFieldErrors(error, form),
+    // Only edited fields are sent, so that the save cannot undo another administrator's change to the rest.
+    const changes = Object.entries(values).filter(([name]) => name in dirtyFields);
+    updateMember.mutate(Object.fromEntries(changes), {
+      onSuccess() {
+        showMessage(t('institute.saved'));
+        leaveWithoutPrompt(() => navigation.goBack());
       },
-    );
+      onError: (error) => applyFieldErrors(error, form),
+    });
   });
 
   return (

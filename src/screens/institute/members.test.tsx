@@ -95,6 +95,16 @@ describe('a member', () => {
     );
   });
 
+  it('keeps the role that another administrator set when only the name is edited', async () => {
+    const { fakeApi } = await renderScreen(MemberEditScreen, { role, params: { member: buildMember() } });
+
+    await typeInto('Name', 'Tomas Lindqvist');
+    await pressButton('Save');
+
+    await screen.findByText('Changes saved');
+    expect(fakeApi.getRequests('updateMember')[0]?.body).toEqual({ displayName: 'Tomas Lindqvist' });
+  });
+
   it('has no email field once active', async () => {
     await renderScreen(MemberEditScreen, { role, params: { member: buildMember() } });
 

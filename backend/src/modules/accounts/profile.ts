@@ -4,12 +4,20 @@ import { isAnyOf } from '../../db/queryHelpers.js';
 import { ApiError } from '../../errors.js';
 import { toInstitute } from '../institutes/service.js';
 import { institutes } from '../institutes/tables.js';
+import { hasDerivedDisplayName } from '../members/displayName.js';
+import { findMember } from '../members/queries.js';
+import type { Member } from '../members/schemas.js';
 import { members } from '../members/tables.js';
 import { listMemberships, resolveDefaultMemberId } from './memberships.js';
 import { isCurrentPasswordRequired } from './passwordChange.js';
 import type { Profile } from './schemas.js';
 import { setSessionMember } from './sessions.js';
 import { findUser, type UserRow } from './users.js';
+
+/** A candidate's name labels their marks, so once it has been entered only an administrator changes it. */
+function canRenameSelf(member: Member): boolean {
+  return member.role !== 'candidate' || hasDerivedDisplayName(member);
+}
 
 async function ensureSessionMember(
   { dependencies, session }: AccountContext,
@@ -39,6 +47,7 @@ export async function getProfile(context: AccountContext): Promise<Profile> {
       isCurrentPasswordRequired: await isCurrentPasswordRequired(context, user),
     },
     member: member ?? null,
+    canRename: member !== undefined && canRenameSelf(member),
     institute: (member && institutesById.get(member.instituteId)) ?? null,
     memberships: memberships.map(({ id, instituteId, role, status }) => ({
       memberId: id,
@@ -52,9 +61,16 @@ export async function getProfile(context: AccountContext): Promise<Profile> {
 export async function renameOwnMember(context: AccountContext, displayName: string): Promise<Profile> {
   const { actor } = context.session;
   if (!actor) throw new ApiError(403, 'no_membership', 'session has no active membership');
-  await context.dependencies.database.owner
-    .update(members)
-    .set({ displayName })
-    .where(eq(members.id, actor.memberId));
+  const { owner } = context.dependencies.database;
+  const member = await findMember(owner, actor.memberId);
+  if (displayName !== member.displayName && !canRenameSelf(member)) {
+    throw new ApiError(
+      403,
+      'name_locked',
+      `only an administrator can change displayName of candidate ${member.id}`,
+    );
+  }
+
+  await owner.update(members).set({ displayName }).where(eq(members.id, member.id));
   return getProfile(context);
 }

@@ -42,6 +42,7 @@ export const profileSchema = z
         .describe('False without a password, and shortly after a sign-in by code.'),
     }),
     member: memberSchema.nullable(),
+    canRename: z.boolean().describe('False for a candidate whose name has been entered.'),
     institute: instituteSchema.nullable(),
     memberships: z
       .array(membershipSchema)

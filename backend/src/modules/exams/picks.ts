@@ -1,10 +1,11 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { isAnyOf, selectRows } from '../../db/queryHelpers.js';
-import { createFieldError } from '../../errors.js';
+import { requireAllFound } from '../../errors.js';
 import { groups } from '../groups/tables.js';
 import { requireCandidates } from '../members/queries.js';
+import { members } from '../members/tables.js';
 import { questions } from '../questions/tables.js';
 import { syncAssignments } from './assignments.js';
 import type { ExamInput } from './schemas.js';
@@ -17,13 +18,7 @@ export async function requireQuestions(transaction: Transaction, questionIds: st
     .from(questions)
     .where(and(isAnyOf(questions.id, questionIds), isNull(questions.deletedAt)))
     .for('share');
-  if (found.length < questionIds.length) {
-    throw createFieldError(
-      'questionIds',
-      'unknown_question',
-      `${questionIds.length - found.length} of questionIds are not in the bank`,
-    );
-  }
+  requireAllFound(questionIds, found, { fieldPath: 'questionIds', fieldCode: 'unknown_question' });
 }
 
 export async function replaceQuestions(
@@ -52,13 +47,25 @@ export async function replaceCandidates(
     actor: { instituteId },
   } = context;
   await requireCandidates(transaction, candidateIds, 'candidateIds');
-  if ((await transaction.$count(groups, isAnyOf(groups.id, groupIds))) < groupIds.length) {
-    throw createFieldError('groupIds', 'unknown_group', 'groupIds names a group that does not exist');
-  }
+  const foundGroups = await transaction
+    .select({ id: groups.id })
+    .from(groups)
+    .where(isAnyOf(groups.id, groupIds));
+  requireAllFound(groupIds, foundGroups, { fieldPath: 'groupIds', fieldCode: 'unknown_group' });
 
   const candidateRows = candidateIds.map((memberId) => ({ instituteId, examId, memberId }));
-  await transaction.delete(examCandidates).where(eq(examCandidates.examId, examId));
-  await transaction.insert(examCandidates).select(selectRows(examCandidates, candidateRows));
+  // Responses omit removed members. Their picks stay, so that undoing the removal restores their exams.
+  const currentMemberIds = transaction
+    .select({ id: members.id })
+    .from(members)
+    .where(ne(members.status, 'removed'));
+  await transaction
+    .delete(examCandidates)
+    .where(and(eq(examCandidates.examId, examId), inArray(examCandidates.memberId, currentMemberIds)));
+  await transaction
+    .insert(examCandidates)
+    .select(selectRows(examCandidates, candidateRows))
+    .onConflictDoNothing();
 
   const groupRows = groupIds.map((groupId) => ({ instituteId, examId, groupId }));
   await transaction.delete(examGroups).where(eq(examGroups.examId, examId));

@@ -2,3 +2,13 @@
 export function deriveDisplayName(email: string): string {
   return email.slice(0, email.lastIndexOf('@'));
 }
+
+export function hasDerivedDisplayName({
+  email,
+  displayName,
+}: {
+  email: string;
+  displayName: string;
+}): boolean {
+  return displayName === deriveDisplayName(email);
+}

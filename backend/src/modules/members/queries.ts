@@ -4,7 +4,7 @@ import type { MemberContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../db/pagination.js';
 import { containsWords, isAnyOf } from '../../db/queryHelpers.js';
-import { createFieldError, createNotFoundError } from '../../errors.js';
+import { createNotFoundError, requireAllFound } from '../../errors.js';
 import { MAX_CANDIDATE_COUNT } from '../exams/schemas.js';
 import { groupMembers } from '../groups/tables.js';
 import type { Role } from './roles.js';
@@ -96,21 +96,14 @@ export async function getMember({ transaction, actor }: MemberContext, id: strin
   return member;
 }
 
-/** `memberIds` has no duplicates. */
 export async function requireCandidates(
   transaction: Transaction,
   memberIds: string[],
   fieldPath: string,
 ): Promise<void> {
-  const foundCount = await transaction.$count(
-    members,
-    and(isAnyOf(members.id, memberIds), eq(members.role, 'candidate')),
-  );
-  if (foundCount < memberIds.length) {
-    throw createFieldError(
-      fieldPath,
-      'unknown_candidate',
-      `${memberIds.length - foundCount} of ${fieldPath} are not candidates of this institute`,
-    );
-  }
+  const found = await transaction
+    .select({ id: members.id })
+    .from(members)
+    .where(and(isAnyOf(members.id, memberIds), eq(members.role, 'candidate')));
+  requireAllFound(memberIds, found, { fieldPath, fieldCode: 'unknown_candidate' });
 }

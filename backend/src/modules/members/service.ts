@@ -4,6 +4,7 @@ import type { Transaction } from '../../db/database.js';
 import { lockKey } from '../../db/queryHelpers.js';
 import { ApiError } from '../../errors.js';
 import { syncUnclosedAssignments } from '../exams/assignments.js';
+import { deriveDisplayName, hasDerivedDisplayName } from './displayName.js';
 import { sendInviteMail } from './invites.js';
 import { findMember } from './queries.js';
 import type { Member, MemberChanges } from './schemas.js';
@@ -34,9 +35,7 @@ async function applyChanges(
   changes: Partial<MemberRow>,
 ): Promise<Member> {
   const updated = { ...member, ...changes };
-  if (Object.keys(changes).length > 0) {
-    await context.transaction.update(members).set(changes).where(eq(members.id, member.id));
-  }
+  await context.transaction.update(members).set(changes).where(eq(members.id, member.id));
   if (updated.role !== member.role || updated.status !== member.status) {
     await syncUnclosedAssignments(context, [member.id]);
   }
@@ -73,7 +72,8 @@ export async function updateMember(
   if (role !== member.role) await requireAnotherAdmin(context.transaction, member);
   if (email !== member.email) await requireCorrectableEmail(context.transaction, member, email);
 
-  const updated = await applyChanges(context, member, changes);
+  const fallbackName = hasDerivedDisplayName(member) ? deriveDisplayName(email) : member.displayName;
+  const updated = await applyChanges(context, member, { displayName: fallbackName, ...changes });
   if (email !== member.email) await sendInviteMail(context, [updated]);
   return updated;
 }
@@ -86,5 +86,9 @@ export async function removeMember(context: MemberContext, id: string): Promise<
 
 export async function restoreMember(context: MemberContext, id: string): Promise<Member> {
   const member = await findMember(context.transaction, id);
-  return applyChanges(context, member, { status: member.userId ? 'active' : 'invited' });
+  if (member.status !== 'removed') return member;
+
+  const restored = await applyChanges(context, member, { status: member.userId ? 'active' : 'invited' });
+  if (restored.status === 'invited') await sendInviteMail(context, [restored]);
+  return restored;
 }

@@ -12,6 +12,7 @@ import {
   type PageLimits,
 } from './pageFiles.js';
 import { getPaperExam, lockPaperExam } from './paperExams.js';
+import type { PageImage } from './renderPdf.js';
 import type { Paper } from './schemas.js';
 import { getPaper } from './service.js';
 import { papers, type PaperRow, type StoredPage } from './tables.js';
@@ -54,6 +55,23 @@ async function recordPaperFiles(
   return paper.pages;
 }
 
+/** Replaces the exam's page images and, when `pdf` is given, stores it as their original. */
+export async function storePaperFiles(
+  context: LongRunningContext,
+  examId: string,
+  { images, pdf }: { images: PageImage[]; pdf: Buffer | undefined },
+): Promise<Paper> {
+  const parentKey = `${context.actor.instituteId}/papers/${examId}`;
+  await storePages(context, { parentKey, images }, async (pages, directoryKey) => {
+    const pdfKey = `${directoryKey}/paper.pdf`;
+    if (pdf) await context.dependencies.fileStorage.write(pdfKey, pdf);
+    return context.runTransaction((memberContext) =>
+      recordPaperFiles(memberContext, examId, { pages, originalKey: pdf ? pdfKey : null }),
+    );
+  });
+  return context.runTransaction((memberContext) => getPaper(memberContext, examId));
+}
+
 export async function uploadPaper(
   context: LongRunningContext,
   examId: string,
@@ -64,14 +82,5 @@ export async function uploadPaper(
   validatePaperFiles(pageFiles);
   const images = await convertToPageImages(pageFiles, PAPER_PAGE_LIMITS);
   const pdfFile = pageFiles.find((file) => file.isPdf);
-
-  const parentKey = `${context.actor.instituteId}/papers/${examId}`;
-  await storePages(context, { parentKey, images }, async (pages, directoryKey) => {
-    const pdfKey = `${directoryKey}/paper.pdf`;
-    if (pdfFile) await context.dependencies.fileStorage.write(pdfKey, await readFile(pdfFile.path));
-    return context.runTransaction((memberContext) =>
-      recordPaperFiles(memberContext, examId, { pages, originalKey: pdfFile ? pdfKey : null }),
-    );
-  });
-  return context.runTransaction((memberContext) => getPaper(memberContext, examId));
+  return storePaperFiles(context, examId, { images, pdf: pdfFile && (await readFile(pdfFile.path)) });
 }

@@ -2,6 +2,7 @@ import { defineLongRunningRoute, defineRoute, type Route } from '../../http/rout
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
 import { AUTHOR_ROLES, CANDIDATE_ROLES, STAFF_ROLES } from '../members/roles.js';
 import { getPaperProgress, listHandIns, listPaperProgress } from './handIns.js';
+import { copyPaper, paperCopySchema } from './paperCopy.js';
 import { MAX_PAPER_BYTES, PAPER_PAGE_LIMITS, uploadPaper } from './paperUpload.js';
 import {
   candidatePaperSchema,
@@ -59,6 +60,17 @@ export const paperRoutes: Route[] = [
     },
     response: paperSchema,
     handle: (context, { params, files }) => uploadPaper(context, params.id, files),
+  }),
+  defineLongRunningRoute({
+    operationId: 'copyPaper',
+    method: 'post',
+    path: '/papers/:id/copy',
+    summary: 'Create a draft with the same pages, marking scheme and candidates',
+    roles: AUTHOR_ROLES,
+    params: idParamsSchema,
+    body: paperCopySchema,
+    response: paperSchema,
+    handle: (context, { params, body }) => copyPaper(context, params.id, body),
   }),
   defineRoute({
     operationId: 'getPaperProgress',

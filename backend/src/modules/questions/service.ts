@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
+import type { Transaction } from '../../db/database.js';
 import { isAnyOf, lockKey } from '../../db/queryHelpers.js';
 import { ApiError, createFieldError, createNotFoundError, createVersionConflictError } from '../../errors.js';
 import { buildContentAssets } from '../content/service.js';
@@ -14,6 +15,16 @@ import { appendVersions, insertQuestions, type QuestionDraft } from './versions.
 
 function isRepeatedSave(current: Question, { version, ...content }: QuestionInput): boolean {
   return current.version === version + 1 && isDeepStrictEqual(current, { ...current, ...content });
+}
+
+/** Serializes edits, moves and deletions. Sorted, so that two selections cannot deadlock. */
+async function lockQuestions(transaction: Transaction, ids: string[]): Promise<void> {
+  await transaction
+    .select({ id: questions.id })
+    .from(questions)
+    .where(isAnyOf(questions.id, ids))
+    .orderBy(questions.id)
+    .for('no key update');
 }
 
 async function buildDraft(
@@ -41,6 +52,7 @@ export async function saveQuestion(
 ): Promise<Question> {
   const draft = await buildDraft(context, id, input);
   await context.transaction.execute(lockKey(`question:${id}`));
+  await lockQuestions(context.transaction, [id]);
   const [current] = await loadQuestions(context, [id]);
 
   if (!current) {
@@ -58,6 +70,7 @@ export async function saveQuestion(
 
 export async function moveQuestions(context: MemberContext, ids: string[], topicId: string): Promise<void> {
   await requireTopic(context.transaction, topicId);
+  await lockQuestions(context.transaction, ids);
   const rows = await context.transaction
     .select({ version: questionVersions })
     .from(questions)
@@ -76,11 +89,7 @@ export async function deleteUnusedQuestions(
   ids: string[],
 ): Promise<string[]> {
   // Saving or publishing an exam holds a share lock on its questions, so neither can miss this deletion.
-  await transaction
-    .select({ id: questions.id })
-    .from(questions)
-    .where(isAnyOf(questions.id, ids))
-    .for('no key update');
+  await lockQuestions(transaction, ids);
   const usedRows = await transaction
     .selectDistinct({ id: examQuestions.questionId })
     .from(examQuestions)
