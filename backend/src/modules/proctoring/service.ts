@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { and, eq, max, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { LongRunningContext, MemberContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
@@ -10,6 +11,10 @@ import type { ProctorEventInput, SnapshotInput } from './schemas.js';
 import { proctorEvents } from './tables.js';
 
 const SNAPSHOT_MAX_DIMENSION = 480;
+
+// A snapshot occupies one of libuv's four threads and then a database connection. A burst must leave
+// some of both to saving answers.
+const limitSnapshotConcurrency = pLimit(3);
 const EMPTY_DETAILS = { lat: null, lng: null, accuracyM: null, imageKey: null, durationSec: null };
 
 type NewEvent = ProctorEventInput | (SnapshotInput & { kind: 'snapshot'; imageKey: string });
@@ -95,7 +100,7 @@ export async function recordEvent(context: MemberContext, event: NewEvent): Prom
   return rowCount === 1;
 }
 
-export async function recordSnapshot(
+async function storeSnapshot(
   context: LongRunningContext,
   input: SnapshotInput,
   imagePath: string,
@@ -112,4 +117,12 @@ export async function recordSnapshot(
     const isNew = await recordEvent(memberContext, { ...input, kind: 'snapshot', imageKey });
     if (isNew) await context.dependencies.fileStorage.write(imageKey, image.data);
   });
+}
+
+export function recordSnapshot(
+  context: LongRunningContext,
+  input: SnapshotInput,
+  imagePath: string,
+): Promise<void> {
+  return limitSnapshotConcurrency(() => storeSnapshot(context, input, imagePath));
 }
