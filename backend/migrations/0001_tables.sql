@@ -567,7 +567,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "attempt_events_exam_id_member_id_at_index" ON "attempt_events" USING btree ("exam_id","member_id","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "attempts_open_unique" ON "attempts" USING btree ("exam_id","member_id","mode") WHERE "attempts"."finalized_at" IS NULL;--> statement-breakpoint
-CREATE INDEX "attempts_open_deadline_index" ON "attempts" USING btree ("deadline_at") WHERE "attempts"."finalized_at" IS NULL AND "attempts"."mode" = 'exam';--> statement-breakpoint
+CREATE INDEX "attempts_open_deadline_index" ON "attempts" USING btree ("deadline_at") WHERE "attempts"."finalized_at" IS NULL AND "attempts"."deadline_at" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "attempts_unnotified_index" ON "attempts" USING btree ("exam_id") WHERE NOT "attempts"."is_release_notified" AND "attempts"."mode" = 'exam';--> statement-breakpoint
 CREATE INDEX "content_images_institute_id_stored_hash_index" ON "content_images" USING btree ("institute_id","stored_hash");--> statement-breakpoint
 CREATE INDEX "exam_assignments_member_id_index" ON "exam_assignments" USING btree ("member_id");--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { and, eq, lt, lte, or } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, lte, or } from 'drizzle-orm';
 import type { Job } from '../../jobs/jobRunner.js';
 import { attemptColumns, isOpen, type AttemptContext } from './queries.js';
 import { queueReleaseNotices } from './releaseNotices.js';
@@ -20,7 +20,7 @@ async function advanceDueTimers(context: AttemptContext): Promise<boolean> {
   const dueAttempts = await transaction
     .select(attemptColumns)
     .from(attempts)
-    .where(and(isOpen, isDue))
+    .where(and(isOpen, isNotNull(attempts.deadlineAt), isDue))
     .limit(TIMER_BATCH_SIZE)
     .for('no key update', { skipLocked: true });
   await transitionAttempts(context, dueAttempts);

@@ -113,9 +113,11 @@ export const attempts = pgTable(
     uniqueIndex('attempts_open_unique')
       .on(table.examId, table.memberId, table.mode)
       .where(sql`${table.finalizedAt} IS NULL`),
+    // Only the timer job's query implies this predicate. With `mode = 'exam'`, statistics from before a
+    // sitting would let the planner scan every open attempt to find one candidate's.
     index('attempts_open_deadline_index')
       .on(table.deadlineAt)
-      .where(sql`${table.finalizedAt} IS NULL AND ${table.mode} = 'exam'`),
+      .where(sql`${table.finalizedAt} IS NULL AND ${table.deadlineAt} IS NOT NULL`),
     index('attempts_unnotified_index')
       .on(table.examId)
       .where(sql`NOT ${table.isReleaseNotified} AND ${table.mode} = 'exam'`),
