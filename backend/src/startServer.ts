@@ -23,6 +23,7 @@ export async function startServer(
   const stopJobs = startJobs(allJobs, dependencies);
 
   async function shutDown(): Promise<void> {
+    dependencies.logger.info('server draining');
     // `close` ends only the connections that are idle now; the others become idle as their requests finish.
     setInterval(() => server.closeIdleConnections(), 100);
     await Promise.all([once(server.close(), 'close'), stopJobs()]);

@@ -18,6 +18,9 @@ export type Database = {
 /** Also the longest wait for a pooled connection. Just below the app's 15 s, so that a burst of submits queues. */
 const CONNECTION_TIMEOUT_MS = 14_000;
 
+/** A process whose host disappears never ends its transactions. PostgreSQL releases their locks after this time. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
+
 export function createDrizzleHandle(client: pg.Pool | pg.PoolClient): Transaction {
   return drizzle({ client, casing: 'snake_case' });
 }
@@ -26,6 +29,10 @@ function createPool(poolConfig: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Detects a database host that disappeared without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // JIT compilation costs more than any of this server's queries takes. The low page cost keeps a
     // statement that was prepared while its table was small on the index as the table grows.
     options: '-c jit=off -c random_page_cost=1.1',
@@ -36,6 +43,20 @@ function createPool(poolConfig: pg.PoolConfig, logger: Logger): pg.Pool {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+/** On a pool, Drizzle's own `transaction` never releases the connection when BEGIN fails, as in a restart. */
+function createOwnerHandle(pool: pg.Pool): Transaction {
+  const handle = createDrizzleHandle(pool);
+  handle.transaction = async (work, transactionConfig) => {
+    const client = await pool.connect();
+    try {
+      return await createDrizzleHandle(client).transaction(work, transactionConfig);
+    } finally {
+      client.release();
+    }
+  };
+  return handle;
 }
 
 export function connectDatabase(connectionString: string, poolSize: number, logger: Logger): Database {
@@ -53,7 +74,7 @@ export function connectDatabase(connectionString: string, poolSize: number, logg
   return {
     requestPool,
     ownerPool,
-    owner: createDrizzleHandle(ownerPool),
+    owner: createOwnerHandle(ownerPool),
     close: async () => {
       await Promise.all([requestPool.end(), ownerPool.end()]);
     },

@@ -4,9 +4,10 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { ApiError } from '../errors.js';
 
-const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
+// Connection failure, idle transaction timeout, read-only during a failover, deadlock, no resources, shutdown.
+const TRANSIENT_SQL_STATE = /^(08|25P03|25006|40|53|57)/;
 const CONNECTION_FAILURE =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|not queryable|timeout exceeded/;
+  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|Connection terminated|not queryable|timeout exceeded/;
 
 function createUnavailableError(): ApiError {
   return new ApiError(503, 'unavailable', 'database is temporarily unavailable; retry the request');

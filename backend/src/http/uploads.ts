@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { ApiError } from '../errors.js';
+import { createStorageError } from '../storage/fileStorage.js';
 
 export type UploadLimits = {
   fieldName: string;
@@ -15,7 +16,7 @@ export type UploadLimits = {
 export type UploadedFile = { path: string; originalName: string; size: number };
 
 function toUploadError(error: unknown, limits: UploadLimits): unknown {
-  if (error instanceof Error && 'syscall' in error) return error;
+  if (error instanceof Error && 'syscall' in error) return createStorageError('receiving the upload', error);
   const code = error instanceof multer.MulterError ? error.code : undefined;
   if (code === 'LIMIT_FILE_SIZE') {
     return new ApiError(413, 'file_too_large', `a file exceeds the limit of ${limits.maxFileBytes} bytes`);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ApiError } from '../errors.js';
 
@@ -15,6 +15,18 @@ export type FileStorage = {
 
 const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
 
+export function createStorageError(action: string, error: unknown): ApiError {
+  const { code } = error as NodeJS.ErrnoException;
+  return new ApiError(503, 'storage_unavailable', `${action} failed with ${code}; retry the request`);
+}
+
+/** A renamed file survives a power failure only once its directory is flushed. Windows cannot flush one. */
+async function flushDirectory(directory: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(directory, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
 export function createDiskFileStorage(rootDirectory: string): FileStorage {
   function getPath(key: string): string {
     if (!KEY_PATTERN.test(key)) throw new Error(`storage key ${key} does not match ${KEY_PATTERN}`);
@@ -28,16 +40,25 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
       await mkdir(path.dirname(filePath), { recursive: true });
       await writeFile(temporaryPath, data, { flush: true });
       await rename(temporaryPath, filePath);
+      await flushDirectory(path.dirname(filePath));
     } catch (error) {
-      const { code } = error as NodeJS.ErrnoException;
-      throw new ApiError(503, 'storage_unavailable', `writing ${key} failed with ${code}; retry the request`);
+      // On a full disk, each retry would otherwise leave another partial file.
+      await rm(temporaryPath).catch(() => undefined);
+      throw createStorageError(`writing ${key}`, error);
     }
   }
 
-  return {
-    write,
-    read: (key) => readFile(getPath(key)),
-    remove: (key) => rm(getPath(key), { recursive: true, force: true }),
-    getPath,
-  };
+  function read(key: string): Promise<Buffer> {
+    return readFile(getPath(key)).catch((error: unknown) => {
+      throw createStorageError(`reading ${key}`, error);
+    });
+  }
+
+  function remove(key: string): Promise<void> {
+    return rm(getPath(key), { recursive: true, force: true }).catch((error: unknown) => {
+      throw createStorageError(`removing ${key}`, error);
+    });
+  }
+
+  return { write, read, remove, getPath };
 }
