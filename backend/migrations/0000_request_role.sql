@@ -11,7 +11,11 @@ END $$;
 DO $$
 BEGIN
   GRANT markwell_request TO CURRENT_USER;
-EXCEPTION WHEN unique_violation THEN NULL;
+EXCEPTION
+  WHEN unique_violation THEN NULL;
+  -- A production login has no CREATEROLE: an administrator has granted the role beforehand.
+  WHEN insufficient_privilege THEN
+    IF NOT pg_has_role('markwell_request', 'MEMBER') THEN RAISE; END IF;
 END $$;
 
 DO $$
