@@ -1,3 +1,4 @@
+import { analyzeGrownTables } from '../db/statistics.js';
 import { accountJobs } from '../modules/accounts/jobs.js';
 import { attemptJobs } from '../modules/attempts/jobs.js';
 import { importJobs } from '../modules/imports/jobs.js';
@@ -11,4 +12,5 @@ export const allJobs: Job[] = [
   ...importJobs,
   ...outboxJobs,
   ...proctoringJobs,
+  { name: 'analyzeGrownTables', intervalMs: 2000, run: analyzeGrownTables },
 ];

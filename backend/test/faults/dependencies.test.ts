@@ -13,6 +13,18 @@ describe('database', () => {
 
     expect(ownerPool.totalCount).toBe(ownerPool.idleCount);
   });
+
+  it('analyzes a table after a bulk insert', async () => {
+    const { ownerPool } = server.dependencies.database;
+    await ownerPool.query(`
+      INSERT INTO users (email, created_at) SELECT n || '@example.org', now() FROM generate_series(1, 1000) n;
+      SELECT pg_stat_force_next_flush()`);
+
+    await server.runJobs();
+
+    const { rows } = await ownerPool.query("SELECT reltuples FROM pg_class WHERE relname = 'users'");
+    expect(rows).toEqual([{ reltuples: 1000 }]);
+  });
 });
 
 describe('file storage', () => {

@@ -1,6 +1,6 @@
 import { and, eq, gt, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
-import { isAnyOf, lockKey } from '../../db/queryHelpers.js';
+import { isAnyOf, lockKey, runWithoutNestedLoops } from '../../db/queryHelpers.js';
 import { ApiError } from '../../errors.js';
 import { groupMembers } from '../groups/tables.js';
 import { members } from '../members/tables.js';
@@ -10,7 +10,8 @@ import { MAX_CANDIDATE_COUNT } from './schemas.js';
 import { examAssignments, examCandidates, examGroups, exams } from './tables.js';
 
 /** The (exam_id, member_id) pairs of current candidates who are picked directly or through a group. */
-function selectPicks(examIds: string[], memberCondition: SQL): SQL {
+function selectPicks(examIds: string[], memberIds: string[] | undefined): SQL {
+  const memberCondition = memberIds ? isAnyOf(sql`picks.member_id`, memberIds) : sql`true`;
   return sql`
     SELECT picks.exam_id, picks.member_id FROM (
       SELECT exam_id, member_id FROM ${examCandidates}
@@ -37,6 +38,34 @@ async function requireCandidateLimit({ transaction }: MemberContext, examIds: st
   }
 }
 
+/** Returns the added assignments. */
+async function writeAssignments(
+  { transaction, actor }: MemberContext,
+  examIds: string[],
+  memberIds: string[] | undefined,
+): Promise<{ examId: string; memberId: string }[]> {
+  const picks = selectPicks(examIds, memberIds);
+  const isInScope = and(
+    isAnyOf(examAssignments.examId, examIds),
+    memberIds && isAnyOf(examAssignments.memberId, memberIds),
+  );
+
+  await transaction.delete(examAssignments).where(
+    and(
+      isInScope,
+      sql`(${examAssignments.examId}, ${examAssignments.memberId}) IN (
+        SELECT exam_id, member_id FROM ${examAssignments} WHERE ${isInScope} EXCEPT ${picks})`,
+      not(hasParticipated()),
+    ),
+  );
+  const { rows } = await transaction.execute<{ examId: string; memberId: string }>(sql`
+    INSERT INTO ${examAssignments} (institute_id, exam_id, member_id)
+    SELECT ${actor.instituteId}, exam_id, member_id FROM (${picks}) AS picked
+    ON CONFLICT DO NOTHING
+    RETURNING exam_id AS "examId", member_id AS "memberId"`);
+  return rows;
+}
+
 /**
  * Makes the assignments of `examIds` match their picks, for `memberIds` or for everyone.
  * An assignment with an attempt or a sheet always stays.
@@ -49,40 +78,33 @@ export async function syncAssignments(
   const { transaction, actor } = context;
   // Otherwise a new group member and a new exam for that group, saved at the same time, would miss each other.
   await transaction.execute(lockKey(`assignments:${actor.instituteId}`));
-  const picks = selectPicks(examIds, memberIds ? isAnyOf(members.id, memberIds) : sql`true`);
-
-  await transaction.delete(examAssignments).where(
-    and(
-      isAnyOf(examAssignments.examId, examIds),
-      memberIds && isAnyOf(examAssignments.memberId, memberIds),
-      sql`(${examAssignments.examId}, ${examAssignments.memberId}) IN (
-        SELECT exam_id, member_id FROM ${examAssignments} WHERE ${isAnyOf(sql`exam_id`, examIds)} EXCEPT ${picks})`,
-      not(hasParticipated()),
-    ),
-  );
-  const { rows: added } = await transaction.execute<{ examId: string; memberId: string }>(sql`
-    INSERT INTO ${examAssignments} (institute_id, exam_id, member_id)
-    SELECT ${actor.instituteId}, exam_id, member_id FROM (${picks}) AS picked
-    ON CONFLICT DO NOTHING
-    RETURNING exam_id AS "examId", member_id AS "memberId"`);
+  const added = await runWithoutNestedLoops(transaction, () => writeAssignments(context, examIds, memberIds));
+  if (added.length === 0) return;
 
   await requireCandidateLimit(context, examIds);
   await sendAssignmentMail(context, added);
 }
 
-/** After a change to members or groups. A closed exam keeps the candidates that it had. */
-export async function syncUnclosedAssignments(context: MemberContext, memberIds: string[]): Promise<void> {
+/**
+ * After a change to members, or to the members of `groupIds`, which concerns only those groups' exams.
+ * A closed exam keeps the candidates that it had.
+ */
+export async function syncUnclosedAssignments(
+  context: MemberContext,
+  memberIds: string[],
+  groupIds?: string[],
+): Promise<void> {
+  const { transaction, actor, now } = context;
   if (memberIds.length === 0) return;
-  await context.transaction.execute(lockKey(`assignments:${context.actor.instituteId}`));
-  const rows = await context.transaction
+  await transaction.execute(lockKey(`assignments:${actor.instituteId}`));
+  const usesGroups =
+    groupIds && sql`${exams.id} IN (SELECT exam_id FROM ${examGroups} WHERE ${isAnyOf(examGroups.groupId, groupIds)})`;
+  const rows = await transaction
     .select({ id: exams.id })
     .from(exams)
-    .where(or(isNull(exams.publishedAt), gt(exams.closesAt, context.now)));
-  await syncAssignments(
-    context,
-    rows.map((row) => row.id),
-    memberIds,
-  );
+    .where(and(or(isNull(exams.publishedAt), gt(exams.closesAt, now)), usesGroups));
+  const examIds = rows.map((row) => row.id);
+  if (examIds.length > 0) await syncAssignments(context, examIds, memberIds);
 }
 
 export function listAssignments(

@@ -120,7 +120,8 @@ export const examAssignments = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.examId, table.memberId] }),
-    unique('exam_assignments_institute_unique').on(table.instituteId, table.examId, table.memberId),
+    // With instituteId first, the planner would pick this index for a member's rows and read the whole institute.
+    unique('exam_assignments_institute_unique').on(table.examId, table.memberId, table.instituteId),
     index().on(table.memberId),
     referenceExam('exam_assignments_exam_fk', table.instituteId, table.examId).onDelete('cascade'),
     referenceMember('exam_assignments_member_fk', table.instituteId, table.memberId),

@@ -80,17 +80,20 @@ export async function addGroupMembers(
   await syncUnclosedAssignments(
     context,
     pairs.map((pair) => pair.memberId),
+    [...new Set(pairs.map((pair) => pair.groupId))],
   );
 }
 
-async function removeGroupMembers(context: MemberContext, condition: SQL | undefined): Promise<void> {
+/** Without `memberIds`, removes every member. */
+async function removeGroupMembers(context: MemberContext, groupId: string, memberIds?: string[]): Promise<void> {
   const removed = await context.transaction
     .delete(groupMembers)
-    .where(condition)
+    .where(and(eq(groupMembers.groupId, groupId), memberIds && isAnyOf(groupMembers.memberId, memberIds)))
     .returning({ memberId: groupMembers.memberId });
   await syncUnclosedAssignments(
     context,
     removed.map((row) => row.memberId),
+    [groupId],
   );
 }
 
@@ -103,10 +106,7 @@ export async function changeGroupMembers(
   await findGroup(context.transaction, groupId);
   await requireCandidates(context.transaction, addedMemberIds, 'addedMemberIds');
 
-  await removeGroupMembers(
-    context,
-    and(eq(groupMembers.groupId, groupId), isAnyOf(groupMembers.memberId, removedMemberIds)),
-  );
+  await removeGroupMembers(context, groupId, removedMemberIds);
   await addGroupMembers(
     context,
     addedMemberIds.map((memberId) => ({ groupId, memberId })),
@@ -115,6 +115,6 @@ export async function changeGroupMembers(
 }
 
 export async function deleteGroup(context: MemberContext, id: string): Promise<void> {
-  await removeGroupMembers(context, eq(groupMembers.groupId, id));
+  await removeGroupMembers(context, id);
   await context.transaction.delete(groups).where(eq(groups.id, id));
 }
