@@ -141,7 +141,7 @@ CREATE TABLE "exam_assignments" (
 	"extra_attempt_count" integer DEFAULT 0 NOT NULL,
 	"is_proctoring_waived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "exam_assignments_exam_id_member_id_pk" PRIMARY KEY("exam_id","member_id"),
-	CONSTRAINT "exam_assignments_institute_unique" UNIQUE("institute_id","exam_id","member_id")
+	CONSTRAINT "exam_assignments_institute_unique" UNIQUE("exam_id","member_id","institute_id")
 );
 --> statement-breakpoint
 CREATE TABLE "exam_candidates" (

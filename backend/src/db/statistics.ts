@@ -12,5 +12,6 @@ export async function analyzeGrownTables({ database }: Dependencies): Promise<vo
     SELECT relname AS name FROM pg_class
     WHERE relnamespace = 'public'::regnamespace AND relkind = 'r'
       AND pg_stat_get_live_tuples(oid) > 2 * reltuples + ${MIN_ADDED_ROW_COUNT}`);
-  for (const { name } of rows) await database.owner.execute(sql`ANALYZE (SKIP_LOCKED) ${sql.identifier(name)}`);
+  for (const { name } of rows)
+    await database.owner.execute(sql`ANALYZE (SKIP_LOCKED) ${sql.identifier(name)}`);
 }

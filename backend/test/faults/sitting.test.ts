@@ -59,7 +59,9 @@ describe('a sitting on two server processes', () => {
     const sitting = await startSitting(server, deployment, CANDIDATE_COUNT);
     await answerQuestions(sitting);
 
-    await getPool().query("UPDATE attempts SET deadline_at = now() - interval '1 hour' WHERE finalized_at IS NULL");
+    await getPool().query(
+      "UPDATE attempts SET deadline_at = now() - interval '1 hour' WHERE finalized_at IS NULL",
+    );
     await waitUntil(
       'no attempt is open',
       async () => !(await hasRows('SELECT FROM attempts WHERE finalized_at IS NULL')),

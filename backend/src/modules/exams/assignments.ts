@@ -98,7 +98,8 @@ export async function syncUnclosedAssignments(
   if (memberIds.length === 0) return;
   await transaction.execute(lockKey(`assignments:${actor.instituteId}`));
   const usesGroups =
-    groupIds && sql`${exams.id} IN (SELECT exam_id FROM ${examGroups} WHERE ${isAnyOf(examGroups.groupId, groupIds)})`;
+    groupIds &&
+    sql`${exams.id} IN (SELECT exam_id FROM ${examGroups} WHERE ${isAnyOf(examGroups.groupId, groupIds)})`;
   const rows = await transaction
     .select({ id: exams.id })
     .from(exams)

@@ -85,7 +85,11 @@ export async function addGroupMembers(
 }
 
 /** Without `memberIds`, removes every member. */
-async function removeGroupMembers(context: MemberContext, groupId: string, memberIds?: string[]): Promise<void> {
+async function removeGroupMembers(
+  context: MemberContext,
+  groupId: string,
+  memberIds?: string[],
+): Promise<void> {
   const removed = await context.transaction
     .delete(groupMembers)
     .where(and(eq(groupMembers.groupId, groupId), memberIds && isAnyOf(groupMembers.memberId, memberIds)))
