@@ -7,17 +7,29 @@ const IDLE_TIMEOUT_MS = 30_000;
 
 type TaskReply<Output> = { output: Output } | { errorStack: string };
 
-export type TaskLimits = { timeoutMs: number; maxHeapMegabytes: number };
+export type TaskLimits = {
+  timeoutMs: number;
+  maxHeapMegabytes: number;
+  /** False ends the process after each task, which returns its memory. True unless stated. */
+  isProcessReused?: boolean;
+};
 
 /** The task ran past `timeoutMs`, or its process died, usually from exceeding `maxHeapMegabytes`. */
-export class TaskAbortedError extends Error {}
+export class TaskAbortedError extends Error {
+  readonly isTimeout: boolean;
+
+  constructor(child: ChildProcess, cause: unknown) {
+    super(`task process ${child.pid} ended without a reply`, { cause });
+    this.isTimeout = child.killed;
+  }
+}
 
 function sendTask<Output>(child: ChildProcess, input: object, timeoutMs: number): Promise<TaskReply<Output>> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
     const handleFailure = (cause: unknown): void => {
       clearTimeout(timer);
-      reject(new TaskAbortedError(`task process ${child.pid} ended without a reply`, { cause }));
+      reject(new TaskAbortedError(child, cause));
     };
     child.once('exit', handleFailure).once('error', handleFailure);
     child.once('message', (reply: TaskReply<Output>) => {
@@ -35,7 +47,7 @@ function sendTask<Output>(child: ChildProcess, input: object, timeoutMs: number)
  */
 export function createTaskRunner<Input extends object, Output>(
   entryUrl: URL,
-  { timeoutMs, maxHeapMegabytes }: TaskLimits,
+  { timeoutMs, maxHeapMegabytes, isProcessReused = true }: TaskLimits,
 ): (input: Input) => Promise<Output> {
   const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
   const idleTimers = new Map<ChildProcess, NodeJS.Timeout>();
@@ -68,7 +80,8 @@ export function createTaskRunner<Input extends object, Output>(
     limitConcurrency(async () => {
       const child = acquireProcess();
       const reply = await sendTask<Output>(child, input, timeoutMs);
-      releaseProcess(child);
+      if (isProcessReused) releaseProcess(child);
+      else child.kill();
       if ('errorStack' in reply) throw new Error(`task in ${entryUrl.pathname} failed: ${reply.errorStack}`);
       return reply.output;
     });

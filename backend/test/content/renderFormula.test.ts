@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+
 import { describe, expect, it } from 'vitest';
 
 import { MAX_FORMULA_LENGTH, renderFormula } from '../../src/modules/content/renderFormula.js';
@@ -54,5 +56,13 @@ describe('renderFormula', () => {
 
   it('interrupts a formula that does not finish', async () => {
     expect(await renderFormula('\\begin{alignat}{999999999}x\\end{alignat}', true)).toHaveProperty('reason');
+  });
+
+  it("does not load MathJax into the server's process", async () => {
+    await renderSvg('x + 1');
+
+    const loadedPaths = Object.keys(createRequire(import.meta.url).cache);
+
+    expect(loadedPaths.filter((path) => path.includes('mathjax-full'))).toEqual([]);
   });
 });

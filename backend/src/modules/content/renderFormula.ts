@@ -1,35 +1,22 @@
-import { setImmediate } from 'node:timers/promises';
-import { createContext, Script } from 'node:vm';
-
 import { LRUCache } from 'lru-cache';
 
+import { createTaskRunner, TaskAbortedError } from '../../subprocess/taskProcess.js';
 import { formatFormula } from './contentTokens.js';
-import { convertFormulaSvg } from './formulaSvg.js';
+import type { FormulaTask } from './formulaProcess.js';
 import type { Formula, InvalidFormula } from './schemas.js';
 
 export const MAX_FORMULA_LENGTH = 1_000;
-const MAX_SVG_LENGTH = 500_000;
-const RENDER_TIMEOUT_MS = 1_000;
 
 const formulaCache = new LRUCache<string, Formula>({
   maxSize: 16_000_000,
   sizeCalculation: (formula) => formula.svg.length,
 });
 
-const timeoutScript = new Script('task()');
-const timeoutContext = createContext();
-
-/** A short input can loop for minutes (`\begin{alignat}{999999999}`), and only node:vm can interrupt it. */
-function runWithTimeout<Result>(task: () => Result): Result {
-  timeoutContext.task = task;
-  return timeoutScript.runInContext(timeoutContext, { timeout: RENDER_TIMEOUT_MS }) as Result;
-}
-
-function getFailureReason(error: unknown): string {
-  const { code, message } = error as { code?: string; message?: string };
-  if (code === 'ERR_SCRIPT_EXECUTION_TIMEOUT') return 'The formula is too complex';
-  return message ?? 'The formula is not valid LaTeX';
-}
+// Typesetting is synchronous and would delay answer saves. This timeout includes the start of the process.
+const typesetInSubprocess = createTaskRunner<FormulaTask, Formula | InvalidFormula>(
+  new URL('./formulaProcess.js', import.meta.url),
+  { timeoutMs: 60_000, maxHeapMegabytes: 512 },
+);
 
 export async function renderFormula(tex: string, isBlock: boolean): Promise<Formula | InvalidFormula> {
   if (tex.length > MAX_FORMULA_LENGTH) {
@@ -39,16 +26,12 @@ export async function renderFormula(tex: string, isBlock: boolean): Promise<Form
   const cachedFormula = formulaCache.get(cacheKey);
   if (cachedFormula) return cachedFormula;
 
-  // Loaded on first use: most server processes never render a formula.
-  const { typesetTex } = await import('./mathJax.js');
-  // Typesetting is synchronous, so pending requests are served before each formula.
-  await setImmediate();
   try {
-    const formula = { tex, isBlock, ...convertFormulaSvg(runWithTimeout(() => typesetTex(tex, isBlock))) };
-    if (formula.svg.length > MAX_SVG_LENGTH) return { tex, reason: 'The formula is too large' };
-    formulaCache.set(cacheKey, formula);
-    return formula;
+    const result = await typesetInSubprocess({ tex, isBlock });
+    if ('svg' in result) formulaCache.set(cacheKey, result);
+    return result;
   } catch (error) {
-    return { tex, reason: getFailureReason(error) };
+    if (error instanceof TaskAbortedError) return { tex, reason: 'The formula is too complex' };
+    throw error;
   }
 }

@@ -1,8 +1,9 @@
-// The entry point of the child process that `renderPdf` forks. It renders one PDF and exits.
+// The entry point of the child process that `renderPdf` forks.
 import { readFile } from 'node:fs/promises';
 import { constants, getPriority, setPriority } from 'node:os';
 import { PDFiumLibrary, type PDFiumDocument, type PDFiumPage } from '@hyzyla/pdfium';
 import sharp from 'sharp';
+import { serveTasks } from '../../subprocess/taskProcess.js';
 import type { PageImage, PdfRenderRequest, PdfRenderResponse } from './renderPdf.js';
 
 const TRAILER_SEARCH_BYTES = 4096;
@@ -47,6 +48,4 @@ async function renderFile(request: PdfRenderRequest): Promise<PdfRenderResponse>
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 sharp.cache(false);
 
-process.once('message', async (request: PdfRenderRequest) => {
-  process.send?.(await renderFile(request), () => process.disconnect());
-});
+serveTasks(renderFile);
