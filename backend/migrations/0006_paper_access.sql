@@ -22,6 +22,11 @@ CREATE POLICY candidates_insert ON answer_sheets FOR INSERT
 CREATE POLICY candidates_update ON answer_sheets FOR UPDATE
   USING (institute_id = (SELECT current_institute_id()) AND member_id = (SELECT current_member_id()) AND state = 'uploaded');
 
+ALTER TABLE sheet_arrivals ENABLE ROW LEVEL SECURITY;
+GRANT SELECT, INSERT, UPDATE ON sheet_arrivals TO markwell_request;
+CREATE POLICY candidates_write ON sheet_arrivals FOR ALL
+  USING (institute_id = (SELECT current_institute_id()) AND member_id = (SELECT current_member_id()));
+
 ALTER TABLE sheet_drafts ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE, DELETE ON sheet_drafts TO markwell_request;
 CREATE POLICY examiners_write ON sheet_drafts FOR ALL

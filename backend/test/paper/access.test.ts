@@ -70,7 +70,7 @@ describe("a candidate's sheet", () => {
 });
 
 describe('row-level security', () => {
-  const SHEET_ROWS = ['answer_sheets', 'sheet_drafts', 'sheet_results', 'sheet_amendments']
+  const SHEET_ROWS = ['answer_sheets', 'sheet_arrivals', 'sheet_drafts', 'sheet_results', 'sheet_amendments']
     .map((table) => `SELECT 1 FROM ${table}`)
     .join(' UNION ALL ');
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { requireBody } from '../../dev/apiClient.js';
 import { uploadSheet } from '../../dev/paperClient.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setUpTestServer, START_TIME } from '../support/testServer.js';
 import {
   createClaimedSheet,
   createImage,
@@ -88,6 +89,64 @@ describe('handing in an answer sheet', () => {
       candidate: { id: candidate.id },
       staffUploaderName: examiner.displayName,
     });
+  });
+});
+
+describe('an upload that is still being stored', () => {
+  afterEach(() => vi.restoreAllMocks());
+
+  /** Resolves once the upload reaches its first file write, with a function that lets it finish. */
+  async function startUpload(...parameters: Parameters<typeof uploadSheet>) {
+    const { fileStorage } = server.dependencies;
+    const { write } = fileStorage;
+    const gate = new EventEmitter();
+    vi.spyOn(fileStorage, 'write').mockImplementationOnce(async (key, data) => {
+      gate.emit('reached');
+      await once(gate, 'opened');
+      return write(key, data);
+    });
+    const response = Promise.resolve(uploadSheet(...parameters));
+    await once(gate, 'reached');
+    return () => {
+      gate.emit('opened');
+      return response;
+    };
+  }
+
+  it('gives a retry after the due time the same receipt', async () => {
+    const { candidate, examId } = await createPaperExam(server);
+    const [fields, files] = [{ examId, id: randomUUID() }, await createImages(2)];
+    const finishOriginal = await startUpload(candidate, fields, files);
+    server.clock.advanceSeconds(THREE_HOURS_SEC);
+
+    const retry = await uploadSheet(candidate, fields, files);
+
+    const original = await finishOriginal();
+    expect(retry.body).toMatchObject({ uploadId: fields.id, uploadedAt: START_TIME.toISOString() });
+    expect(original.body).toEqual(retry.body);
+  });
+
+  it('does not admit other pages under its ID after the due time', async () => {
+    const { candidate, examId } = await createPaperExam(server);
+    const fields = { examId, id: randomUUID() };
+    const finishOriginal = await startUpload(candidate, fields, [await createImage(30, 40)]);
+    server.clock.advanceSeconds(THREE_HOURS_SEC);
+
+    const response = await uploadSheet(candidate, fields, [await createImage(40, 30)]);
+
+    await finishOriginal();
+    expect(response.body.code).toBe('paper_closed');
+  });
+
+  it('does not overwrite an upload that arrived after it', async () => {
+    const { candidate, examId } = await createPaperExam(server);
+    const finishOriginal = await startUpload(candidate, { examId }, await createImages(1));
+    server.clock.advanceSeconds(10);
+    const replacement = await requireBody(uploadSheet(candidate, { examId }, await createImages(3)));
+
+    await finishOriginal();
+
+    expect((await candidate.get(`/my/papers/${examId}`)).body.sheet).toEqual(replacement);
   });
 });
 

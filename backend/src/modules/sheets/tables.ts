@@ -4,6 +4,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -52,6 +53,23 @@ export const answerSheets = pgTable(
 );
 
 export type SheetRow = typeof answerSheets.$inferSelect;
+
+/** A candidate's latest upload that arrived in time, whether or not its pages were stored afterwards. */
+export const sheetArrivals = pgTable(
+  'sheet_arrivals',
+  {
+    instituteId: uuid().notNull(),
+    examId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    /** Covers the upload's ID and its files, so that other pages cannot use `arrivedAt`. */
+    uploadHash: text().notNull(),
+    arrivedAt: instantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.examId, table.memberId] }),
+    referenceAssignment('sheet_arrivals_assignment_fk', table.instituteId, table.examId, table.memberId).onDelete('cascade'),
+  ],
+);
 
 function referenceSheet(name: string, instituteId: AnyPgColumn, sheetId: AnyPgColumn): ForeignKeyBuilder {
   return foreignKey({
