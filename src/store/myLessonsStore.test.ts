@@ -73,6 +73,18 @@ describe('My Lessons', () => {
     expect(await getState().loadLesson(lesson.id)).toEqual(editedLesson);
   });
 
+  it('downloads the other lessons when the image of one fails', async () => {
+    const { fakeApi, device, getState } = await startApp();
+    const textLesson = buildLesson({ id: 'text-lesson' });
+    fakeApi.setResponse('listMyLessons', buildPage([lesson, textLesson]));
+    fakeApi.setResponse('getLesson', ({ path }) => (path.id === lesson.id ? lesson : textLesson));
+    jest.mocked(device.files.download).mockRejectedValue(new Error('status 404'));
+
+    await expect(getState().synchronize()).rejects.toThrow();
+
+    expect(getState().savedLessons).toMatchObject([{ id: 'text-lesson' }]);
+  });
+
   it('does not download an unchanged lesson again', async () => {
     const { fakeApi, getState } = await startAppWithLesson();
     fakeApi.setResponse('listMyLessons', buildPage([lesson]));

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '../lib/apiClient';
+import { isApiError } from '../lib/apiError';
 import * as lessonsApi from '../lib/lessonsApi';
 import type { ContentImage } from '../lib/richText/contentAssets';
 import type { ImageCache } from '../sync/imageCache';
@@ -92,11 +93,19 @@ export function createMyLessonsStore({ apiClient, lessonCache, imageCache }: Opt
       for (const { id } of get().savedLessons ?? []) {
         if (!importedLessons.some((lesson) => lesson.id === id)) await discardLesson(id);
       }
+      // A lesson whose image cannot be downloaded must not hold back the lessons after it.
+      const errors: unknown[] = [];
       for (const { id, version, topicName } of importedLessons) {
         const saved = findSavedLesson(id);
-        if (saved?.version !== version || saved.topicName !== topicName)
+        if (saved?.version === version && saved.topicName === topicName) continue;
+        try {
           await storeLesson(await lessonsApi.getLesson(apiClient, id));
+        } catch (error) {
+          if (isApiError(error) && error.isNetworkError) throw error;
+          errors.push(error);
+        }
       }
+      if (errors.length > 0) throw errors[0];
     }
 
     return {
