@@ -468,6 +468,15 @@ CREATE TABLE "sheet_amendments" (
 	CONSTRAINT "sheet_amendments_version_unique" UNIQUE("sheet_id","previous_version")
 );
 --> statement-breakpoint
+CREATE TABLE "sheet_arrivals" (
+	"institute_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"upload_hash" text NOT NULL,
+	"arrived_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sheet_arrivals_exam_id_member_id_pk" PRIMARY KEY("exam_id","member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sheet_drafts" (
 	"sheet_id" uuid PRIMARY KEY NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -559,6 +568,7 @@ ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_uploaded_by_fk" FOREIG
 ALTER TABLE "answer_sheets" ADD CONSTRAINT "answer_sheets_claimed_by_fk" FOREIGN KEY ("institute_id","claimed_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sheet_amendments" ADD CONSTRAINT "sheet_amendments_sheet_fk" FOREIGN KEY ("institute_id","sheet_id") REFERENCES "public"."answer_sheets"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sheet_amendments" ADD CONSTRAINT "sheet_amendments_amended_by_fk" FOREIGN KEY ("institute_id","amended_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sheet_arrivals" ADD CONSTRAINT "sheet_arrivals_assignment_fk" FOREIGN KEY ("institute_id","exam_id","member_id") REFERENCES "public"."exam_assignments"("institute_id","exam_id","member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sheet_drafts" ADD CONSTRAINT "sheet_drafts_sheet_fk" FOREIGN KEY ("institute_id","sheet_id") REFERENCES "public"."answer_sheets"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sheet_results" ADD CONSTRAINT "sheet_results_sheet_fk" FOREIGN KEY ("institute_id","sheet_id") REFERENCES "public"."answer_sheets"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sheet_results" ADD CONSTRAINT "sheet_results_corrected_by_fk" FOREIGN KEY ("institute_id","corrected_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { ApiError } from '../lib/apiError';
 import { filterMarks, getMarkup, setScore, sumScores, updateMarkup } from '../lib/paper/correctionEdits';
 import type { Annotation, Correction, SheetCorrection } from '../lib/sheetsApi';
 import { useAppServices } from './useAppServices';
@@ -12,6 +13,8 @@ export type CorrectionEditor = {
   totalScore: number;
   isDirty: boolean;
   draftStatus: DraftStatus;
+  /** Why the server refused the latest draft. */
+  draftError: ApiError | undefined;
   canUndo: boolean;
   setScore: (label: string, score: number) => void;
   setComment: (comment: string) => void;
@@ -36,14 +39,14 @@ export function useCorrectionEditor(sheet: SheetCorrection): CorrectionEditor {
   const [editedCorrection, setEditedCorrection] = useState<Correction>();
   const [undoSteps, setUndoSteps] = useState<UndoStep[]>([]);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
-  const queueStatus = useStore(
-    correctionDrafts.store,
-    ({ uploads }) => uploads.find(({ id }) => id === sheet.id)?.status,
+  const queuedDraft = useStore(correctionDrafts.store, ({ uploads }) =>
+    uploads.find(({ id }) => id === sheet.id),
   );
 
   const latestCorrection = editedCorrection ?? sheet.correction;
   const correction = { ...latestCorrection, marks: filterMarks(latestCorrection.marks, sheet.scheme) };
-  const queuedDraftStatus = queueStatus ? DRAFT_STATUSES[queueStatus] : 'saved';
+  const queuedDraftStatus = queuedDraft ? DRAFT_STATUSES[queuedDraft.status] : 'saved';
+  const refusal = queuedDraft?.refusal;
 
   function applyChange(nextCorrection: Correction) {
     setEditedCorrection(nextCorrection);
@@ -59,6 +62,7 @@ export function useCorrectionEditor(sheet: SheetCorrection): CorrectionEditor {
     totalScore: sumScores(correction.marks.map((mark) => mark.score)),
     isDirty: editedCorrection !== undefined,
     draftStatus: hasStorageFailed ? 'unsaved' : queuedDraftStatus,
+    draftError: refusal && new ApiError(refusal.status, refusal.body),
     canUndo: undoSteps.length > 0,
     setScore: (label, score) => applyChange(setScore(correction, label, score)),
     setComment: (comment) => applyChange({ ...correction, comment }),

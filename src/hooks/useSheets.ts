@@ -8,6 +8,7 @@ import {
   getSheetResult,
   listSheets,
   releaseSheet,
+  saveCorrectionDraft,
   saveSheetMarks,
   type Correction,
   type SheetCorrection,
@@ -84,9 +85,20 @@ export function useCreateUnscannedSheet(examId: string): UseMutationResult<Sheet
   });
 }
 
+/** Sends a queued draft first, because the server accepts drafts only from the member who holds the sheet. */
 export function useReleaseSheet(sheetId: string): UseMutationResult<void, Error, void> {
-  const apiClient = useApiClient();
-  return useMutation({ mutationFn: () => releaseSheet(apiClient, sheetId), onSettled: useRefreshPapers() });
+  const { apiClient, paper } = useAppServices();
+  return useMutation({
+    async mutationFn() {
+      const unsentDraft = (await paper.correctionDrafts.list()).find(({ id }) => id === sheetId);
+      if (unsentDraft && !unsentDraft.refusal) {
+        await saveCorrectionDraft(apiClient, sheetId, unsentDraft.payload);
+        await paper.correctionDrafts.remove(sheetId);
+      }
+      await releaseSheet(apiClient, sheetId);
+    },
+    onSettled: useRefreshPapers(),
+  });
 }
 
 export function useSaveMarks(

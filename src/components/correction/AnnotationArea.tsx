@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { CorrectionEditor } from '../../hooks/useCorrectionEditor';
 import type { Point } from '../../lib/paper/annotationLayout';
 import {
-  appendAnnotation,
   applyStamp,
   createPenStroke,
   findAnnotationAt,
   getMarkup,
+  MAX_ANNOTATION_COUNT,
   MAX_NOTE_LENGTH,
 } from '../../lib/paper/correctionEdits';
 import { describePage } from '../../lib/paper/describePage';
@@ -18,6 +18,7 @@ import type { Annotation } from '../../lib/sheetsApi';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { clamp } from '../../utils/numbers';
 import { PageCanvas } from '../paper/PageCanvas';
+import { useSnackbar } from '../ui';
 import { AnnotationToolbar, TOOLBAR_INSET, type AnnotationTool } from './AnnotationToolbar';
 import { PageSwitcher } from './PageSwitcher';
 import { TextEntrySheet } from './TextEntrySheet';
@@ -33,6 +34,7 @@ type Props = {
 
 export function AnnotationArea({ pages, editor, children }: Props) {
   const { t } = useTranslation();
+  const { showMessage } = useSnackbar();
   const [pageIndex, setPageIndex] = useState(0);
   const [tool, setTool] = useState<AnnotationTool | null>('tick');
   const [editedNote, setEditedNote] = useState<Note | null>(null);
@@ -45,23 +47,29 @@ export function AnnotationArea({ pages, editor, children }: Props) {
 
   if (!page) return null;
   const annotations = editor ? getMarkup(editor.correction, pageIndex).annotations : [];
-  const setAnnotations = (nextAnnotations: Annotation[]) =>
-    editor?.setAnnotations(pageIndex, nextAnnotations);
   const turnPage = (pageOffset: number) => setPageIndex(clamp(pageIndex + pageOffset, 0, pages.length - 1));
   const activeTool = editor ? tool : null;
+  const showLimit = () => showMessage(t('paper.correction.pageFull', { limit: MAX_ANNOTATION_COUNT }));
+
+  function setAnnotations(nextAnnotations: Annotation[]) {
+    if (nextAnnotations.length > MAX_ANNOTATION_COUNT) showLimit();
+    else editor?.setAnnotations(pageIndex, nextAnnotations);
+  }
 
   function handleTap(point: Point) {
     playSelectionHaptic();
     if (tool === 'tick' || tool === 'cross') return setAnnotations(applyStamp(annotations, tool, point));
     const existing = findAnnotationAt(annotations, point, ['note']);
-    setEditedNote(existing?.kind === 'note' ? existing : { kind: 'note', text: '', ...point });
+    if (existing?.kind === 'note') setEditedNote(existing);
+    else if (annotations.length >= MAX_ANNOTATION_COUNT) showLimit();
+    else setEditedNote({ kind: 'note', text: '', ...point });
   }
 
   function saveNote(note: Note, text: string) {
     setEditedNote(null);
     if (text === note.text) return;
     const others = annotations.filter((annotation) => annotation !== note);
-    setAnnotations(text === '' ? others : appendAnnotation(others, { ...note, text }));
+    setAnnotations(text === '' ? others : [...others, { ...note, text }]);
   }
 
   return (
@@ -73,7 +81,7 @@ export function AnnotationArea({ pages, editor, children }: Props) {
       onTap={activeTool && activeTool !== 'pen' ? handleTap : undefined}
       onStroke={
         activeTool === 'pen'
-          ? (points) => setAnnotations(appendAnnotation(annotations, createPenStroke(points)))
+          ? (points) => setAnnotations([...annotations, createPenStroke(points)])
           : undefined
       }
     >

@@ -72,22 +72,16 @@ export function CorrectionWorkspace({ sheet, onReload }: Props) {
     });
 
   function renderProblem() {
-    const { saveError } = actions;
-    const reloadAction = { label: t('paper.correction.reload'), onPress: onReload };
     if (isOverTotal) return <Notice tone="danger" message={t('paper.errors.total_above_maximum')} />;
-    if (saveError)
-      return (
-        <Notice
-          tone="danger"
-          message={getErrorMessage(saveError)}
-          action={isApiError(saveError) && saveError.status === 409 ? reloadAction : undefined}
-        />
-      );
+    const error = actions.saveError ?? editor.draftError;
+    if (!error || actions.isSaving) return null;
+    const reloadAction = { label: t('paper.correction.reload'), onPress: onReload };
     return (
-      editor.draftStatus === 'refused' &&
-      !actions.isSaving && (
-        <Notice tone="danger" message={t('paper.errors.sheet_not_claimed')} action={reloadAction} />
-      )
+      <Notice
+        tone="danger"
+        message={getErrorMessage(error)}
+        action={isApiError(error) && error.status === 409 ? reloadAction : undefined}
+      />
     );
   }
 

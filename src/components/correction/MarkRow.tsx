@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { listPartialScores } from '../../lib/paper/correctionEdits';
 import { formatRowTitle } from '../../lib/paper/formatRowTitle';
 import type { SchemeRow } from '../../lib/papersApi';
-import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { clamp, formatNumber, formatScore } from '../../utils/numbers';
 import { BottomSheet, Button, FormNumberField, IconButton, Row, Stack, Text, Touchable } from '../ui';
+import { QuickScores } from './QuickScores';
 
 const SCORE_STEP = 0.5;
 
@@ -22,34 +22,12 @@ type Props = {
 /** One question's mark: a tap for a whole mark, steps for halves, and the keypad for any other value. */
 export function MarkRow({ row, score, onChange }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isTyping, setIsTyping] = useState(false);
   const title = formatRowTitle(row.label);
   const scoreText =
     score === undefined ? `– / ${formatNumber(row.maxMarks)}` : formatScore(score, row.maxMarks);
   const stepBy = (delta: number) =>
     onChange(clamp(Number(formatNumber((score ?? 0) + delta)), 0, row.maxMarks), false);
-
-  function renderQuickScore(quickScore: number) {
-    const isFullMarks = quickScore === row.maxMarks;
-    const unselectedColor = isFullMarks ? 'success' : 'text';
-    return (
-      <Touchable
-        key={quickScore}
-        aria-label={t('paper.correction.giveMark', { title, count: quickScore })}
-        onPress={() => onChange(quickScore, true)}
-        style={[
-          styles.quickScore,
-          isFullMarks && styles.fullScore,
-          quickScore === score && styles.selectedScore,
-        ]}
-      >
-        <Text variant="button" tabular color={quickScore === score ? 'onPrimary' : unselectedColor}>
-          {formatNumber(quickScore)}
-        </Text>
-      </Touchable>
-    );
-  }
 
   return (
     <Stack gap="sm">
@@ -89,19 +67,12 @@ export function MarkRow({ row, score, onChange }: Props) {
         />
       </Row>
 
-      {/* Full marks stay outside the scroller, so that they are always one tap away. */}
-      <Row gap="xs">
-        <ScrollView
-          key={row.label}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.quickScores}
-        >
-          {listPartialScores(row.maxMarks).map(renderQuickScore)}
-        </ScrollView>
-        <View style={styles.fullMarks}>{renderQuickScore(row.maxMarks)}</View>
-      </Row>
+      <QuickScores
+        title={title}
+        maxMarks={row.maxMarks}
+        score={score}
+        onSelect={(quickScore) => onChange(quickScore, true)}
+      />
 
       {isTyping && (
         <MarkEntrySheet row={row} score={score} onChange={onChange} onClose={() => setIsTyping(false)} />
@@ -140,21 +111,7 @@ function MarkEntrySheet({ row, score, onChange, onClose }: Props & { onClose: ()
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   titles: { flex: 1 },
   value: { minWidth: 60, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  scroller: { flex: 1 },
-  fullMarks: { minWidth: 60 },
-  quickScores: { flexGrow: 1, gap: spacing.xs },
-  quickScore: {
-    flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
-    backgroundColor: colors.muted,
-  },
-  fullScore: { backgroundColor: colors.successTint },
-  selectedScore: { backgroundColor: colors.primary },
-}));
+});

@@ -32,6 +32,8 @@ export function CandidatePaperView({ examId }: { examId: string }) {
   }
 
   const { title, sheet, availability, viewablePages } = paper;
+  // A refused upload stays until it is reviewed, and must not hide the sheet that the server has.
+  const hasActions = upload ? Boolean(upload.refusal && sheet) : paper.canUpload || sheet !== null;
   const readAction = {
     label: t('paper.exam.read'),
     onPress: () => navigation.navigate('PageViewer', { title, pages: viewablePages, initialIndex: 0 }),
@@ -41,7 +43,7 @@ export function CandidatePaperView({ examId }: { examId: string }) {
     <ScreenLayout
       headerTitle={t('paper.exam.title')}
       onRefresh={paperQuery.refetch}
-      footer={!upload && (paper.canUpload || sheet) && <PaperActions paper={paper} onUpload={openUpload} />}
+      footer={hasActions && <PaperActions paper={paper} onUpload={openUpload} />}
     >
       <PaperHero
         paper={paper}

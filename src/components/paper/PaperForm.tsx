@@ -130,11 +130,12 @@ export function PaperForm({ initial }: { initial?: SavedPaperExam }) {
       {isPublishing && saved && (
         <PublishSheet exam={saved.exam} onPublished={openExamDetail} onClose={() => setIsPublishing(false)} />
       )}
-      {conflict && saved && (
+      {conflict && (
         <FormConflictSheet
           form={form}
           sections={listPaperConflictSections()}
-          originalValues={convertToPaperValues(saved)}
+          // A new exam conflicts with its own first save when that response was lost.
+          originalValues={convertToPaperValues(saved ?? conflict)}
           theirValues={convertToPaperValues(conflict)}
           editorName={conflict.exam.updatedByName}
           onMerged={() => adoptAsSaved(conflict)}

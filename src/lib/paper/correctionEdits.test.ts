@@ -1,5 +1,5 @@
 import { layOutAnnotations, rotatePoint } from './annotationLayout';
-import { applyStamp, listPartialScores, sumScores } from './correctionEdits';
+import { applyStamp, createPenStroke, listQuickScores, sumScores } from './correctionEdits';
 import { createNextRow } from './schemeRows';
 
 const POINT = { x: 0.25, y: 0.125 };
@@ -35,12 +35,19 @@ describe('stamping', () => {
   });
 });
 
+it('drops the points of a stroke that are too near to see, except its last', () => {
+  const points = [0.1, 0.1005, 0.101, 0.2, 0.2005].map((x) => ({ x, y: 0.5 }));
+
+  expect(createPenStroke(points)).toMatchObject({ points: [{ x: 0.1 }, { x: 0.2 }, { x: 0.2005 }] });
+});
+
 it.each([
-  [0.5, [0]],
-  [2.5, [0, 1, 2]],
-  [25, [0, 3, 6, 9, 12, 15, 18, 21, 24]],
-])('offers one-tap scores below a maximum of %d', (maxMarks, expectedScores) => {
-  expect(listPartialScores(maxMarks)).toEqual(expectedScores);
+  [0.5, [0, 0.5]],
+  [2.5, [0, 1, 2, 2.5]],
+  [6, [0, 1, 2, 3, 4, 5, 6]],
+  [25, [0, 5, 10, 15, 20, 25]],
+])('offers at most 7 one-tap scores for a maximum of %d', (maxMarks, expectedScores) => {
+  expect(listQuickScores(maxMarks, 7)).toEqual(expectedScores);
 });
 
 it('sums scores without floating-point error', () => {

@@ -4,12 +4,13 @@ import type { Point } from './annotationLayout';
 
 export const MAX_NOTE_LENGTH = 300;
 export const MAX_COMMENT_LENGTH = 5000;
+export const MAX_ANNOTATION_COUNT = 500;
 
-const MAX_ANNOTATION_COUNT = 500;
 const MAX_STROKE_POINT_COUNT = 2000;
 /** How near a tap must be to reach an annotation, as a fraction of the page. */
 const HIT_RADIUS = 0.035;
-const MAX_PARTIAL_SCORE_COUNT = 10;
+/** As a fraction of the page. Nearer points add nothing visible, and a correction must fit in a 2 MB request. */
+const MIN_STROKE_POINT_DISTANCE = 0.002;
 
 export function getMarkup(correction: Correction, pageIndex: number): PageMarkup {
   return correction.pageMarkups[pageIndex] ?? { quarterTurns: 0, annotations: [] };
@@ -28,12 +29,15 @@ export function updateMarkup(
   return { ...correction, pageMarkups };
 }
 
-export function appendAnnotation(annotations: Annotation[], annotation: Annotation): Annotation[] {
-  return annotations.length < MAX_ANNOTATION_COUNT ? [...annotations, annotation] : annotations;
-}
-
 export function createPenStroke(points: Point[]): Annotation {
-  return { kind: 'pen', points: points.slice(0, MAX_STROKE_POINT_COUNT) };
+  const keptPoints: Point[] = [];
+  for (const [index, point] of points.entries()) {
+    const previous = keptPoints.at(-1);
+    const isNear =
+      previous && Math.hypot(point.x - previous.x, point.y - previous.y) < MIN_STROKE_POINT_DISTANCE;
+    if (!isNear || index === points.length - 1) keptPoints.push(point);
+  }
+  return { kind: 'pen', points: keptPoints.slice(0, MAX_STROKE_POINT_COUNT) };
 }
 
 export function findAnnotationAt(
@@ -53,7 +57,7 @@ export function findAnnotationAt(
 export function applyStamp(annotations: Annotation[], kind: 'tick' | 'cross', point: Point): Annotation[] {
   const existing = findAnnotationAt(annotations, point, ['tick', 'cross']);
   const others = annotations.filter((annotation) => annotation !== existing);
-  return existing?.kind === kind ? others : appendAnnotation(others, { kind, ...point });
+  return existing?.kind === kind ? others : [...others, { kind, ...point }];
 }
 
 export function getScore(marks: Correction['marks'], label: string): number | undefined {
@@ -90,10 +94,10 @@ export function findNextUnmarkedIndex(
   return unmarkedIndexes.find((rowIndex) => rowIndex > index) ?? unmarkedIndexes[0] ?? index;
 }
 
-/** The scores below `maxMarks` that are offered as one tap, in whole steps that keep the list short. */
-export function listPartialScores(maxMarks: number): number[] {
-  const step = Math.ceil(maxMarks / MAX_PARTIAL_SCORE_COUNT);
-  return Array.from({ length: Math.ceil(maxMarks / step) }, (_, index) => index * step);
+/** At most `maxCount` scores to offer as one tap: whole steps from 0, then `maxMarks`. */
+export function listQuickScores(maxMarks: number, maxCount: number): number[] {
+  const step = Math.ceil(maxMarks / (maxCount - 1));
+  return [...Array.from({ length: Math.ceil(maxMarks / step) }, (_, index) => index * step), maxMarks];
 }
 
 export function isCorrectionEmpty({ marks, comment, pageMarkups }: Correction): boolean {

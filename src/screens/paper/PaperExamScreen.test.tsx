@@ -26,19 +26,31 @@ it('offers no replacement once correction has started', async () => {
   expect(screen.queryByText('Replace sheet')).toBeNull();
 });
 
-it('names the cause of a refused upload', async () => {
-  const { fakeApi, services } = await renderPaper();
-  fakeApi.setError('uploadAnswerSheet', { status: 400, code: 'pdf_encrypted' });
-  const handIn = { id: 'upload-1', examId: 'paper-exam', memberId: 'signed-in-member' };
+describe('a refused upload', () => {
+  async function renderRefusal(code: string, overrides: Partial<CandidatePaper> = {}) {
+    const { fakeApi, services } = await renderPaper(overrides);
+    fakeApi.setError('uploadAnswerSheet', { status: 400, code });
+    const handIn = { id: 'upload-1', examId: 'paper-exam', memberId: 'signed-in-member' };
+    await act(() =>
+      services.paper.sheetUploads.enqueue({
+        id: 'paper-exam/signed-in-member',
+        payload: { handIn, draftDirectory: 'draft' },
+      }),
+    );
+    await screen.findByText("The upload wasn't accepted");
+  }
 
-  await act(() =>
-    services.paper.sheetUploads.enqueue({
-      id: 'paper-exam/signed-in-member',
-      payload: { handIn, draftDirectory: 'draft' },
-    }),
-  );
+  it('names its cause', async () => {
+    await renderRefusal('pdf_encrypted');
 
-  expect(await screen.findByText(/This PDF is protected by a password/)).toBeOnTheScreen();
+    expect(screen.getByText(/This PDF is protected by a password/)).toBeOnTheScreen();
+  });
+
+  it('leaves the sheet that the server has within reach', async () => {
+    await renderRefusal('sheet_locked', { canUpload: false, sheet: buildSheet({ state: 'inCorrection' }) });
+
+    expect(screen.getByText('See my sheet')).toBeOnTheScreen();
+  });
 });
 
 it("shares the original PDF under the exam's title", async () => {

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildSheetCorrection } from '../../../dev/fakeApi/rows/paper';
 import { renderScreen } from '../../../test/render';
+import { MAX_ANNOTATION_COUNT } from '../../lib/paper/correctionEdits';
 import type { SheetCorrection } from '../../lib/sheetsApi';
 import { SheetCorrectionScreen } from './SheetCorrectionScreen';
 
@@ -97,6 +98,17 @@ describe('annotating', () => {
     expect(screen.getByLabelText('Page 1 of 2, 1 pen stroke')).toBeOnTheScreen();
   });
 
+  it('names the limit when a page is full', async () => {
+    const annotations = Array(MAX_ANNOTATION_COUNT).fill({ kind: 'tick', x: 0.9, y: 0.9 });
+    await renderSheet({
+      correction: { marks: [], comment: '', pageMarkups: [{ quarterTurns: 0, annotations }] },
+    });
+
+    await tapPage(25, 70);
+
+    expect(await screen.findByText(/^A page holds up to 500/)).toBeOnTheScreen();
+  });
+
   it('returns to the page of the annotation that undo removes', async () => {
     await renderSheet();
     await tapPage(25, 70);
@@ -162,6 +174,16 @@ describe('marking', () => {
     expect(await screen.findByText('4 / 10')).toBeOnTheScreen();
   });
 
+  it('names the cause of a refused draft', async () => {
+    const { fakeApi, services } = await renderSheet();
+    fakeApi.setError('saveCorrectionDraft', { status: 409, code: 'sheet_replaced' });
+    await press('Question 1: give 4 marks');
+
+    await act(async () => services.paper.correctionDrafts.retryNow());
+
+    expect(await screen.findByText('This sheet was replaced after you opened it.')).toBeOnTheScreen();
+  });
+
   it('sends an amendment with its reason and the version that was opened', async () => {
     const { fakeApi } = await renderSheet({ ...MARKED, state: 'corrected', claim: null, version: 2 });
     await press('Decrease Question 1');
@@ -194,6 +216,19 @@ describe('the claim', () => {
     await press('Back');
 
     await waitFor(() => expect(fakeApi.getRequests('releaseAnswerSheet')).toHaveLength(1));
+  });
+
+  it('is not released while its draft cannot be saved', async () => {
+    const { fakeApi } = await renderSheet();
+    fakeApi.setError('saveCorrectionDraft', { status: 500, code: 'internal_error' });
+    await press('Question 1: give 4 marks');
+
+    await press('More actions');
+    fireEvent.press(await screen.findByText('Release the sheet'));
+    fireEvent.press(await screen.findByText('Release'));
+
+    await screen.findByText(/The server had a problem/);
+    expect(fakeApi.getRequests('releaseAnswerSheet')).toEqual([]);
   });
 
   it('is kept when the examiner leaves a partly marked sheet', async () => {

@@ -117,7 +117,8 @@ async function admitUpload(
     arrivedAt: (await findArrivalTime(context, arrival)) ?? context.now,
   };
   const isStored = (await lockHandIn(context, handIn))?.uploadId === handIn.id;
-  if (!isStored && context.actor.role === 'candidate') await recordArrival(context, arrival, handIn.arrivedAt);
+  if (!isStored && context.actor.role === 'candidate')
+    await recordArrival(context, arrival, handIn.arrivedAt);
   return { handIn, isStored };
 }
 

@@ -67,7 +67,12 @@ export const sheetArrivals = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.examId, table.memberId] }),
-    referenceAssignment('sheet_arrivals_assignment_fk', table.instituteId, table.examId, table.memberId).onDelete('cascade'),
+    referenceAssignment(
+      'sheet_arrivals_assignment_fk',
+      table.instituteId,
+      table.examId,
+      table.memberId,
+    ).onDelete('cascade'),
   ],
 );
 
