@@ -1,4 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,10 +12,17 @@ type Props = BottomTabBarProps & { tabs: TabDefinition[] };
 export function TabBar({ tabs, state, navigation, insets }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Screens position their footers above the keyboard by this height.
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const activeRouteName = state.routes[state.index]?.name;
 
   return (
-    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      testID="tab-bar"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {tabs.map(({ label, icon, routeNames }) => {
         const isActive = routeNames.some((routeName) => routeName === activeRouteName);
         const color = isActive ? 'primary' : 'textSecondary';

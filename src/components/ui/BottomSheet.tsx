@@ -1,10 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -48,10 +48,28 @@ export function BottomSheet({ visible, ...sheetProps }: Props) {
   );
 }
 
+/**
+ * An `entering` animation ends at the position that the view had when it was mounted. That would misplace
+ * a sheet which the keyboard moves, or whose content arrives, while it slides in.
+ */
+function useEnterStyles() {
+  const { height } = useWindowDimensions();
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: ENTER_DURATION_MS }));
+  }, [progress]);
+
+  return {
+    fadeStyle: useAnimatedStyle(() => ({ opacity: progress.get() })),
+    slideStyle: useAnimatedStyle(() => ({ transform: [{ translateY: height * (1 - progress.get()) }] })),
+  };
+}
+
 function SheetOverlay({ onClose, title, footer, scroll = true, children }: Omit<Props, 'visible'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fadeStyle, slideStyle } = useEnterStyles();
   useHardwareBack(onClose);
 
   return (
@@ -62,10 +80,7 @@ function SheetOverlay({ onClose, title, footer, scroll = true, children }: Omit<
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <Animated.View
-        entering={FadeIn.duration(ENTER_DURATION_MS)}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
       </Animated.View>
       <KeyboardAvoidingView
@@ -75,8 +90,7 @@ function SheetOverlay({ onClose, title, footer, scroll = true, children }: Omit<
         style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
       >
         <Animated.View
-          entering={SlideInDown.duration(ENTER_DURATION_MS)}
-          style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}
+          style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }, slideStyle]}
         >
           <Row style={styles.header}>
             <Text variant="heading" style={styles.fill}>
