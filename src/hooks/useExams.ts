@@ -11,6 +11,7 @@ import type {
   Exam,
   ExamFilters,
   ExamInput,
+  ExamOverlap,
   ExamSummary,
   ExamWithQuestions,
   ExposedQuestion,
@@ -63,6 +64,17 @@ export function useExposedQuestions(query: ExposureQuery): UseQueryResult<Expose
     queryFn: ({ signal }) => examsApi.listExposedQuestions(apiClient, query, signal),
     enabled: canBeExposed,
     placeholderData: canBeExposed ? keepPreviousData : undefined,
+    gcTime: 0,
+  });
+}
+
+/** The other exams whose answers this one would reveal. Never served from the cache. */
+export function useExamOverlaps(examId: string, enabled: boolean): UseQueryResult<ExamOverlap[]> {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: ['examOverlaps', examId],
+    queryFn: ({ signal }) => examsApi.listExamOverlaps(apiClient, examId, signal),
+    enabled,
     gcTime: 0,
   });
 }

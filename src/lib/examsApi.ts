@@ -9,6 +9,7 @@ export type ExamFilters = Pick<QueryParameters<'listExams'>, 'search' | 'status'
 export type ExamWithQuestions = { exam: Exam; questions: Question[] };
 export type ExposureQuery = Required<RequestBody<'listExposedQuestions'>>;
 export type ExposedQuestion = ResponseBody<'listExposedQuestions'>['items'][number];
+export type ExamOverlap = Schemas['ExamOverlap'];
 export type PublishBlocker = Exam['publishBlockers'][number];
 
 export const MAX_EXAM_QUESTION_COUNT = 500;
@@ -42,6 +43,10 @@ export async function listExposedQuestions(
   signal?: AbortSignal,
 ): Promise<ExposedQuestion[]> {
   return (await apiClient.post('/exams/exposed-questions', { body, signal })).items;
+}
+
+export async function listExamOverlaps(apiClient: ApiClient, id: string, signal?: AbortSignal): Promise<ExamOverlap[]> {
+  return (await apiClient.get('/exams/{id}/overlaps', { path: { id }, signal })).items;
 }
 
 export function saveExam(apiClient: ApiClient, id: string, body: ExamInput): Promise<Exam> {

@@ -20,6 +20,7 @@ export function createExamsHandlers(): FakeHandlers {
       items: storeExam(path.id).questionIds.map((id) => buildQuestion({ id })),
     }),
     listExposedQuestions: () => ({ items: [] }),
+    listExamOverlaps: () => ({ items: [] }),
     saveExam: ({ path, body }) =>
       storeExam(path.id, { ...body, totalMarks: body.totalMarks ?? 0, version: body.version + 1 }),
     addExamQuestions: ({ path, body }) =>

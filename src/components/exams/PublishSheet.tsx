@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePublishExam } from '../../hooks/useExams';
+import { useExamOverlaps, usePublishExam } from '../../hooks/useExams';
 import type { Exam } from '../../lib/examsApi';
 import { formatDateTimeWithZone } from '../../utils/dates';
 import { playSuccessHaptic } from '../../utils/haptics';
@@ -17,6 +17,7 @@ export function PublishSheet({ exam, onPublished, onClose }: Props) {
   const publishExam = usePublishExam();
   const preset = getModePreset(exam);
   const isReady = exam.publishBlockers.length === 0;
+  const overlapsQuery = useExamOverlaps(exam.id, isReady && exam.kind === 'online');
 
   function handlePublished() {
     playSuccessHaptic();
@@ -35,7 +36,7 @@ export function PublishSheet({ exam, onPublished, onClose }: Props) {
             grow
             icon="send"
             label={t('exams.publish.confirm')}
-            loading={publishExam.isPending}
+            loading={publishExam.isPending || overlapsQuery.isLoading}
             onPress={() => publishExam.mutate(exam.id, { onSuccess: handlePublished })}
           />
         ) : (
@@ -43,10 +44,26 @@ export function PublishSheet({ exam, onPublished, onClose }: Props) {
         )
       }
     >
+      {overlapsQuery.data?.map(({ examId, title, sharedQuestionCount }) => (
+        <Notice
+          key={examId}
+          tone="danger"
+          icon="show"
+          title={t('exams.publish.overlapTitle', { title })}
+          message={t('exams.publish.overlap', { count: sharedQuestionCount })}
+        />
+      ))}
+      {overlapsQuery.isError && (
+        <Notice
+          tone="neutral"
+          message={t('exams.publish.overlapCheckFailed')}
+          action={{ label: t('common.retry'), onPress: overlapsQuery.refetch }}
+        />
+      )}
       <PublishChecklist exam={exam} />
       {isReady && preset && (
         <Notice
-          tone={preset === 'formal' ? 'neutral' : 'warning'}
+          tone="neutral"
           icon={preset === 'formal' ? 'lock' : 'show'}
           message={t(`exams.presets.${preset}.description`)}
         />

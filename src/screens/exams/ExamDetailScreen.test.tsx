@@ -115,3 +115,12 @@ it('reports a failed pull to refresh', async () => {
 
   expect(await screen.findByText("Can't reach the server, try again")).toBeOnTheScreen();
 });
+
+it('warns before publishing the answers of another exam', async () => {
+  const { fakeApi } = await openDetail('author', { status: 'draft', publishBlockers: [] });
+  fakeApi.setResponse('listExamOverlaps', { items: [{ examId: 'exam-2', title: 'Final', sharedQuestionCount: 3 }] });
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('This gives away answers to “Final”')).toBeOnTheScreen();
+});

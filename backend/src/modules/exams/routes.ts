@@ -4,6 +4,7 @@ import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
 import { AUTHOR_ROLES } from '../members/roles.js';
 import { loadQuestions } from '../questions/queries.js';
 import { questionSchema, questionSelectionSchema } from '../questions/schemas.js';
+import { examOverlapSchema, listExamOverlaps } from './overlaps.js';
 import { findExam, getExam, listExamQuestionIds, listExams } from './queries.js';
 import { examInputSchema, examQuerySchema, examSchema, examSummarySchema } from './schemas.js';
 import { addExamQuestions, closeExam, deleteExam, publishExam, saveExam } from './service.js';
@@ -72,6 +73,16 @@ export const examRoutes: Route[] = [
     body: questionSelectionSchema,
     response: examSchema,
     handle: (context, { params, body }) => addExamQuestions(context, params.id, body.questionIds),
+  }),
+  defineRoute({
+    operationId: 'listExamOverlaps',
+    method: 'get',
+    path: '/exams/:id/overlaps',
+    summary: "List the other exams whose answers this exam's release would reveal",
+    roles: AUTHOR_ROLES,
+    params: idParamsSchema,
+    response: z.object({ items: z.array(examOverlapSchema) }),
+    handle: async (context, { params }) => ({ items: await listExamOverlaps(context, params.id) }),
   }),
   defineRoute({
     operationId: 'publishExam',
