@@ -45,7 +45,11 @@ export async function listExposedQuestions(
   return (await apiClient.post('/exams/exposed-questions', { body, signal })).items;
 }
 
-export async function listExamOverlaps(apiClient: ApiClient, id: string, signal?: AbortSignal): Promise<ExamOverlap[]> {
+export async function listExamOverlaps(
+  apiClient: ApiClient,
+  id: string,
+  signal?: AbortSignal,
+): Promise<ExamOverlap[]> {
   return (await apiClient.get('/exams/{id}/overlaps', { path: { id }, signal })).items;
 }
 

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../components/ui';
+import { Icon, Text, Touchable, useRegisterTabBar } from '../components/ui';
 import { createThemedStyles, fonts, spacing } from '../theme';
 import type { TabDefinition } from './roleTabs';
 
@@ -14,6 +15,7 @@ export function TabBar({ tabs, state, navigation, insets }: Props) {
   const styles = useStyles();
   // Screens position their footers above the keyboard by this height.
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  useRegisterTabBar(useIsFocused());
   const activeRouteName = state.routes[state.index]?.name;
 
   return (

@@ -13,6 +13,7 @@ import { formatRelativeTime } from '../../utils/dates';
 import {
   applyFieldErrors,
   Button,
+  describeInvalidForm,
   ErrorNotice,
   Fact,
   FormConflictSheet,
@@ -109,7 +110,7 @@ export function QuestionEditor({ question, isCopy, topicId }: Props) {
             grow
             label={t('common.save')}
             loading={saveQuestion.isPending}
-            onPress={form.handleSubmit(save, () => showMessage(t('common.validation.checkFields')))}
+            onPress={form.handleSubmit(save, (errors) => showMessage(describeInvalidForm(errors)))}
           />
         </>
       }

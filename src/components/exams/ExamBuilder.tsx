@@ -13,6 +13,7 @@ import type { StackNavigation } from '../../navigation/types';
 import {
   applyFieldErrors,
   Button,
+  describeInvalidForm,
   ErrorNotice,
   FormConflictSheet,
   Notice,
@@ -85,7 +86,7 @@ export function ExamBuilder({ initialValues, exam }: Props) {
   function submitForm(onSaved: (savedExam: Exam) => void) {
     void form.handleSubmit(
       (values) => save(values, onSaved),
-      () => showMessage(t('common.validation.checkFields')),
+      (errors) => showMessage(describeInvalidForm(errors)),
     )();
   }
 
@@ -157,7 +158,9 @@ export function ExamBuilder({ initialValues, exam }: Props) {
 }
 
 function SaveErrorNotice({ error, recoveryMessage }: { error: Error; recoveryMessage: string | undefined }) {
-  if (recoveryMessage) return <Notice tone="warning" message={recoveryMessage} />;
+  const { t } = useTranslation();
+  if (recoveryMessage)
+    return <Notice tone="warning" title={t('exams.recovery.title')} message={recoveryMessage} />;
 
   // The question list has no error text of its own.
   const message = getFieldErrorMessages(error).questionIds;

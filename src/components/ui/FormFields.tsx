@@ -3,6 +3,7 @@ import {
   get,
   useController,
   type Control,
+  type FieldErrors,
   type FieldPath,
   type FieldValues,
   type UseControllerProps,
@@ -10,6 +11,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { i18n } from '../../i18n';
 import { getFieldErrorMessages } from '../../i18n/errorMessages';
 import { formatNumber, parseDecimal } from '../../utils/numbers';
 import { DateTimeField } from './DateTimeField';
@@ -126,6 +128,17 @@ export function FormSwitchRow<Values extends FieldValues, Name extends FieldPath
 }: FieldProps<Values, Name> & Omit<ComponentProps<typeof SwitchRow>, 'value' | 'onChange'>) {
   const { field } = useController({ control, name, rules });
   return <SwitchRow {...rowProps} value={field.value} onChange={field.onChange} />;
+}
+
+function findFirstMessage(errors: unknown): string | undefined {
+  if (!(errors instanceof Object)) return undefined;
+  if ('message' in errors) return String(errors.message);
+  return Object.values(errors).map(findFirstMessage).find(Boolean);
+}
+
+/** Quotes the first validation error, because its field can be scrolled out of view. */
+export function describeInvalidForm(errors: FieldErrors): string {
+  return i18n.t('common.validation.notSaved', { reason: findFirstMessage(errors) });
 }
 
 /** Shows the server's field errors beside their inputs. Returns false if `error` names no field of `form`. */

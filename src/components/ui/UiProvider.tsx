@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { PaperProvider, Portal, Snackbar } from 'react-native-paper';
@@ -17,7 +17,7 @@ type SnackbarControls = {
   showError: (error: unknown) => void;
 };
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
-type Overlays = SnackbarControls & { confirm: Confirm };
+type Overlays = SnackbarControls & { confirm: Confirm; setIsTabBarShown: (isShown: boolean) => void };
 type ConfirmRequest = { options: ConfirmOptions; resolve: (isConfirmed: boolean) => void };
 
 const OverlayContext = createContext<Overlays | null>(null);
@@ -28,6 +28,8 @@ export function UiProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<{ text: string; action?: Action } | null>(null);
   const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest | null>(null);
 
+  const [isTabBarShown, setIsTabBarShown] = useState(false);
+
   const overlays = useMemo<Overlays>(() => {
     function showMessage(text: string, action?: Action) {
       AccessibilityInfo.announceForAccessibility(text);
@@ -35,6 +37,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
     }
     return {
       showMessage,
+      setIsTabBarShown,
       showError: (error) => showMessage(getErrorMessage(error)),
       confirm(options) {
         Keyboard.dismiss();
@@ -70,7 +73,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
                 duration={SNACKBAR_DURATION_MS}
                 onDismiss={() => setMessage(null)}
                 action={message.action && { label: message.action.label, onPress: message.action.onPress }}
-                wrapperStyle={styles.snackbarWrapper}
+                wrapperStyle={isTabBarShown ? styles.aboveFooterAndTabBar : styles.aboveFooter}
                 style={styles.snackbar}
               >
                 {message.text}
@@ -97,8 +100,18 @@ export function useConfirm(): Confirm {
   return useOverlays().confirm;
 }
 
+/** Lifts the snackbar, which would otherwise cover the primary action of a tab's screen. */
+export function useRegisterTabBar(isShown: boolean): void {
+  const { setIsTabBarShown } = useOverlays();
+
+  useEffect(() => {
+    setIsTabBarShown(isShown);
+    return () => setIsTabBarShown(false);
+  }, [isShown, setIsTabBarShown]);
+}
+
 const styles = StyleSheet.create({
-  // Clears a screen's footer or the tab bar.
-  snackbarWrapper: { bottom: 76 },
+  aboveFooter: { bottom: 76 },
+  aboveFooterAndTabBar: { bottom: 134 },
   snackbar: { borderRadius: radius.tile },
 });

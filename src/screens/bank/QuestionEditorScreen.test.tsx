@@ -113,7 +113,15 @@ it('refuses two options with the same text', async () => {
 
   fireEvent.press(screen.getByText('Save'));
 
-  expect(await screen.findByText(/Two options are the same/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Two options are the same/)).toBeOnTheScreen();
+});
+
+it('says why a save was refused, since the field can be out of view', async () => {
+  await openEditor(buildQuestion({ topicId: '' }));
+
+  fireEvent.press(screen.getByText('Save'));
+
+  expect(await screen.findByText('Not saved. Choose a topic')).toBeOnTheScreen();
 });
 
 it("starts a new question in the bank's filtered topic", async () => {

@@ -118,7 +118,9 @@ it('reports a failed pull to refresh', async () => {
 
 it('warns before publishing the answers of another exam', async () => {
   const { fakeApi } = await openDetail('author', { status: 'draft', publishBlockers: [] });
-  fakeApi.setResponse('listExamOverlaps', { items: [{ examId: 'exam-2', title: 'Final', sharedQuestionCount: 3 }] });
+  fakeApi.setResponse('listExamOverlaps', {
+    items: [{ examId: 'exam-2', title: 'Final', sharedQuestionCount: 3 }],
+  });
 
   await pressButton('Publish');
 

@@ -15,7 +15,10 @@ export const examOverlapSchema = z
 type ExamOverlap = z.output<typeof examOverlapSchema>;
 
 /** The published exams that share questions and candidates with `examId`, and can still be sat after it releases its key. */
-export async function listExamOverlaps({ transaction, now }: MemberContext, examId: string): Promise<ExamOverlap[]> {
+export async function listExamOverlaps(
+  { transaction, now }: MemberContext,
+  examId: string,
+): Promise<ExamOverlap[]> {
   const exam = await findExam(transaction, examId);
   const isHeldUntilClose = exam.answerRelease !== 'afterSubmit' && exam.learnModeAvailability !== 'always';
   const earliestReleaseAt = isHeldUntilClose ? exam.closesAt : exam.opensAt;
