@@ -10,6 +10,11 @@ describe('Aiken and pasted questions', () => {
     ['a question number and lower case', ['1. Capital of Peru?', '(a) Quito', '(b) Lima', 'Ans: b']],
     ['empty lines between all lines', ['Capital of Peru?', '', 'A. Quito', '', 'B. Lima', '', 'Answer: B']],
     ['options on one line', ['Capital of Peru?', 'A) Quito   B) Lima', 'Answer: B']],
+    ['options set apart by one space', ['Capital of Peru?', 'A) Quito B) Lima', 'Answer: B']],
+    ['a key with no colon', ['Capital of Peru?', 'A. Quito', 'B. Lima', 'Answer B']],
+    ['a key in a sentence', ['Capital of Peru?', 'A. Quito', 'B. Lima', 'The correct answer is B']],
+    ['a key on the next line', ['Capital of Peru?', 'A. Quito', 'B. Lima', 'Answer:', 'B']],
+    ['a key with its text', ['Capital of Peru?', 'A. Quito', 'B. Lima', 'Answer: B (Lima)']],
     ['a starred option', ['Capital of Peru?', 'A. Quito', '*B. Lima']],
     ["the answer's text", ['Capital of Peru?', 'A. Quito', 'B. Lima', 'Correct answer: Lima']],
   ])('reads %s', async (_name, lines) => {
@@ -65,6 +70,45 @@ describe('Aiken and pasted questions', () => {
     expect(listSkipped(parsedFile)).toEqual([{ line: 1, code: 'optionsOutOfOrder' }]);
   });
 
+  it('keeps an initial inside its option', async () => {
+    const parsedFile = await parsePasted('Who?', 'A. Susan B. Anthony', 'B. Ida Wells', 'ANSWER: A');
+
+    expect(listQuestions(parsedFile)[0]?.options).toEqual(['Susan B. Anthony', 'Ida Wells']);
+  });
+
+  it.each([
+    ['two answer lines', ['Which?', 'A. x', 'B. y', 'ANSWER: A', 'ANSWER: B']],
+    ['a star and an answer line', ['Which?', 'A. x', '*B. y', 'ANSWER: A']],
+  ])('skips a question when %s disagree', async (_name, lines) => {
+    expect(listSkipped(await parsePasted(...lines))).toEqual([{ line: 1, code: 'conflictingKeys' }]);
+  });
+
+  it('skips a number that could be a position or a text', async () => {
+    const parsedFile = await parsePasted('1 + 1?', 'A. 2', 'B. 3', 'Answer: 2');
+
+    expect(listSkipped(parsedFile)).toEqual([{ line: 1, code: 'unknownKey' }]);
+  });
+
+  it.each([
+    ['an empty line', ['1. Explain osmosis.', '', '2. Capital of Peru?']],
+    ['no empty line', ['1. Explain osmosis.', '2. Capital of Peru?']],
+  ])('reports an open question that precedes the next number with %s', async (_name, lines) => {
+    const parsedFile = await parsePasted(...lines, 'A. Quito', 'B. Lima', 'ANSWER: B');
+
+    expect(parsedFile.entries).toMatchObject([{ reason: { code: 'tooFewOptions' } }, { question: PERU }]);
+  });
+
+  it.each([
+    ['numbered', ['1. Consider:', '1. Cats bark', '2. Dogs bark', 'Which is true?']],
+    ['lettered', ['1. Consider:', 'a) Cats bark', 'b) Dogs bark', 'Which is true?']],
+  ])('keeps %s statements in the stem', async (_name, lines) => {
+    const parsedFile = await parsePasted(...lines, 'A. First', 'B. Second', 'ANSWER: B');
+
+    expect(parsedFile.entries).toMatchObject([
+      { question: { stem: expect.stringMatching(/^Consider.*Cats.*Dogs.*true\?$/s), correct: 1 } },
+    ]);
+  });
+
   it('reports a title instead of adding it to the first stem', async () => {
     const parsedFile = await parsePasted(
       'Geography quiz',
@@ -79,5 +123,27 @@ describe('Aiken and pasted questions', () => {
       { reason: { code: 'notAQuestion' } },
       { line: 3, question: PERU },
     ]);
+  });
+});
+
+describe('an answer list after the questions', () => {
+  const QUESTIONS = ['1. One?', 'A. x', 'B. y', '', '2. Two?', 'A. x', 'B. y', ''];
+  const listKeys = async (...lines: string[]) =>
+    listQuestions(await parsePasted(...lines)).map(({ correct }) => correct);
+
+  it.each([
+    ['on one line', ['Answers: 1. B 2. A']],
+    ['on several lines', ['Answer key', '1-b', '2-a']],
+    ['out of order', ['Answer key', '2) A', '1) B']],
+  ])('is matched by question number when it is %s', async (_name, lines) => {
+    expect(await listKeys(...QUESTIONS, ...lines)).toEqual([1, 0]);
+  });
+
+  it('is not applied when sections repeat the question numbers', async () => {
+    expect(await listKeys(...QUESTIONS, ...QUESTIONS, 'Answers: 1. B 2. A')).toEqual([]);
+  });
+
+  it("is not taken for the last question's key when it has no numbers", async () => {
+    expect(await listKeys(...QUESTIONS, 'Answer key: A, B')).toEqual([]);
   });
 });

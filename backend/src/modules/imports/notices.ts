@@ -8,8 +8,11 @@ export const SKIP_CODES = [
   'missingKey',
   'unknownKey',
   'severalKeys',
+  'conflictingKeys',
   'blankCountMismatch',
   'tooManyCells',
+  'aboveHeader',
+  'belowOtherHeader',
   'invalidMarks',
   'tooLong',
   'invalidFormula',
@@ -25,6 +28,7 @@ export const WARNING_CODES = [
   'wildcard',
   'mergedChipGroups',
   'reorderedOptions',
+  'assumedTrueFalse',
 ] as const;
 
 export type SkipCode = (typeof SKIP_CODES)[number];

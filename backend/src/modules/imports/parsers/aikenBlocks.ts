@@ -1,4 +1,5 @@
 import { assertRowCount } from '../files/ImportFileError.js';
+import { splitLabelledOptions } from '../text/optionLabels.js';
 
 export type AikenOption = { letter: string; text: string; isStarred: boolean };
 
@@ -6,38 +7,67 @@ export type AikenBlock = {
   line: number;
   stem: string;
   options: AikenOption[];
-  key: string | null;
+  /** One entry per answer line. */
+  keys: string[];
   explanation: string;
 };
 
 type TextLine = { number: number; text: string; followsEmptyLine: boolean };
 
 export const OPTION_LINE_PATTERN = /^(\*\s*)?\(?([A-Za-z])(?:\)|[．、]|\.(?![A-Za-z]\.))\s*(\S.*)$/s;
-export const KEY_LINE_PATTERN =
-  /^(?:(?:correct|right)(?: answers?| option)?|answers?(?: key)?|ans|key|r[ée]ponse|respuesta|resposta|antwort|答案)\s*(?:[:：=]|\.\s|-\s)\s*(.*)$/is;
+const KEY_WORDS =
+  '(?:the )?(?:(?:correct|right)(?: answers?| option)?|answers?(?: key)?|ans|key)(?: is)?|' +
+  '(?:bonne )?r[ée]ponse|respuesta(?: correcta)?|resposta(?: correta)?|gabarito|(?:richtige )?antwort|答案';
+// With no punctuation after the words, only a lone letter is a key: "Answer B", but not "Answer briefly".
+export const KEY_LINE_PATTERN = new RegExp(
+  String.raw`^(?:${KEY_WORDS})(?:\s*(?:[:：=]-?(?!\d)|[:：=]|[.–-]\s)\s*|\s+(?=\(?[a-z][).]?$))(.*)$`,
+  'is',
+);
 const EXPLANATION_LINE_PATTERN = /^(?:explanation|feedback|solution|rationale|解析)\s*[:：]\s*(.*)$/is;
 export const QUESTION_NUMBER_PATTERN = /^(?:(?:Q|Question)\s*\.?\s*\d{1,5}\s*[.):]?|\d{1,5}[.)])\s+/i;
 
+export function getQuestionNumber(text: string): number | null {
+  const label = QUESTION_NUMBER_PATTERN.exec(text)?.[0];
+  return label ? Number(label.replace(/\D/g, '')) : null;
+}
+
 function createBlock(lines: TextLine[], line: number): AikenBlock {
   const stem = lines.map(({ text }) => text).join('\n');
-  return { line: lines[0]?.number ?? line, stem, options: [], key: null, explanation: '' };
+  return { line: lines[0]?.number ?? line, stem, options: [], keys: [], explanation: '' };
 }
 
-function splitParagraphs(lines: TextLine[]): TextLine[][] {
-  const paragraphs: TextLine[][] = [];
-  for (const line of lines) {
-    if (line.followsEmptyLine || paragraphs.length === 0) paragraphs.push([]);
-    paragraphs.at(-1)?.push(line);
+/**
+ * Returns the indexes of the lines that start a numbered question. A list of statements inside a stem
+ * counts from 1 again, and so ends the search.
+ */
+function findQuestionStarts(lines: TextLine[]): number[] {
+  const starts: number[] = [];
+  let previousNumber: number | null = null;
+  for (const [index, { text, followsEmptyLine }] of lines.entries()) {
+    const number = getQuestionNumber(text);
+    if (number === null) continue;
+    const startsParagraph = followsEmptyLine || index === 0;
+    if (previousNumber !== null && number !== previousNumber + 1) break;
+    // Inside a paragraph, "1." starts a list, and so does a "2." that has the question itself after it.
+    if (!startsParagraph && (number === 1 || (previousNumber === 1 && index < lines.length - 1))) break;
+    starts.push(index);
+    previousNumber = number;
   }
-  return paragraphs;
+  return starts;
 }
 
-/** The stem starts at the first numbered paragraph, or else is the last one. Earlier paragraphs are stray text. */
-function splitPendingLines(lines: TextLine[]): { strayParagraphs: TextLine[][]; stemLines: TextLine[] } {
-  const paragraphs = splitParagraphs(lines);
-  const numberedIndex = paragraphs.findIndex(([first]) => QUESTION_NUMBER_PATTERN.test(first?.text ?? ''));
-  const stemIndex = numberedIndex === -1 ? paragraphs.length - 1 : numberedIndex;
-  return { strayParagraphs: paragraphs.slice(0, stemIndex), stemLines: paragraphs.slice(stemIndex).flat() };
+/** Splits into paragraphs and numbered questions. The last numbered question keeps the paragraphs after it. */
+function splitPassages(lines: TextLine[]): TextLine[][] {
+  const questionStarts = new Set(findQuestionStarts(lines));
+  const lastStart = [...questionStarts].at(-1) ?? Infinity;
+  const passages: TextLine[][] = [];
+  for (const [index, line] of lines.entries()) {
+    if (index === 0 || questionStarts.has(index) || (line.followsEmptyLine && index < lastStart)) {
+      passages.push([]);
+    }
+    passages.at(-1)?.push(line);
+  }
+  return passages;
 }
 
 /** Groups lines into questions. Text is held back until the next option or key line shows what it belongs to. */
@@ -52,7 +82,10 @@ class AikenBlockReader {
     const lastBlock = this.blocks.at(-1);
 
     if (key !== undefined) {
-      this.continueOrStartBlock(line).key = key;
+      const isFurtherKey = lastBlock?.keys.length && this.pendingLines.length === 0;
+      (isFurtherKey ? lastBlock : this.continueOrStartBlock(line)).keys.push(key);
+    } else if (lastBlock?.keys.at(-1) === '' && /^\(?[a-z][).]?$/i.test(line.text)) {
+      lastBlock.keys.splice(-1, 1, line.text);
     } else if (explanation !== undefined && lastBlock && this.pendingLines.length === 0) {
       lastBlock.explanation = explanation || ' ';
     } else if (letter && text && this.isOptionPosition(letter)) {
@@ -65,13 +98,13 @@ class AikenBlockReader {
   }
 
   finish(): AikenBlock[] {
-    this.addBlocks(splitParagraphs(this.pendingLines).map((lines) => createBlock(lines, 0)));
+    this.addBlocks(splitPassages(this.pendingLines).map((lines) => createBlock(lines, 0)));
     return this.blocks;
   }
 
   private getOpenBlock(): AikenBlock | undefined {
     const block = this.blocks.at(-1);
-    return block?.key === null && block.options.length > 0 ? block : undefined;
+    return block?.keys.length === 0 && block.options.length > 0 ? block : undefined;
   }
 
   /** Before the first option, a line such as "I. Mitosis" or "E. coli is…" is part of the stem. */
@@ -86,15 +119,32 @@ class AikenBlockReader {
     );
   }
 
+  /** When the letters restart, the earlier lines ("A. Lincoln was…", "a) first statement") may be the stem. */
+  private areOptionsPartOfStem(block: AikenBlock, line: TextLine, { letter }: AikenOption): boolean {
+    if (this.pendingLines.length === 0 && !line.followsEmptyLine) return true;
+    const isOtherCase = block.options[0]?.letter !== letter;
+    const hasKey = block.options.some(({ isStarred }) => isStarred);
+    return isOtherCase && !hasKey && !this.hasPendingQuestion();
+  }
+
+  private hasPendingQuestion(): boolean {
+    return this.pendingLines.some(
+      ({ followsEmptyLine, text }) => followsEmptyLine || QUESTION_NUMBER_PATTERN.test(text),
+    );
+  }
+
   private readOption(line: TextLine, option: AikenOption): void {
     const openBlock = this.getOpenBlock();
     if (option.letter.toUpperCase() !== 'A') {
       this.continueOrStartBlock(line).options.push(option);
-    } else if (openBlock && this.pendingLines.length === 0 && !line.followsEmptyLine) {
-      // The letters restart, so the earlier lines ("A. Lincoln was…", "a) first statement") were the stem.
-      const stemLines = openBlock.options.map(({ letter, text }) => `${letter}. ${text}`);
+    } else if (openBlock && this.areOptionsPartOfStem(openBlock, line, option)) {
+      const stemLines = [
+        ...openBlock.options.map(({ letter, text }) => `${letter}. ${text}`),
+        ...this.pendingLines.map(({ text }) => text),
+      ];
       openBlock.stem += `\n${stemLines.join('\n')}`;
       openBlock.options = [option];
+      this.pendingLines = [];
     } else {
       this.startBlock(line).options.push(option);
     }
@@ -103,19 +153,16 @@ class AikenBlockReader {
   private continueOrStartBlock(line: TextLine): AikenBlock {
     const block = this.getOpenBlock();
     const lastOption = block?.options.at(-1);
-    const startsOtherQuestion = this.pendingLines.some(
-      ({ followsEmptyLine, text }) => followsEmptyLine || QUESTION_NUMBER_PATTERN.test(text),
-    );
-    if (!block || !lastOption || startsOtherQuestion) return this.startBlock(line);
+    if (!block || !lastOption || this.hasPendingQuestion()) return this.startBlock(line);
     for (const { text } of this.pendingLines) lastOption.text += ` ${text}`;
     this.pendingLines = [];
     return block;
   }
 
   private startBlock(line: TextLine): AikenBlock {
-    const { strayParagraphs, stemLines } = splitPendingLines(this.pendingLines);
-    const block = createBlock(stemLines, line.number);
-    this.addBlocks([...strayParagraphs.map((lines) => createBlock(lines, line.number)), block]);
+    const passages = splitPassages(this.pendingLines);
+    const block = createBlock(passages.pop() ?? [], line.number);
+    this.addBlocks([...passages.map((lines) => createBlock(lines, line.number)), block]);
     this.pendingLines = [];
     return block;
   }
@@ -126,12 +173,15 @@ class AikenBlockReader {
   }
 }
 
-/** Splits options that share a line, set apart by a tab or two spaces: `A) Quito  B) Lima`. */
+/** Splits options that share a line: `A) Quito B) Lima`. */
 function splitInlineOptions(line: string): string[] {
   if (line === '') return [];
-  return OPTION_LINE_PATTERN.test(line)
-    ? line.split(/(?<=\t| {2})(?=\(?[B-Hb-h][).] )/).map((part) => part.trim())
-    : [line];
+  if (!OPTION_LINE_PATTERN.test(line)) return [line];
+  return line.split(/(?<=\t| {2})(?=\(?[B-Hb-h][).] )/).flatMap((part) => {
+    const options = splitLabelledOptions(part.trim());
+    // After one space, a single "B." may end a sentence or be an initial: "A. Susan B. Anthony".
+    return options.length === 2 && /^[a-z]\./i.test(part) ? [part.trim()] : options;
+  });
 }
 
 export function splitAikenBlocks(text: string): AikenBlock[] {

@@ -1,10 +1,17 @@
+import { ANSWER_WORDS, CONJUNCTION_WORDS, OPTION_WORDS } from './labelWords.js';
+
 /** The ways in which a key cell can refer to option columns. */
 export const KEY_NOTATIONS = ['letter', 'text', 'oneBased', 'zeroBased'] as const;
 export type KeyNotation = (typeof KEY_NOTATIONS)[number];
 
 const MAX_LIST_KEY_LENGTH = 2000;
-const LABEL_WORD_PATTERN = /\b(?:options?|choices?|answers?|and)(?![a-z]{2})/g;
-const LETTER_WITH_TEXT_PATTERN = /^\(?([a-z])\s*[).:-]\s*(\S.*)$/s;
+const LABEL_WORD_PATTERN = new RegExp(
+  `(?<![a-z])(?:${OPTION_WORDS}|${ANSWER_WORDS}|${CONJUNCTION_WORDS})(?![a-z]{2})`,
+  'g',
+);
+// Portuguese "A e C" and Spanish "A y C".
+const LETTER_CONJUNCTION_PATTERN = /(?<=[A-Z\d]\)?) [ey] /g;
+const LETTER_WITH_TEXT_PATTERN = /^\(?([a-z])\s*(?:[).:–-]\s*(\S.*)|\((.+)\))$/s;
 const TRUE_WORDS = ['true', 't', 'vrai', 'verdadero', 'verdadeiro', 'vero', 'wahr', '对', '正确', '√'];
 const FALSE_WORDS = ['false', 'f', 'faux', 'falso', 'falsch', '错', '错误', '×'];
 
@@ -30,8 +37,16 @@ function findOptionByText(text: string, options: string[]): number | null {
   return indexes.length === 1 ? (indexes[0] ?? null) : null;
 }
 
+/** Matches "F" or "FALSE" to the option "False", when the options are only true and false. */
+function findTrueFalseOption(key: string, options: string[]): number | null {
+  const values = options.map(parseTrueFalse);
+  const keyValue = parseTrueFalse(key);
+  const isTrueFalse = options.filter(Boolean).length === 2 && values.includes(true) && values.includes(false);
+  return isTrueFalse && keyValue !== null ? values.indexOf(keyValue) : null;
+}
+
 function readTexts(key: string, options: string[]): number[] | null {
-  const wholeIndex = findOptionByText(key, options);
+  const wholeIndex = findOptionByText(key, options) ?? findTrueFalseOption(key, options);
   if (wholeIndex !== null) return [wholeIndex];
   if (key.length > MAX_LIST_KEY_LENGTH) return null;
   for (const separator of ['\n', '|', ';', ',']) {
@@ -42,15 +57,17 @@ function readTexts(key: string, options: string[]): number[] | null {
 }
 
 function removeLabelWords(key: string): string {
-  return key.normalize('NFKC').toLowerCase().replaceAll('_', ' ').replace(LABEL_WORD_PATTERN, ' ');
+  return key.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').replace(LETTER_CONJUNCTION_PATTERN, ' ').toLowerCase().replaceAll('_', ' ').replace(LABEL_WORD_PATTERN, ' ').replace(/^\s*:/, '');
 }
 
 function readLetters(key: string, options: string[]): number[] | null {
   const toIndex = (letter: string): number => letter.charCodeAt(0) - 'a'.charCodeAt(0);
-  const [, labelLetter, labelledText] = LETTER_WITH_TEXT_PATTERN.exec(foldText(key)) ?? [];
-  if (labelLetter && labelledText === foldText(options[toIndex(labelLetter)] ?? ''))
+  const [, labelLetter, text, bracketedText] = LETTER_WITH_TEXT_PATTERN.exec(foldText(key)) ?? [];
+  if (labelLetter && (text ?? bracketedText) === foldText(options[toIndex(labelLetter)] ?? ''))
     return [toIndex(labelLetter)];
 
+  // In "a e c" the "e" could be an option or Portuguese "and".
+  if (/[a-z]\)? e /.test(key)) return null;
   // In "A-C" the hyphen could mean a range or a list, so it is not a separator.
   const letters = removeLabelWords(key).replace(/[\s,;.、/|&+()[\]"']/g, '');
   if (!/^[a-z]+$/.test(letters)) return null;
@@ -59,7 +76,9 @@ function readLetters(key: string, options: string[]): number[] | null {
   return [...letters].map(toIndex);
 }
 
-function readNumbers(key: string, firstNumber: number): number[] | null {
+function readNumbers(key: string, options: string[], firstNumber: number): number[] | null {
+  // "1.3" that is also an option is that option's text, not the list of 1 and 3.
+  if (/^\d+[.,]\d*[1-9]$/.test(key) && options.includes(key)) return null;
   // Data tools write 2 as "2.0"; a spreadsheet with a decimal comma turns the list "1,3" into 1.3.
   const list = removeLabelWords(key).replace(/^(\d+)\.0+$/, '$1');
   if (!/^[\d\s,;.、/|&+()[\]"']+$/.test(list)) return null;
@@ -71,7 +90,7 @@ function readIndexes(key: string, options: string[], notation: KeyNotation): num
   if (key.length > MAX_LIST_KEY_LENGTH) return null;
   return notation === 'letter'
     ? readLetters(key, options)
-    : readNumbers(key, notation === 'oneBased' ? 1 : 0);
+    : readNumbers(key, options, notation === 'oneBased' ? 1 : 0);
 }
 
 /**
@@ -87,6 +106,14 @@ export function resolveKey(
   const indexes = key === '' ? null : readIndexes(key, options, notation);
   if (!indexes?.every((index) => options[index])) return null;
   return allowRepeats || new Set(indexes).size === indexes.length ? indexes : null;
+}
+
+/** Reads `key` as the options' own text, unless it could also be their letters or numbers. */
+export function resolveSpelledOutKey(key: string, options: string[], allowRepeats = false): number[] | null {
+  const isLabel =
+    /^(?:[a-z]|[\d\s.,;]+)$/i.test(key) &&
+    KEY_NOTATIONS.some((notation) => notation !== 'text' && resolveKey(key, options, notation, true));
+  return isLabel ? null : resolveKey(key, options, 'text', allowRepeats);
 }
 
 export function formatAcceptedAnswers(answers: string[]): string {

@@ -59,6 +59,7 @@ export function getHeaderCells(sheet: Sheet, headerRowNumber: number): string[] 
 
 /** Returns the rows below the header, without repetitions of the header. */
 export function listDataRows(sheet: Sheet, headerRowNumber: number): SheetRow[] {
-  const header = getHeaderCells(sheet, headerRowNumber).join('\t');
-  return sheet.rows.filter(({ number, cells }) => number > headerRowNumber && cells.join('\t') !== header);
+  const joinCells = (cells: string[]): string => cells.join('\t').trimEnd().toLowerCase();
+  const header = joinCells(getHeaderCells(sheet, headerRowNumber));
+  return sheet.rows.filter(({ number, cells }) => number > headerRowNumber && joinCells(cells) !== header);
 }

@@ -12,9 +12,9 @@ import {
 import { BLANK_MARKER, countBlankMarkers, numberBlankMarkers } from '../text/blanks.js';
 import { convertText, type TextFormat } from '../text/convertText.js';
 import { reportMissingImage } from '../text/images.js';
-import { parseAcceptedAnswers, parseTrueFalse, resolveKey } from './answerKeys.js';
+import { parseAcceptedAnswers, parseTrueFalse, resolveKey, resolveSpelledOutKey } from './answerKeys.js';
 import { getCell, listCells, type ColumnMapping, type ColumnRole } from './columnMapping.js';
-import { hasOptionColumns, listOptionCells, removeOptionLabels } from './optionCells.js';
+import { hasOptionColumns, listOptionCells, removeOptionLabels, splitOptionsFromStem } from './optionCells.js';
 
 export const BLANK_PATTERN = /\[\[\d{1,2}\]\]|\(%_+%\)|_{3,}|\[blank\]|\{blank\}/gi;
 
@@ -29,7 +29,7 @@ const TYPE_PATTERNS: [RowType, RegExp][] = [
   ['dragdrop', /^drag ?(?:and )?drop$/],
 ];
 const UNSUPPORTED_TYPE_PATTERN =
-  /^(?:essay|open ended|long answer|match(?:ing)?|order(?:ing)?|poll|简答题?)$/;
+  /^(?:essay|open ended|long answer|match(?:ing)?|order(?:ing)?|poll|draw|简答题?)$/;
 
 const TEXT_FORMATS = new Map<string, TextFormat>([
   ['markdown', 'native'],
@@ -50,7 +50,8 @@ function convertCell(text: string, { format, context }: RowSource): string {
   return convertText({ text, format }, context);
 }
 
-function getRowType(typeCell: string, { key, stem, optionCells, blankCells, mapping }: RowSource): RowType {
+function getRowType(typeCell: string, source: RowSource): RowType {
+  const { key, stem, optionCells, blankCells, mapping, context } = source;
   const typeName = normalizeHeader(typeCell);
   if (UNSUPPORTED_TYPE_PATTERN.test(typeName)) throw new SkippedQuestionError('unsupportedType', typeCell);
   const declaredType = TYPE_PATTERNS.find(([, pattern]) => pattern.test(typeName))?.[0];
@@ -58,7 +59,11 @@ function getRowType(typeCell: string, { key, stem, optionCells, blankCells, mapp
   if (declaredType) return declaredType === 'trueFalse' && hasOptions ? 'single' : declaredType;
   if (hasOptions) return 'choice';
   if (blankCells.length > 0) return 'fill';
-  if (parseTrueFalse(key) !== null && !stem.match(BLANK_PATTERN)) return 'trueFalse';
+  if (parseTrueFalse(key) !== null && !stem.match(BLANK_PATTERN)) {
+    // "F" also answers "What is the symbol of fluorine?".
+    if (key.length === 1 && stem.endsWith('?')) context.warnings.push(createNotice('assumedTrueFalse', key));
+    return 'trueFalse';
+  }
   const isOptionLabel = hasOptionColumns(mapping.columnRoles) && /^[a-z\d]$/i.test(key);
   return isOptionLabel ? 'choice' : 'fill';
 }
@@ -68,11 +73,9 @@ function resolveRowKey({ key, optionCells, mapping }: RowSource, allowRepeats: b
   const notation = mapping.keyConvention;
   if (key === '') throw new SkippedQuestionError('missingKey');
   const isNotation = notation !== null && notation !== 'firstOption' && notation !== 'extraOption';
-  // A row may spell out its answer, but a bare letter or number is only ever read in the file's notation.
-  const isLabel = /^(?:[a-z]|[\d\s.,;]+)$/i.test(key);
   const columnIndexes =
     (isNotation ? resolveKey(key, optionCells, notation, allowRepeats) : null) ??
-    (isLabel ? null : resolveKey(key, optionCells, 'text', allowRepeats));
+    resolveSpelledOutKey(key, optionCells, allowRepeats);
   if (!columnIndexes) throw new SkippedQuestionError('unknownKey', key);
   return columnIndexes.map(
     (columnIndex) => optionCells.slice(0, columnIndex).filter((cell) => cell !== '').length,
@@ -161,6 +164,14 @@ function convertBody(source: RowSource, type: RowType): QuestionBody {
   return createTrueFalseBody(convertCell(source.stem, source), isTrue);
 }
 
+/** A row with no options of its own may list them in its question cell, with a letter as its key. */
+function moveOptionsFromStem(source: RowSource): RowSource {
+  if (source.format !== 'plain' || source.optionCells.some(Boolean)) return source;
+  const parts = splitOptionsFromStem(source.stem);
+  if (!parts || !resolveKey(source.key, parts.optionCells, 'letter')) return source;
+  return { ...source, ...parts, mapping: { ...source.mapping, keyConvention: 'letter' } };
+}
+
 export function convertRow(
   row: SheetRow,
   mapping: ColumnMapping,
@@ -169,7 +180,7 @@ export function convertRow(
   const readCell = (role: ColumnRole): string => getCell(row, mapping.columnRoles, role);
   const readFilledCells = (role: ColumnRole): string[] =>
     listCells(row, mapping.columnRoles, role).filter((cell) => cell !== '');
-  const source: RowSource = {
+  const source = moveOptionsFromStem({
     mapping,
     context,
     format: TEXT_FORMATS.get(readCell('textFormat').toLowerCase()) ?? 'plain',
@@ -177,7 +188,7 @@ export function convertRow(
     key: readCell('key'),
     optionCells: listOptionCells(row, mapping.columnRoles),
     blankCells: readFilledCells('blankAnswer'),
-  };
+  });
   if (source.stem === '') throw new SkippedQuestionError('missingStem');
 
   const body = convertBody(source, getRowType(readCell('type'), source));

@@ -1,12 +1,10 @@
 import { normalizeHeader } from '../files/sheet.js';
 import type { ColumnRole } from './columnMapping.js';
+import { ANSWER_WORDS as ANSWER, OPTION_WORDS as OPTION } from './labelWords.js';
 
-const OPTION =
-  'options?|opt|choices?|alternatives?|alternativa|opcion|opcao|opzione|choix|proposition|pilihan|选项|вариант|विकल्प';
-const ANSWER =
-  'answers?|ans|response|reponses?|respuestas?|resposta|risposta|antwort|jawaban|答案|ответ|उत्तर';
 const CORRECT = 'correct[aeo]?s?|right|correta|corretta|richtige?|bonnes?|正确|правильныи|सही';
-const WRONG = '(?:incorrect|wrong|false)(?: (?:answer|option|choice))?|distractor|distracter';
+// A column headed only "False" belongs to a true/false sheet.
+const WRONG = '(?:incorrect|wrong|false(?= ))(?: (?:answer|option|choice))?|distractor|distracter';
 // A final "s" is a plural, not a label.
 const LABEL = '(\\d{1,2}|[a-rt-z]|(?<= )s)';
 
@@ -30,7 +28,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   [
     'key',
     matchWhole(
-      `(?:${CORRECT}) ?(?:${ANSWER}|${OPTION})?(?: (?:letter|index|number|no|key|text))?|` +
+      `(?:is )?(?:${CORRECT}) ?(?:${ANSWER}|${OPTION})?(?: (?:letter|index|number|no|key|text))?|` +
         `(?:${ANSWER}|${OPTION}) (?:${CORRECT})|(?:${ANSWER})(?: (?:key|letter|index|number|text))?|key|gabarito|losung`,
     ),
   ],
@@ -99,15 +97,22 @@ export function findOptionColumns(headers: string[]): number[] {
   return columns.filter(({ rank }) => rank <= lastRank).map(({ index }) => index);
 }
 
-/** True when a label repeats or one is left out (A, B, D), so that a key's letter has no certain column. */
+/** True when a label repeats or is left out (A, B, D), or distractors are mixed in: a key has no certain column. */
 export function hasIrregularOptionLabels(headers: string[]): boolean {
   const ranks = listLabelledColumns(headers).map(({ rank }) => rank);
   const optionCount = findOptionColumns(headers).length;
-  return new Set(ranks).size < ranks.length || ranks.includes(optionCount + 2);
+  const isMixed = optionCount > 0 && hasDistractorHeaders(headers);
+  return isMixed || new Set(ranks).size < ranks.length || ranks.includes(optionCount + 2);
 }
 
 export function hasDistractorHeaders(headers: string[]): boolean {
   return headers.some((header) => DISTRACTOR_PATTERN.test(normalizeHeader(header)));
+}
+
+/** True when every key repeats a header such as "Option 2", and the headers count from 1. */
+export function areKeysNumberedHeaders(headers: string[], keys: string[]): boolean {
+  const names = findOptionColumns(headers).map((index) => normalizeHeader(headers[index] ?? ''));
+  return /\D 1$/.test(names[0] ?? '') && keys.every((key) => key === '' || names.includes(normalizeHeader(key)));
 }
 
 /** The templates of Kahoot, Blooket and Quizizz number their options from 1. */

@@ -1,6 +1,6 @@
 import type { Sheet, SheetRow } from '../files/sheet.js';
-import { SkippedQuestionError, truncateText } from '../notices.js';
-import { createEntry, type EmbeddedImages, type ParsedEntry } from '../parsedQuestion.js';
+import { createNotice, SkippedQuestionError, truncateText } from '../notices.js';
+import { createEntry, isQuestionEntry, type EmbeddedImages, type ParsedEntry } from '../parsedQuestion.js';
 import { KEY_NOTATIONS, resolveKey } from './answerKeys.js';
 import {
   getCell,
@@ -12,6 +12,7 @@ import {
   type MappingChoices,
 } from './columnMapping.js';
 import { convertRow } from './convertRow.js';
+import { scoreQuestionHeader } from './headerRoles.js';
 import { listOptionCells } from './optionCells.js';
 import { proposeMapping, type MappingProblem } from './proposeMapping.js';
 
@@ -72,6 +73,29 @@ function describeColumns(
   }));
 }
 
+/** Finds a second table's header, which names the question column again among different columns. */
+function findOtherHeaderRow(rows: SheetRow[], stemHeader: string | undefined): SheetRow | undefined {
+  const name = stemHeader?.toLowerCase();
+  return rows.find(
+    ({ cells }) => name && cells.some((cell) => cell.toLowerCase() === name) && scoreQuestionHeader(cells) > 3,
+  );
+}
+
+/** Titles and instructions above the header are left out silently, but a choice question there is reported. */
+function reportQuestionsAboveHeader(sheet: Sheet, mapping: ColumnMapping): ParsedEntry[] {
+  return sheet.rows
+    .filter((row) => row.number < mapping.headerRowNumber && listOptionCells(row, mapping.columnRoles).some(Boolean))
+    .map((row) =>
+      createEntry(getRowOrigin(row, mapping), new Map(), (context) => convertRow(row, mapping, context)),
+    )
+    .filter(isQuestionEntry)
+    .map(({ line, excerpt }) => ({ line, excerpt, reason: createNotice('aboveHeader' as const) }));
+}
+
+function getRowOrigin(row: SheetRow, { columnRoles }: ColumnMapping): { line: number; excerpt: string } {
+  return { line: row.number, excerpt: getCell(row, columnRoles, 'stem') || row.cells.join(' ') };
+}
+
 export function parseSpreadsheet(
   sheets: Sheet[],
   { choices, isDelimited }: { choices: MappingChoices | undefined; isDelimited: boolean },
@@ -94,14 +118,17 @@ export function parseSpreadsheet(
   };
   if (problem) return { entries: [], layout };
 
-  const entries = rows.map((row) => {
-    const excerpt = getCell(row, roles, 'stem') || row.cells.join(' ');
-    return createEntry({ line: row.number, excerpt }, images, (context) => {
+  const otherHeaderRowNumber = findOtherHeaderRow(rows, headers[roles.indexOf('stem')])?.number ?? Infinity;
+  const entries = rows.map((row) =>
+    createEntry(getRowOrigin(row, mapping), images, (context) => {
+      if (row.number >= otherHeaderRowNumber) {
+        throw new SkippedQuestionError('belowOtherHeader', String(otherHeaderRowNumber));
+      }
       // An unquoted separator shifts the following cells, and the key with them.
       const isShifted = isDelimited && headers.length > 0 && row.cells.slice(headers.length).some(Boolean);
       if (isShifted) throw new SkippedQuestionError('tooManyCells');
       return convertRow(row, mapping, context);
-    });
-  });
-  return { entries, layout };
+    }),
+  );
+  return { entries: [...reportQuestionsAboveHeader(sheet, mapping), ...entries], layout };
 }

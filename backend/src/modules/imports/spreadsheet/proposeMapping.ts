@@ -9,13 +9,14 @@ import {
   type MappingChoices,
 } from './columnMapping.js';
 import {
+  areKeysNumberedHeaders,
   findOptionColumns,
   hasDistractorHeaders,
   hasIrregularOptionLabels,
   isOneBasedTemplate,
   scoreQuestionHeader,
 } from './headerRoles.js';
-import { haveConflictingKeys, inferKeyNotations } from './inferKeyNotation.js';
+import { haveConflictingKeys, inferKeyNotations, type KeyedRow, type KeyReading } from './inferKeyNotation.js';
 import { listOptionCells } from './optionCells.js';
 import { proposeRoles } from './proposeRoles.js';
 
@@ -43,6 +44,17 @@ function sortOptionColumns(sheet: Sheet, headerRowNumber: number): Sheet {
   return { ...sheet, rows };
 }
 
+/** Returns the readings of one key column that its rows support and the headers allow, best first. */
+function listKeyReadings(headers: string[], keyIndex: number, rows: KeyedRow[]): KeyReading[] {
+  const readings = inferKeyNotations(rows);
+  // A header such as our export's "Correct letter" settles options that are themselves letters.
+  if (/letter/i.test(headers[keyIndex] ?? '')) return readings.filter(({ notation }) => notation === 'letter');
+  const keys = rows.map(({ key }) => key);
+  return areKeysNumberedHeaders(headers, keys)
+    ? readings.filter(({ notation }) => notation !== 'zeroBased')
+    : readings;
+}
+
 function proposeKey(headers: string[], rows: SheetRow[], roles: ColumnRole[]): KeyProposal {
   const keyIndex = roles.indexOf('key');
   const choiceRows = rows
@@ -50,25 +62,25 @@ function proposeKey(headers: string[], rows: SheetRow[], roles: ColumnRole[]): K
     .filter(({ options }) => options.some((option) => option !== ''));
   if (choiceRows.length === 0) return { keyIndex, keyConvention: 'text', problem: null };
   if (keyIndex === -1) return { keyIndex, keyConvention: null, problem: 'noKeyColumn' };
-  if (hasDistractorHeaders(headers)) return { keyIndex, keyConvention: 'extraOption', problem: null };
+  if (hasDistractorHeaders(headers) && findOptionColumns(headers).length === 0) {
+    return { keyIndex, keyConvention: 'extraOption', problem: null };
+  }
   if (isOneBasedTemplate(headers)) return { keyIndex, keyConvention: 'oneBased', problem: null };
 
   const keyColumns = roles.flatMap((role, index) => {
     if (role !== 'key') return [];
-    const allReadings = inferKeyNotations(
-      choiceRows.map(({ cells, options }) => ({ key: cells[index] ?? '', options })),
-    );
-    // A header such as our export's "Correct letter" settles options that are themselves letters.
-    const namesLetters = /letter/i.test(headers[index] ?? '');
-    const readings = allReadings.filter(({ notation }) => !namesLetters || notation === 'letter');
-    const [reading] = readings;
-    return reading && readings.length === 1 && reading.fitCount >= choiceRows.length / 2
-      ? [{ index, reading }]
-      : [];
+    const keyedRows = choiceRows.map(({ cells, options }) => ({ key: cells[index] ?? '', options }));
+    const [reading, ...rivals] = listKeyReadings(headers, index, keyedRows);
+    return reading ? [{ index, reading, isAmbiguous: rivals.length > 0 }] : [];
   });
-  const [best, ...others] = keyColumns.sort((left, right) => right.reading.fitCount - left.reading.fitCount);
+  const [best] = keyColumns
+    .filter(({ reading, isAmbiguous }) => !isAmbiguous && reading.fitCount >= choiceRows.length / 2)
+    .sort((left, right) => right.reading.fitCount - left.reading.fitCount);
   if (!best) return { keyIndex, keyConvention: null, problem: 'ambiguousKey' };
-  const hasConflict = others.some(({ reading }) => haveConflictingKeys(reading, best.reading));
+  // A column that few rows fill counts too: it may hold their second correct option.
+  const hasConflict = keyColumns.some(
+    ({ reading, isAmbiguous }) => !isAmbiguous && haveConflictingKeys(reading, best.reading),
+  );
   return {
     keyIndex: best.index,
     keyConvention: best.reading.notation,

@@ -36,7 +36,9 @@ function mayHaveUnmappedOptions(rows: SheetRow[], roles: ColumnRole[]): boolean 
   if (hasOptionColumns(roles) || roles.includes('blankAnswer')) return false;
   const hasSpareColumns = roles.filter((role) => role === 'ignore').length > 1;
   const hasLabelKeys = isTrueOfMostRows(rows, (row) => KEY_LABEL_PATTERN.test(getCell(row, roles, 'key')));
-  return !roles.includes('key') || hasSpareColumns || hasLabelKeys;
+  // "Answer" beside "Correct" is a sheet with one row per option, whose answers are mostly wrong ones.
+  const hasOneKeyColumn = roles.filter((role) => role === 'key').length === 1;
+  return !hasOneKeyColumn || hasSpareColumns || hasLabelKeys;
 }
 
 /** Suggests the usual layout: the stem, then the options, and a column of single letters or digits as the key. */
