@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '../lib/apiClient';
 import { ApiError, isApiError } from '../lib/apiError';
+import { createSerialRunner } from '../utils/serialRunner';
 import type { Upload, UploadRecord, UploadStorage } from './uploadStorage';
 
 export type UploadTransfer = { onProgress: (fraction: number) => void; signal: AbortSignal };
@@ -33,16 +34,6 @@ export type MemberUploads<Payload> = {
 
 function isRefusal(error: unknown): error is ApiError {
   return isApiError(error) && !error.isTransient && error.status !== 401;
-}
-
-/** Returns a function that runs operations one at a time, in call order. */
-function createSerialRunner(): <Result>(operation: () => Promise<Result>) => Promise<Result> {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  return (operation) => {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  };
 }
 
 /** One member's uploads in one queue. */

@@ -1,5 +1,6 @@
 import type { DeviceServices, LocalFile } from '../device/types';
 import type { ProctorEvent } from '../lib/proctorEventsApi';
+import { createSerialRunner } from '../utils/serialRunner';
 import { readRecords, removeRecords, writeRecord } from './jsonStorage';
 import type { ServerClock } from './serverClock';
 import type { UploadQueue } from './uploadQueue';
@@ -37,6 +38,8 @@ export function createProctorReporter({
   createUuid,
 }: Options): ProctorReporter {
   const exitKey = `proctoring/exit/${attemptId}`;
+  // A return that overtook the write of its exit would leave that exit open until the next return.
+  const runSerially = createSerialRunner();
 
   const createEventFields = (id = createUuid(), atMs = serverClock.getTimeMs()) => ({
     id,
@@ -48,6 +51,23 @@ export function createProctorReporter({
     await uploadQueue.enqueue({ id: event.id, payload: event, files });
   }
 
+  async function storeExit(exit: StoredExit) {
+    const [earlierExit] = await readRecords<StoredExit>(exitKey);
+    if (!earlierExit) await writeRecord(exitKey, exit);
+  }
+
+  async function reportStoredExit() {
+    const [exit] = await readRecords<StoredExit>(exitKey);
+    if (!exit) return;
+    // The clock includes the time that the phone slept only after it has resumed.
+    await serverClock.resume();
+    const durationSec = Math.round((serverClock.getTimeMs() - exit.leftAtMs) / 1000);
+    if (durationSec >= MIN_EXIT_DURATION_SEC) {
+      await enqueueEvent({ ...createEventFields(exit.id, exit.leftAtMs), kind: 'appExit', durationSec });
+    }
+    await removeRecords(exitKey);
+  }
+
   return {
     reportLocation: (coordinates) =>
       enqueueEvent({ ...createEventFields(), kind: 'location', ...coordinates }),
@@ -56,22 +76,11 @@ export function createProctorReporter({
 
     reportRevokedAccess: (sensor) => enqueueEvent({ ...createEventFields(), kind: `${sensor}Revoked` }),
 
-    async beginExit() {
-      const exit: StoredExit = { id: createUuid(), leftAtMs: serverClock.getTimeMs() };
-      const [earlierExit] = await readRecords<StoredExit>(exitKey);
-      if (!earlierExit) await writeRecord(exitKey, exit);
+    beginExit() {
+      const exit = { id: createUuid(), leftAtMs: serverClock.getTimeMs() };
+      return runSerially(() => storeExit(exit));
     },
 
-    async completeExit() {
-      const [exit] = await readRecords<StoredExit>(exitKey);
-      if (!exit) return;
-      // The clock includes the time that the phone slept only after it has resumed.
-      await serverClock.resume();
-      const durationSec = Math.round((serverClock.getTimeMs() - exit.leftAtMs) / 1000);
-      if (durationSec >= MIN_EXIT_DURATION_SEC) {
-        await enqueueEvent({ ...createEventFields(exit.id, exit.leftAtMs), kind: 'appExit', durationSec });
-      }
-      await removeRecords(exitKey);
-    },
+    completeExit: () => runSerially(reportStoredExit),
   };
 }

@@ -43,6 +43,19 @@ describe('parseRoster', () => {
     expect(await parseText('a@example.org, B <b@example.org>; c@example.org d@example.org')).toHaveLength(4);
   });
 
+  it("keeps the surnames of Outlook's recipient list", async () => {
+    const entries = await parseText('Rao, Asha <asha@example.org>; Li, Bo <bo@example.org>');
+
+    expect(entries.map(({ displayName }) => displayName)).toEqual(['Rao, Asha', 'Li, Bo']);
+  });
+
+  it.each(['Vorname;Nachname;E-Mail-Adresse', 'Prénom;Nom de famille;Adresse de courriel'])(
+    'reads the header %s',
+    async (header) => {
+      expect(await parseText(`${header}\nAsha;Rao;asha@example.org`)).toMatchObject([ASHA]);
+    },
+  );
+
   it('reads a workbook with roll numbers, roles and groups', async () => {
     const header = ['Student name', 'Email', 'Roll no.', 'Role', 'Class', 'Section'];
     const bytes = createWorkbook({

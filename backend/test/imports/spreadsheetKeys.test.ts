@@ -57,6 +57,17 @@ describe('a key', () => {
   });
 });
 
+describe('a key in several columns', () => {
+  it.each([
+    ['letters', 'Question;A;B;C;Correct 1;Correct 2', 'Which?;one;two;three;A;C'],
+    ['texts', 'Question;A;B;C;Correct answer 1;Correct answer 2', 'Which?;one;two;three;one;three'],
+    ['a flag beside each option', 'Question;A;Correct;B;Correct;C;Correct', 'Which?;one;1;two;0;three;1'],
+    ['numbered flags', 'Question;A;B;C;Correct 1;Correct 2;Correct 3', 'Which?;one;two;three;TRUE;FALSE;TRUE'],
+  ])('is read from %s', async (_name, header, row) => {
+    expect(await readCorrectTexts([header, row])).toEqual([['one', 'three']]);
+  });
+});
+
 describe('options', () => {
   it.each([
     ['an empty item', 'one||three|four', 'C', 'three'],

@@ -35,6 +35,15 @@ describe('accommodations', () => {
     expect((await fixture.start()).proctored).toBe(false);
   });
 
+  it('keep the proctoring check for an attempt that started before the waiver', async () => {
+    const fixture = await createMonitoredExam(server);
+    await fixture.start();
+
+    await saveAccommodation(fixture, { isProctoringWaived: true });
+
+    expect((await fixture.candidate.get(`/my/exams/${fixture.exam.id}`)).body.proctored).toBe(true);
+  });
+
   it('record who changed them and when, once for a repeated request', async () => {
     const fixture = await createMonitoredExam(server);
 

@@ -141,6 +141,19 @@ it('logs an exit during which the app was killed', async () => {
   expect(listEvents(fakeApi, 'appExit')[0]).toMatchObject({ durationSec: 30 });
 });
 
+it('does not count the time since a brief interruption into the next exit', async () => {
+  const { fakeApi } = await renderSession();
+  act(() => changeAppState('inactive'));
+  act(() => changeAppState('active'));
+  await advanceSeconds(20);
+
+  await leaveApp(5);
+  act(() => changeAppState('active'));
+  await advanceSeconds(1);
+
+  expect(listEvents(fakeApi, 'appExit')).toMatchObject([{ durationSec: 5 }]);
+});
+
 it('logs no exit during a pause', async () => {
   const { fakeApi } = await renderSession({ isActive: false });
 

@@ -91,3 +91,12 @@ it('cannot start an exam before it opens', async () => {
 
   expect(screen.getByLabelText('Not open yet')).toBeDisabled();
 });
+
+it('leads to the permission check when proctoring was turned on after the screen loaded', async () => {
+  const { fakeApi, navigation } = await renderIntroduction({ proctored: false });
+  fakeApi.setResponse('getMyExam', buildCandidateExam({ proctored: true }));
+
+  fireEvent.press(screen.getByLabelText('Start exam'));
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('ProctoringCheck'));
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExamOverview } from '../../components/player/ExamOverview';
@@ -17,10 +17,20 @@ export function ExamIntroductionScreen({
   const { t } = useTranslation();
   const examQuery = useMyExam(examId);
   const startAttempt = useStartAttempt();
+  const [isReloading, setIsReloading] = useState(false);
   const exam = examQuery.data;
 
-  function enterExam() {
-    if (exam?.proctored) return navigation.navigate('ProctoringCheck', { examId, purpose: 'start' });
+  /** Proctoring may have been turned on or waived since the screen loaded. An open attempt keeps its own. */
+  async function loadIsProctored() {
+    if (exam?.openAttemptId) return exam.proctored;
+    setIsReloading(true);
+    const { data: currentExam } = await examQuery.refetch();
+    setIsReloading(false);
+    return currentExam?.proctored;
+  }
+
+  async function enterExam() {
+    if (await loadIsProctored()) return navigation.navigate('ProctoringCheck', { examId, purpose: 'start' });
     startAttempt.mutate(examId, {
       onSuccess: (attemptId) => navigation.replace('ExamPlayer', { attemptId }),
     });
@@ -37,8 +47,8 @@ export function ExamIntroductionScreen({
             grow
             label={t(getActionKey(exam))}
             disabled={!exam.canStart && !exam.openAttemptId}
-            loading={startAttempt.isPending}
-            onPress={enterExam}
+            loading={isReloading || startAttempt.isPending}
+            onPress={() => void enterExam()}
           />
         )
       }

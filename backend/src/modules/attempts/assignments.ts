@@ -13,6 +13,7 @@ export type Assignment = {
   exam: ExamRow;
   memberId: string;
   extraTimeMin: number;
+  /** An open attempt keeps the proctoring that it started with. */
   isProctored: boolean;
   openAttemptId: string | null;
   usage: AttemptUsage;
@@ -25,6 +26,10 @@ export const openAttemptIdOfAssignment = sql<
   string | null
 >`(SELECT ${attempts.id} FROM ${attempts} WHERE ${isAttemptOfAssignment} AND ${isOpen})`;
 
+const isOpenAttemptProctored = sql<
+  boolean | null
+>`(SELECT ${attempts.isProctored} FROM ${attempts} WHERE ${isAttemptOfAssignment} AND ${isOpen})`;
+
 function selectAssignments(transaction: Transaction, condition: SQL | undefined) {
   return transaction
     .select({
@@ -32,6 +37,7 @@ function selectAssignments(transaction: Transaction, condition: SQL | undefined)
       assignment: examAssignments,
       usedAttemptCount: transaction.$count(attempts, and(isAttemptOfAssignment, isGraded)),
       openAttemptId: openAttemptIdOfAssignment,
+      isOpenAttemptProctored,
     })
     .from(examAssignments)
     .innerJoin(exams, eq(exams.id, examAssignments.examId))
@@ -66,7 +72,7 @@ async function toAssignments(
   );
   const examIdsWithOpenAttempts = await findExamsWithOpenAttempts(dependencies.database.owner, [...examIds]);
 
-  return rows.map(({ exam, assignment, usedAttemptCount, openAttemptId }) => {
+  return rows.map(({ exam, assignment, usedAttemptCount, openAttemptId, isOpenAttemptProctored }) => {
     const usage = {
       usedAttemptCount,
       allowedAttemptCount: exam.maxAttempts + assignment.extraAttemptCount,
@@ -77,7 +83,7 @@ async function toAssignments(
       exam,
       memberId: assignment.memberId,
       extraTimeMin: assignment.extraTimeMin,
-      isProctored: exam.proctored && !assignment.isProctoringWaived,
+      isProctored: isOpenAttemptProctored ?? (exam.proctored && !assignment.isProctoringWaived),
       openAttemptId,
       usage,
       release: getRelease(exam, usage, now),

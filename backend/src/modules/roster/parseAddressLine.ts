@@ -2,6 +2,7 @@ export type Address = { email: string; name: string };
 
 // A quoted name may contain a separator.
 const PART_PATTERN = /(?:"[^"]*"|[^,;\t"])+/g;
+const RECIPIENT_PATTERN = /(?:"[^"]*"|[^;"])+/g;
 
 function cleanName(text: string): string {
   return text.replace(/["<>()]|^\s*(?:\d+[.)]|[-•*]|to:|b?cc:)\s/gi, '').trim();
@@ -24,11 +25,19 @@ function parsePart(part: string): Address[] {
   return addresses;
 }
 
+/** Outlook separates recipients with semicolons and leaves `Rao, Asha <asha@example.org>` unquoted. */
+export function parseAddressLine(line: string): Address[] | null {
+  const recipients = (line.match(RECIPIENT_PATTERN) ?? []).filter((recipient) => recipient.trim() !== '');
+  if (!recipients.every((recipient) => recipient.includes('@'))) return parseAddressCells(line);
+  const addressLists = recipients.map(parseAddressCells);
+  return addressLists.every((addresses) => addresses !== null) ? addressLists.flat() : null;
+}
+
 /**
- * Reads one line with no header: addresses as a mail program lists them, or one address and a name.
+ * Reads text with no header: addresses as a mail program lists them, or one address and a name.
  * Returns null when the line has further cells, whose meaning only a header can give.
  */
-export function parseAddressLine(line: string): Address[] | null {
+function parseAddressCells(line: string): Address[] | null {
   const parts = (line.match(PART_PATTERN) ?? []).map((part) => part.trim()).filter(Boolean);
   const addresses = parts.flatMap(parsePart);
   const otherParts = parts.filter((part) => !part.includes('@')).map(cleanName);

@@ -13,6 +13,7 @@ function matchWhole(pattern: string): RegExp {
 }
 
 const DISTRACTOR_PATTERN = matchWhole(`(?:${WRONG}) ?${LABEL}?`);
+const PARTIAL_KEY_PATTERN = matchWhole(`(?:is )?(?:${CORRECT})(?: (?:${ANSWER}|${OPTION}))?(?: \\d{1,2})?`);
 const LABELLED_OPTION_PATTERN = matchWhole(`(?:(?:(?:${ANSWER}) )?(?:${OPTION}|${ANSWER}) ?)?${LABEL}`);
 
 /** Patterns for normalized headers. The first match wins. */
@@ -103,6 +104,11 @@ export function hasIrregularOptionLabels(headers: string[]): boolean {
   const optionCount = findOptionColumns(headers).length;
   const isMixed = optionCount > 0 && hasDistractorHeaders(headers);
   return isMixed || new Set(ranks).size < ranks.length || ranks.includes(optionCount + 2);
+}
+
+/** Returns the indexes of the columns headed "Correct" or "Correct answer 2", which may each hold part of a key. */
+export function findPartialKeyColumns(headers: string[]): number[] {
+  return headers.flatMap((header, index) => (PARTIAL_KEY_PATTERN.test(normalizeHeader(header)) ? index : []));
 }
 
 export function hasDistractorHeaders(headers: string[]): boolean {

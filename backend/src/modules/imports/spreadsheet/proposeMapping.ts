@@ -8,6 +8,7 @@ import {
   type KeyConvention,
   type MappingChoices,
 } from './columnMapping.js';
+import { combineKeyColumns } from './combineKeyColumns.js';
 import {
   areKeysNumberedHeaders,
   findOptionColumns,
@@ -98,7 +99,7 @@ export function proposeMapping(sheets: Sheet[], choices: MappingChoices = {}): M
   }
   const headerRowNumber =
     choices.headerRowNumber ?? findBestHeaderRow(sourceSheet.rows, scoreQuestionHeader).row?.number ?? 0;
-  const sheet = sortOptionColumns(sourceSheet, headerRowNumber);
+  const sheet = sortOptionColumns(combineKeyColumns(sourceSheet, headerRowNumber), headerRowNumber);
   const headers = getHeaderCells(sheet, headerRowNumber);
   const rows = listDataRows(sheet, headerRowNumber);
 

@@ -1,0 +1,9 @@
+/** Returns a function that runs operations one at a time, in call order. */
+export function createSerialRunner(): <Result>(operation: () => Promise<Result>) => Promise<Result> {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  return (operation) => {
+    const result = lastOperation.then(operation);
+    lastOperation = result.catch(() => undefined);
+    return result;
+  };
+}
