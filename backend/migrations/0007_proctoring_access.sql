@@ -13,6 +13,34 @@ CREATE POLICY candidates_insert ON proctor_events FOR INSERT
     )
   );
 
+ALTER TABLE proctor_summaries ENABLE ROW LEVEL SECURITY;
+GRANT SELECT ON proctor_summaries TO markwell_request;
+CREATE POLICY admins_read ON proctor_summaries FOR SELECT
+  USING (institute_id = (SELECT current_institute_id() WHERE current_member_role() = 'admin'));
+
+-- Runs as the owner, because candidates may not write their own summary.
+CREATE FUNCTION summarize_proctor_events() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  INSERT INTO proctor_summaries AS summary
+    (attempt_id, institute_id, last_snapshot_at, last_location_at, app_exit_count, revocation_count)
+  SELECT attempt_id, institute_id,
+    max(at) FILTER (WHERE kind = 'snapshot'),
+    max(at) FILTER (WHERE kind = 'location'),
+    count(*) FILTER (WHERE kind = 'appExit'),
+    count(*) FILTER (WHERE kind IN ('cameraRevoked', 'locationRevoked'))
+  FROM new_events
+  GROUP BY attempt_id, institute_id
+  ON CONFLICT (attempt_id) DO UPDATE SET
+    last_snapshot_at = greatest(summary.last_snapshot_at, excluded.last_snapshot_at),
+    last_location_at = greatest(summary.last_location_at, excluded.last_location_at),
+    app_exit_count = summary.app_exit_count + excluded.app_exit_count,
+    revocation_count = summary.revocation_count + excluded.revocation_count;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER proctor_events_summarize AFTER INSERT ON proctor_events
+  REFERENCING NEW TABLE AS new_events FOR EACH STATEMENT EXECUTE FUNCTION summarize_proctor_events();
+
 -- An announcement may quote a question, so a candidate reads it only after starting the exam.
 ALTER TABLE announcements ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON announcements TO markwell_request;

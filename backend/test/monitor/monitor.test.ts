@@ -124,6 +124,26 @@ describe("a candidate's card", () => {
     expect((await getCard()).flags).toEqual(expectedFlags);
   });
 
+  it('keeps its signal when an older location arrives later', async () => {
+    const { attempt, getCard } = await createProctoredAttempt(server);
+    server.clock.advanceSeconds(600);
+    await Promise.all([attempt.sendLocation(), attempt.sendSnapshot()]);
+
+    await attempt.sendLocation({ at: server.clock.getInstant(-9) });
+
+    expect((await getCard()).flags).toEqual([]);
+  });
+
+  it('counts a repeated report of an app exit once', async () => {
+    const { attempt, getCard } = await createProctoredAttempt(server);
+    const exit = { id: randomUUID(), kind: 'appExit', durationSec: 20 };
+
+    await attempt.sendEvent(exit);
+    await attempt.sendEvent(exit);
+
+    expect((await getCard()).appExitCount).toBe(1);
+  });
+
   it('is flagged when locations arrive without snapshots', async () => {
     const { attempt, getCard } = await createProctoredAttempt(server);
     server.clock.advanceSeconds(300);

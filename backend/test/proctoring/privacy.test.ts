@@ -71,6 +71,14 @@ describe('access to snapshots and locations', () => {
     },
   );
 
+  it("is not summarized for the candidate or another institute's administrator", async () => {
+    const query = 'SELECT attempt_id FROM proctor_summaries';
+
+    const rows = await Promise.all([fixture.candidate, otherAdmin].map((member) => queryAsMember(server, member, query)));
+
+    expect(rows).toEqual([[], []]);
+  });
+
   it('is hidden from another institute by row-level security', async () => {
     expect(await queryAsMember(server, otherAdmin, 'SELECT id FROM proctor_events')).toEqual([]);
   });

@@ -1,5 +1,4 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { isIncident } from '../proctoring/tables.js';
 import { MONITOR_FLAGS, type CandidateFilter } from './schemas.js';
 
 const NO_SIGNAL_AFTER_MS = 5 * 60_000;
@@ -33,10 +32,10 @@ export const FILTER_CONDITIONS: Record<CandidateFilter, SQL> = {
 const FLAG_CONDITIONS: Record<MonitorFlag, SQL> = {
   noSignal: sql`(overdue.snapshot AND overdue.location) OR overdue.request`,
   lateChanges: sql`attempt.late_change_count > 0`,
-  permissionRevoked: sql`incidents.revocation_count > 0`,
+  permissionRevoked: sql`summary.revocation_count > 0`,
   noSnapshots: sql`overdue.snapshot AND NOT overdue.location`,
   noLocation: sql`overdue.location AND NOT overdue.snapshot`,
-  appExit: sql`incidents.app_exit_count > 0`,
+  appExit: sql`summary.app_exit_count > 0`,
   deviceSwitch: sql`attempt.device_epoch > 1`,
 };
 
@@ -45,27 +44,24 @@ const FLAG_CASES = MONITOR_FLAGS.map((flag) => sql`CASE WHEN ${FLAG_CONDITIONS[f
 /** A proctored attempt's signal is its captures, and an unproctored attempt's is any request. */
 function selectOverdueSignals(now: Date): SQL {
   const cutoff = new Date(now.getTime() - NO_SIGNAL_AFTER_MS).toISOString();
-  const isCaptureOverdue = (kind: string): SQL =>
-    sql`attempt.is_proctored AND (
-      SELECT at FROM proctor_events WHERE attempt_id = attempt.id AND kind = ${kind} AND at > ${cutoff} LIMIT 1
-    ) IS NULL`;
+  const isOverdue = (lastSignalAt: SQL): SQL =>
+    sql`attempt.state = 'inProgress' AND coalesce(${lastSignalAt}, attempt.started_at) <= ${cutoff}`;
 
-  // LIMIT keeps the planner from repeating these lookups in each flag's condition.
   return sql`
-    SELECT ${isCaptureOverdue('snapshot')} AS snapshot, ${isCaptureOverdue('location')} AS location,
-      NOT attempt.is_proctored AND attempt.last_seen_at <= ${cutoff} AS request
-    WHERE attempt.state = 'inProgress' AND attempt.started_at <= ${cutoff}
-    LIMIT 1`;
+    SELECT attempt.is_proctored AND ${isOverdue(sql`summary.last_snapshot_at`)} AS snapshot,
+      attempt.is_proctored AND ${isOverdue(sql`summary.last_location_at`)} AS location,
+      NOT attempt.is_proctored AND ${isOverdue(sql`attempt.last_seen_at`)} AS request`;
 }
 
 /**
- * One row per assigned candidate, from their latest attempt. Every join is an index lookup per candidate,
- * so the plan stays linear on exam day, when the table statistics do not yet know the exam's rows.
+ * One row per assigned candidate, from their latest attempt. LIMIT makes each join an index lookup per
+ * candidate, so the plan stays linear on exam day, when the table statistics do not yet know the exam's rows.
  */
 export function selectCandidateStatuses(examId: string, now: Date): SQL {
   return sql`
     SELECT assignment.member_id AS id, assignment.extra_time_min, assignment.is_proctoring_waived,
-      attempt.id AS attempt_id, attempt.state, attempt.finalized_at, incidents.app_exit_count,
+      attempt.id AS attempt_id, attempt.state, attempt.finalized_at,
+      coalesce(summary.app_exit_count, 0) AS app_exit_count,
       coalesce(attempt.late_change_count, 0) AS late_change_count,
       array_remove(ARRAY[${sql.join(FLAG_CASES, sql`, `)}], NULL) AS flags
     FROM exam_assignments assignment
@@ -76,12 +72,8 @@ export function selectCandidateStatuses(examId: string, now: Date): SQL {
       WHERE exam_id = assignment.exam_id AND member_id = assignment.member_id AND mode = 'exam'
       ORDER BY attempt_number DESC LIMIT 1
     ) attempt ON true
-    CROSS JOIN LATERAL (
-      SELECT count(*) FILTER (WHERE kind = 'appExit')::int AS app_exit_count,
-        count(*) FILTER (WHERE kind <> 'appExit') AS revocation_count
-      FROM proctor_events WHERE attempt_id = attempt.id AND ${isIncident}
-    ) incidents
-    LEFT JOIN LATERAL (${selectOverdueSignals(now)}) overdue ON true
+    LEFT JOIN LATERAL (SELECT * FROM proctor_summaries WHERE attempt_id = attempt.id LIMIT 1) summary ON true
+    CROSS JOIN LATERAL (${selectOverdueSignals(now)}) overdue
     WHERE assignment.exam_id = ${examId}`;
 }
 

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import { readAssignment } from '../attempts/assignments.js';
-import { isIncident } from '../proctoring/tables.js';
 import type { TimelineEntry, TimelineQuery } from './schemas.js';
 
 type TimelineRow = Pick<TimelineEntry, 'id' | 'kind'> & {
@@ -19,7 +18,7 @@ const timelineCursorSchema = z.tuple([z.iso.datetime(), z.string()]);
 const FILTER_CONDITIONS: Record<NonNullable<TimelineQuery['filter']>, SQL> = {
   snapshots: sql`kind = 'snapshot'`,
   locations: sql`kind = 'location'`,
-  activity: isIncident,
+  activity: sql`kind NOT IN ('location', 'snapshot')`,
 };
 
 function selectEntries(examId: string, memberId: string): SQL {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { doublePrecision, foreignKey, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { doublePrecision, foreignKey, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../db/columns.js';
 import { attempts } from '../attempts/tables.js';
 
@@ -8,11 +8,16 @@ export const CAPTURE_KINDS = ['location', 'snapshot'] as const;
 export const INCIDENT_KINDS = ['appExit', 'cameraRevoked', 'locationRevoked'] as const;
 export const PROCTOR_EVENT_KINDS = [...CAPTURE_KINDS, ...INCIDENT_KINDS] as const;
 
-// Literals instead of parameters, so that the planner can match the partial index.
-export const isIncident = sql`kind NOT IN ('location', 'snapshot')`;
-
 // Not in terms of `kind`, so that the planner cannot choose the retention index for one attempt's captures.
 export const isCapture = sql`(lat IS NOT NULL OR image_key IS NOT NULL)`;
+
+function referenceAttempt(name: string, table: { instituteId: AnyPgColumn; attemptId: AnyPgColumn }) {
+  return foreignKey({
+    name,
+    columns: [table.instituteId, table.attemptId],
+    foreignColumns: [attempts.instituteId, attempts.id],
+  });
+}
 
 export const proctorEvents = pgTable(
   'proctor_events',
@@ -31,14 +36,25 @@ export const proctorEvents = pgTable(
     receivedAt: instantColumn().notNull(),
   },
   (table) => [
-    // Includes the policy's column, so that the monitor's lookups need not read the table.
     index('proctor_events_attempt_index').on(table.attemptId, table.instituteId, table.kind, table.at),
-    index('proctor_events_incident_index').on(table.attemptId).where(isIncident),
     index('proctor_events_retention_index').on(table.instituteId, table.at).where(isCapture),
-    foreignKey({
-      name: 'proctor_events_attempt_fk',
-      columns: [table.instituteId, table.attemptId],
-      foreignColumns: [attempts.instituteId, attempts.id],
-    }),
+    referenceAttempt('proctor_events_attempt_fk', table),
   ],
+);
+
+/**
+ * What the monitor ranks candidates by, kept by a trigger on `proctorEvents`. It is apart from the
+ * attempt's row, so that an upload never holds a lock that saving an answer needs.
+ */
+export const proctorSummaries = pgTable(
+  'proctor_summaries',
+  {
+    attemptId: uuid().primaryKey(),
+    instituteId: uuid().notNull(),
+    lastSnapshotAt: instantColumn(),
+    lastLocationAt: instantColumn(),
+    appExitCount: integer().notNull(),
+    revocationCount: integer().notNull(),
+  },
+  (table) => [referenceAttempt('proctor_summaries_attempt_fk', table)],
 );
