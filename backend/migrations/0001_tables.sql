@@ -352,6 +352,15 @@ CREATE TABLE "proctor_events" (
 	"received_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "proctor_summaries" (
+	"attempt_id" uuid PRIMARY KEY NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"last_snapshot_at" timestamp (3) with time zone,
+	"last_location_at" timestamp (3) with time zone,
+	"app_exit_count" integer NOT NULL,
+	"revocation_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "question_versions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"institute_id" uuid NOT NULL,
@@ -550,6 +559,7 @@ ALTER TABLE "announcements" ADD CONSTRAINT "announcements_created_by_fk" FOREIGN
 ALTER TABLE "papers" ADD CONSTRAINT "papers_exam_fk" FOREIGN KEY ("institute_id","exam_id") REFERENCES "public"."exams"("institute_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "papers" ADD CONSTRAINT "papers_scheme_updated_by_fk" FOREIGN KEY ("institute_id","scheme_updated_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proctor_events" ADD CONSTRAINT "proctor_events_attempt_fk" FOREIGN KEY ("institute_id","attempt_id") REFERENCES "public"."attempts"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proctor_summaries" ADD CONSTRAINT "proctor_summaries_attempt_fk" FOREIGN KEY ("institute_id","attempt_id") REFERENCES "public"."attempts"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_question_fk" FOREIGN KEY ("institute_id","question_id") REFERENCES "public"."questions"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_topic_fk" FOREIGN KEY ("institute_id","topic_id") REFERENCES "public"."topics"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_versions" ADD CONSTRAINT "question_versions_created_by_fk" FOREIGN KEY ("institute_id","created_by") REFERENCES "public"."members"("institute_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -598,7 +608,6 @@ CREATE INDEX "accommodation_changes_exam_id_member_id_index" ON "accommodation_c
 CREATE INDEX "announcements_exam_id_created_at_index" ON "announcements" USING btree ("exam_id","created_at");--> statement-breakpoint
 CREATE INDEX "mail_outbox_priority_send_at_index" ON "mail_outbox" USING btree ("priority","send_at");--> statement-breakpoint
 CREATE INDEX "proctor_events_attempt_index" ON "proctor_events" USING btree ("attempt_id","institute_id","kind","at");--> statement-breakpoint
-CREATE INDEX "proctor_events_incident_index" ON "proctor_events" USING btree ("attempt_id") WHERE kind NOT IN ('location', 'snapshot');--> statement-breakpoint
 CREATE INDEX "proctor_events_retention_index" ON "proctor_events" USING btree ("institute_id","at") WHERE (lat IS NOT NULL OR image_key IS NOT NULL);--> statement-breakpoint
 CREATE INDEX "questions_institute_id_updated_at_id_index" ON "questions" USING btree ("institute_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_id_updated_at_id_index" ON "questions" USING btree ("topic_id","updated_at","id");--> statement-breakpoint

@@ -62,7 +62,11 @@ describe('a key in several columns', () => {
     ['letters', 'Question;A;B;C;Correct 1;Correct 2', 'Which?;one;two;three;A;C'],
     ['texts', 'Question;A;B;C;Correct answer 1;Correct answer 2', 'Which?;one;two;three;one;three'],
     ['a flag beside each option', 'Question;A;Correct;B;Correct;C;Correct', 'Which?;one;1;two;0;three;1'],
-    ['numbered flags', 'Question;A;B;C;Correct 1;Correct 2;Correct 3', 'Which?;one;two;three;TRUE;FALSE;TRUE'],
+    [
+      'numbered flags',
+      'Question;A;B;C;Correct 1;Correct 2;Correct 3',
+      'Which?;one;two;three;TRUE;FALSE;TRUE',
+    ],
   ])('is read from %s', async (_name, header, row) => {
     expect(await readCorrectTexts([header, row])).toEqual([['one', 'three']]);
   });
@@ -97,11 +101,17 @@ describe('options', () => {
 describe('the author is asked about', () => {
   it.each([
     ['one row per option', ['Question;Answer;Is correct', 'Capital?;Quito;no', 'Capital?;Lima;yes']],
-    ['a second key column that few rows fill', [`${HEADER};Answer`, 'One?;x;y;z;;;A;C', 'Two?;x;y;z;;;B', 'Three?;x;y;z;;;B']],
+    [
+      'a second key column that few rows fill',
+      [`${HEADER};Answer`, 'One?;x;y;z;;;A;C', 'Two?;x;y;z;;;B', 'Three?;x;y;z;;;B'],
+    ],
     ['a distractor column beside lettered options', [`${HEADER};Distractor`, 'One?;x;y;z;;;B;C']],
     ['columns headed True and False', ['Question;True;False;Answer', 'Ice sinks.;True;False;False']],
   ])('%s', async (_name, lines) => {
-    expect(await parseLines(...lines)).toMatchObject({ entries: [], layout: { problem: expect.any(String) } });
+    expect(await parseLines(...lines)).toMatchObject({
+      entries: [],
+      layout: { problem: expect.any(String) },
+    });
   });
 });
 
@@ -113,7 +123,12 @@ describe('a question is reported', () => {
   });
 
   it('when it is below a second header with other columns', async () => {
-    const parsedFile = await parseLines(HEADER, 'One?;x;y;z;;;A', 'Question;Answer;A;B;C;D;E', 'Two?;B;E;D;C;B;A');
+    const parsedFile = await parseLines(
+      HEADER,
+      'One?;x;y;z;;;A',
+      'Question;Answer;A;B;C;D;E',
+      'Two?;B;E;D;C;B;A',
+    );
 
     expect(listSkipped(parsedFile)).toContainEqual({ line: 4, code: 'belowOtherHeader' });
   });

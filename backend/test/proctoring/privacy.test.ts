@@ -74,7 +74,9 @@ describe('access to snapshots and locations', () => {
   it("is not summarized for the candidate or another institute's administrator", async () => {
     const query = 'SELECT attempt_id FROM proctor_summaries';
 
-    const rows = await Promise.all([fixture.candidate, otherAdmin].map((member) => queryAsMember(server, member, query)));
+    const rows = await Promise.all(
+      [fixture.candidate, otherAdmin].map((member) => queryAsMember(server, member, query)),
+    );
 
     expect(rows).toEqual([[], []]);
   });

@@ -34,7 +34,11 @@ export function CandidateTimelineScreen({ navigation, route }: StackScreenProps<
   );
 
   return (
-    <ScreenLayout headerTitle={detailQuery.data?.exam.title ?? t('monitor.title')} scroll={false} footer={footer}>
+    <ScreenLayout
+      headerTitle={detailQuery.data?.exam.title ?? t('monitor.title')}
+      scroll={false}
+      footer={footer}
+    >
       <QueryView query={detailQuery} skeleton={<MonitorSkeleton />}>
         {({ exam, candidate, lateChangeAttemptId, serverTime }) => (
           <QueryList

@@ -9,7 +9,9 @@ const PERSON = '(?:(?:student|candidate|pupil|learner|member|user)(?: s)? )?';
 const FIELD_PATTERNS: [RosterField, RegExp][] = [
   [
     'email',
-    new RegExp(`^${PERSON}(?:e ?mail(?: address| adresse| id)?|mail(?: id)?|adresse (?:e ?mail|de courriel)|(?:direccion de )?correo(?: electronico)?|courriel|邮箱)$`),
+    new RegExp(
+      `^${PERSON}(?:e ?mail(?: address| adresse| id)?|mail(?: id)?|adresse (?:e ?mail|de courriel)|(?:direccion de )?correo(?: electronico)?|courriel|邮箱)$`,
+    ),
   ],
   ['firstName', /^(?:(?:first|given) ?name|forename|prenom|vorname)$/],
   ['lastName', /^(?:(?:last|family) ?name|surname|nachname|nom de famille|apellidos?|sobrenome)$/],

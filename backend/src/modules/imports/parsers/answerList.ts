@@ -1,5 +1,7 @@
-const HEADING_PATTERN = /^[ \t]*(?:(?:correct )?answers|answer key|key|solutions|gabarito|respuestas)\b[ \t]*:?/gim;
-const ENTRY_PATTERN = /(?:Q ?)?(\d{1,5})[ \t.):-]{0,4}\(?([A-Z](?:(?:, ?| and | & )?[A-Z]){0,25}|[a-z])\)?(?![A-Za-z])/g;
+const HEADING_PATTERN =
+  /^[ \t]*(?:(?:correct )?answers|answer key|key|solutions|gabarito|respuestas)\b[ \t]*:?/gim;
+const ENTRY_PATTERN =
+  /(?:Q ?)?(\d{1,5})[ \t.):-]{0,4}\(?([A-Z](?:(?:, ?| and | & )?[A-Z]){0,25}|[a-z])\)?(?![A-Za-z])/g;
 
 export type AnswerList = { questionText: string; keysByNumber: Map<number, string> };
 

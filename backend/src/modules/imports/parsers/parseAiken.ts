@@ -9,9 +9,19 @@ import {
   type QuestionBody,
   type QuestionFields,
 } from '../parsedQuestion.js';
-import { getOptionLetter, parseTrueFalse, resolveKey, resolveSpelledOutKey } from '../spreadsheet/answerKeys.js';
+import {
+  getOptionLetter,
+  parseTrueFalse,
+  resolveKey,
+  resolveSpelledOutKey,
+} from '../spreadsheet/answerKeys.js';
 import { convertText } from '../text/convertText.js';
-import { getQuestionNumber, QUESTION_NUMBER_PATTERN, splitAikenBlocks, type AikenBlock } from './aikenBlocks.js';
+import {
+  getQuestionNumber,
+  QUESTION_NUMBER_PATTERN,
+  splitAikenBlocks,
+  type AikenBlock,
+} from './aikenBlocks.js';
 import { splitAnswerList } from './answerList.js';
 import { createShortAnswerBody } from './moodleRules.js';
 

@@ -57,7 +57,14 @@ function readTexts(key: string, options: string[]): number[] | null {
 }
 
 function removeLabelWords(key: string): string {
-  return key.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').replace(LETTER_CONJUNCTION_PATTERN, ' ').toLowerCase().replaceAll('_', ' ').replace(LABEL_WORD_PATTERN, ' ').replace(/^\s*:/, '');
+  return key
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(LETTER_CONJUNCTION_PATTERN, ' ')
+    .toLowerCase()
+    .replaceAll('_', ' ')
+    .replace(LABEL_WORD_PATTERN, ' ')
+    .replace(/^\s*:/, '');
 }
 
 function readLetters(key: string, options: string[]): number[] | null {

@@ -16,7 +16,8 @@ function parseFlag(cell: string): boolean | null {
 /** "Option 1, Correct, Option 2, Correct": each column says whether one option is correct. */
 const FLAG_COLUMNS: Combination = {
   header: 'Correct letter',
-  combineCells: (cells) => cells.flatMap((cell, index) => (parseFlag(cell) ? getOptionLetter(index) : [])).join(', '),
+  combineCells: (cells) =>
+    cells.flatMap((cell, index) => (parseFlag(cell) ? getOptionLetter(index) : [])).join(', '),
 };
 
 /** "Correct 1, Correct 2": each column names one correct option. */
@@ -25,7 +26,11 @@ const LIST_COLUMNS: Combination = {
   combineCells: (cells) => cells.filter(Boolean).join('\n'),
 };
 
-function chooseCombination(headers: string[], keyIndexes: number[], keyCells: string[][]): Combination | null {
+function chooseCombination(
+  headers: string[],
+  keyIndexes: number[],
+  keyCells: string[][],
+): Combination | null {
   if (keyIndexes.length < 2 || hasDistractorHeaders(headers)) return null;
   const optionIndexes = findOptionColumns(headers);
   if (keyCells.every((cells) => cells.every((cell) => parseFlag(cell) !== null))) {

@@ -14,7 +14,12 @@ import { convertText, type TextFormat } from '../text/convertText.js';
 import { reportMissingImage } from '../text/images.js';
 import { parseAcceptedAnswers, parseTrueFalse, resolveKey, resolveSpelledOutKey } from './answerKeys.js';
 import { getCell, listCells, type ColumnMapping, type ColumnRole } from './columnMapping.js';
-import { hasOptionColumns, listOptionCells, removeOptionLabels, splitOptionsFromStem } from './optionCells.js';
+import {
+  hasOptionColumns,
+  listOptionCells,
+  removeOptionLabels,
+  splitOptionsFromStem,
+} from './optionCells.js';
 
 export const BLANK_PATTERN = /\[\[\d{1,2}\]\]|\(%_+%\)|_{3,}|\[blank\]|\{blank\}/gi;
 

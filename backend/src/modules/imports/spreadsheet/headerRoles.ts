@@ -118,7 +118,9 @@ export function hasDistractorHeaders(headers: string[]): boolean {
 /** True when every key repeats a header such as "Option 2", and the headers count from 1. */
 export function areKeysNumberedHeaders(headers: string[], keys: string[]): boolean {
   const names = findOptionColumns(headers).map((index) => normalizeHeader(headers[index] ?? ''));
-  return /\D 1$/.test(names[0] ?? '') && keys.every((key) => key === '' || names.includes(normalizeHeader(key)));
+  return (
+    /\D 1$/.test(names[0] ?? '') && keys.every((key) => key === '' || names.includes(normalizeHeader(key)))
+  );
 }
 
 /** The templates of Kahoot, Blooket and Quizizz number their options from 1. */

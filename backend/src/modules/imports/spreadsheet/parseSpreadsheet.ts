@@ -77,14 +77,18 @@ function describeColumns(
 function findOtherHeaderRow(rows: SheetRow[], stemHeader: string | undefined): SheetRow | undefined {
   const name = stemHeader?.toLowerCase();
   return rows.find(
-    ({ cells }) => name && cells.some((cell) => cell.toLowerCase() === name) && scoreQuestionHeader(cells) > 3,
+    ({ cells }) =>
+      name && cells.some((cell) => cell.toLowerCase() === name) && scoreQuestionHeader(cells) > 3,
   );
 }
 
 /** Titles and instructions above the header are left out silently, but a choice question there is reported. */
 function reportQuestionsAboveHeader(sheet: Sheet, mapping: ColumnMapping): ParsedEntry[] {
   return sheet.rows
-    .filter((row) => row.number < mapping.headerRowNumber && listOptionCells(row, mapping.columnRoles).some(Boolean))
+    .filter(
+      (row) =>
+        row.number < mapping.headerRowNumber && listOptionCells(row, mapping.columnRoles).some(Boolean),
+    )
     .map((row) =>
       createEntry(getRowOrigin(row, mapping), new Map(), (context) => convertRow(row, mapping, context)),
     )

@@ -17,7 +17,12 @@ import {
   isOneBasedTemplate,
   scoreQuestionHeader,
 } from './headerRoles.js';
-import { haveConflictingKeys, inferKeyNotations, type KeyedRow, type KeyReading } from './inferKeyNotation.js';
+import {
+  haveConflictingKeys,
+  inferKeyNotations,
+  type KeyedRow,
+  type KeyReading,
+} from './inferKeyNotation.js';
 import { listOptionCells } from './optionCells.js';
 import { proposeRoles } from './proposeRoles.js';
 
@@ -49,7 +54,8 @@ function sortOptionColumns(sheet: Sheet, headerRowNumber: number): Sheet {
 function listKeyReadings(headers: string[], keyIndex: number, rows: KeyedRow[]): KeyReading[] {
   const readings = inferKeyNotations(rows);
   // A header such as our export's "Correct letter" settles options that are themselves letters.
-  if (/letter/i.test(headers[keyIndex] ?? '')) return readings.filter(({ notation }) => notation === 'letter');
+  if (/letter/i.test(headers[keyIndex] ?? ''))
+    return readings.filter(({ notation }) => notation === 'letter');
   const keys = rows.map(({ key }) => key);
   return areKeysNumberedHeaders(headers, keys)
     ? readings.filter(({ notation }) => notation !== 'zeroBased')
