@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { encodePrintedPage } from '../device/scaledImages';
 import { toViewablePages, type ViewablePage } from '../lib/paper/pages';
 import { buildSheetHtml } from '../lib/pdf/sheetDocument';
 import type { SheetMarks, SheetResult } from '../lib/sheetsApi';
@@ -14,9 +15,12 @@ export function useSheetExport(): UseMutationResult<void, Error, { sheet: SheetR
   const loadBrand = usePdfBrandLoader();
 
   async function embedImage(page: ViewablePage): Promise<ViewablePage> {
-    const base64 = await device.files.readBase64(await device.files.download(page.uri, TEMPORARY_PAGE_PATH));
-    await device.files.remove(TEMPORARY_PAGE_PATH);
-    return { ...page, uri: `data:image/jpeg;base64,${base64}` };
+    const downloadUri = await device.files.download(page.uri, TEMPORARY_PAGE_PATH);
+    try {
+      return { ...page, uri: await encodePrintedPage(device.files, downloadUri) };
+    } finally {
+      await device.files.remove(TEMPORARY_PAGE_PATH);
+    }
   }
 
   return useMutation({

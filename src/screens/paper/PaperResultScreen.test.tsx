@@ -2,12 +2,21 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildSheetResult } from '../../../dev/fakeApi/rows/paper';
+import { mockPickedFiles } from '../../../test/pagePickers';
 import { renderScreen } from '../../../test/render';
 import { PaperResultScreen } from './PaperResultScreen';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
 
 const params = { sheetId: 'sheet-1' };
 
 async function exportHtml(): Promise<string> {
+  mockPickedFiles([]);
   const { device } = await renderScreen(PaperResultScreen, { params, role: 'examiner' });
   fireEvent.press(await screen.findByText('Export PDF'));
   await waitFor(() => expect(device.sharePdf).toHaveBeenCalled());
