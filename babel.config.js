@@ -1,8 +1,4 @@
 module.exports = (api) => {
   api.cache(true);
-  return {
-    presets: ['babel-preset-expo'],
-    // Leaves Paper's unused components out of the release bundles.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
-  };
+  return { presets: ['babel-preset-expo'] };
 };

@@ -39,7 +39,9 @@ it('moves a page on the UI thread, and schedules only the swipe', () => {
 });
 
 it('records a pen stroke on the UI thread, and schedules only its display and completion', () => {
-  const { result } = renderHook(() => usePenStroke(usePageZoom(ZOOM_OPTIONS).convertToContentPoint, jest.fn()));
+  const { result } = renderHook(() =>
+    usePenStroke(usePageZoom(ZOOM_OPTIONS).convertToContentPoint, jest.fn()),
+  );
 
   expect(listJsFunctions(result.current.gesture.handlers)).toEqual(['setPoints', 'finishStroke']);
 });
