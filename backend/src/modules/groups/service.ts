@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
@@ -13,13 +13,14 @@ import type { Group, GroupMemberChanges } from './schemas.js';
 import { groupMembers, groups } from './tables.js';
 
 function selectGroups(transaction: Transaction, condition: SQL | undefined, limit: number): Promise<Group[]> {
-  const currentMemberIds = transaction
-    .select({ id: members.id })
+  // A join here can be planned as one scan of all members per group.
+  const memberStatus = transaction
+    .select({ status: members.status })
     .from(members)
-    .where(ne(members.status, 'removed'));
+    .where(eq(members.id, groupMembers.memberId));
   const memberCount = transaction.$count(
     groupMembers,
-    and(eq(groupMembers.groupId, groups.id), inArray(groupMembers.memberId, currentMemberIds)),
+    and(eq(groupMembers.groupId, groups.id), sql`${memberStatus} <> 'removed'`),
   );
   return transaction
     .select({ id: groups.id, name: groups.name, memberCount })

@@ -76,11 +76,11 @@ function selectSheetResults(transaction: Transaction, filter: ResultFilter) {
       state: sql<Result['state']>`${state}`,
       completedAt,
       score: sheetResults.totalScore,
-      totalMarks: sql<number>`${exams.paperTotalMarks}`,
+      // A join here can be planned as one scan of all sheets per exam.
+      totalMarks: sql<number>`(SELECT ${exams.paperTotalMarks} FROM ${exams} WHERE ${exams.id} = ${examId})`,
       topicScores: sql<TopicScore[]>`coalesce(${sheetResults.topicScores}, '[]')`,
     })
     .from(answerSheets)
-    .innerJoin(exams, eq(exams.id, examId))
     .leftJoin(sheetResults, eq(sheetResults.sheetId, id))
     .where(matchFilter({ id, examId, memberId, completedAt }, filter));
 }
