@@ -24,9 +24,10 @@ export function DraggableChip(props: Props): ReactElement {
   const { chipIndex, text, assets, isSelected, isDragged, dragHandlers, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { gesture, setOriginView, animatedStyle } = useChipDrag(
+  const { gesture, pressProps, setOriginView, animatedStyle } = useChipDrag(
     { kind: 'chip', index: chipIndex },
     dragHandlers,
+    onPress,
   );
   const isActive = isSelected || isDragged;
 
@@ -39,7 +40,7 @@ export function DraggableChip(props: Props): ReactElement {
             aria-label={summarizeRichText(text)}
             aria-checked={isSelected}
             accessibilityHint={t('question.chipHint')}
-            onPress={isDragged ? undefined : onPress}
+            {...pressProps}
             style={[styles.chip, isActive && styles.activeChip]}
           >
             <RichText

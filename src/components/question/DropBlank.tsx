@@ -21,7 +21,11 @@ type Props = {
 export function DropBlank(props: Props): ReactElement {
   const { blankIndex, text, children, isHighlighted, isDragged, dragHandlers, onPress } = props;
   const { t } = useTranslation();
-  const { gesture, setOriginView } = useChipDrag({ kind: 'blank', index: blankIndex }, dragHandlers);
+  const { gesture, pressProps, setOriginView } = useChipDrag(
+    { kind: 'blank', index: blankIndex },
+    dragHandlers,
+    onPress,
+  );
   const blankNumber = blankIndex + 1;
   const isFilled = Boolean(children);
 
@@ -34,7 +38,7 @@ export function DropBlank(props: Props): ReactElement {
             text,
           })}
           accessibilityHint={t(isFilled ? 'question.filledBlankHint' : 'question.emptyBlankHint')}
-          onPress={isDragged ? undefined : onPress}
+          {...pressProps}
         >
           <BlankBox blankNumber={blankNumber} isHighlighted={isHighlighted}>
             {children}

@@ -134,6 +134,15 @@ describe('drag and drop', () => {
     expect(onAnswerChange).toHaveBeenLastCalledWith([0, 1]);
   });
 
+  it('does not treat the release that ends a drag as a press', async () => {
+    const onAnswerChange = await renderAnswerable(DRAG_DROP, [1, 0]);
+    dragFirstBlank(100);
+
+    pressLabel('Blank 1: oxygen');
+
+    expect(onAnswerChange).toHaveBeenLastCalledWith([0, 1]);
+  });
+
   it('keeps a placed chip that is dropped outside the blanks', async () => {
     const onAnswerChange = await renderAnswerable(DRAG_DROP, [1, 0]);
 

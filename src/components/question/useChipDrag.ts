@@ -27,8 +27,12 @@ export type ChipDragHandlers = {
   onDragEnd: (source: DragSource, frame: Frame | null) => boolean;
 };
 
+type PressProps = { onPressIn: () => void; onPress: () => void };
+
 type ChipDrag = {
   gesture: PanGesture;
+  /** For the dragged control, so that the release that ends a drag is not also a press. */
+  pressProps: PressProps;
   /** The ref of the view that stays at the chip's resting position. */
   setOriginView: (view: View | null) => void;
   animatedStyle: AnimatedStyle<ViewStyle>;
@@ -37,7 +41,13 @@ type ChipDrag = {
 type Touch = { absoluteX: number; absoluteY: number };
 
 /** Mutable, because it must outlive the renders that a drag causes. */
-type DragPosition = { origin: Frame; firstTouch: Touch; touch: Touch; scrollDistance: number };
+type DragPosition = {
+  origin: Frame;
+  firstTouch: Touch;
+  touch: Touch;
+  scrollDistance: number;
+  hasEnded: boolean;
+};
 
 type GestureOptions = {
   source: DragSource;
@@ -48,7 +58,7 @@ type GestureOptions = {
   translation: SharedValue<{ x: number; y: number }>;
 };
 
-export function useChipDrag(source: DragSource, handlers: ChipDragHandlers): ChipDrag {
+export function useChipDrag(source: DragSource, handlers: ChipDragHandlers, onPress: () => void): ChipDrag {
   const scroller = useContext(DragScrollerContext);
   const [originView, setOriginView] = useState<View | null>(null);
   const [position] = useState(() => createDragPosition({ absoluteX: 0, absoluteY: 0 }));
@@ -59,11 +69,29 @@ export function useChipDrag(source: DragSource, handlers: ChipDragHandlers): Chi
   }));
   const gesture = createChipGesture({ source, handlers, position, originView, scroller, translation });
 
-  return { gesture, setOriginView, animatedStyle };
+  return { gesture, pressProps: createPressProps(position, onPress), setOriginView, animatedStyle };
+}
+
+function createPressProps(position: DragPosition, onPress: () => void): PressProps {
+  return {
+    onPressIn() {
+      position.hasEnded = false;
+    },
+    onPress() {
+      if (!position.hasEnded) onPress();
+      position.hasEnded = false;
+    },
+  };
 }
 
 function createDragPosition(touch: Touch): DragPosition {
-  return { origin: { x: 0, y: 0, width: 0, height: 0 }, firstTouch: touch, touch, scrollDistance: 0 };
+  return {
+    origin: { x: 0, y: 0, width: 0, height: 0 },
+    firstTouch: touch,
+    touch,
+    scrollDistance: 0,
+    hasEnded: false,
+  };
 }
 
 // The gesture's own translation restarts at activation, which leaves the chip behind a fast finger.
@@ -106,6 +134,7 @@ function createChipGesture(options: GestureOptions): PanGesture {
     })
     .onUpdate((touch) => moveChip({ touch }))
     .onEnd((_touch, isCompleted) => {
+      position.hasEnded = true;
       scroller?.stop();
       const isDropped = handlers.onDragEnd(source, isCompleted ? getFrame(position) : null);
       translation.set(withTiming({ x: 0, y: 0 }, { duration: isDropped ? 0 : RETURN_DURATION_MS }));
