@@ -15,12 +15,13 @@ it.each<[Role, string]>([
 ])('shows the tabs of the role %s', async (role, expectedText) => {
   await renderApp({ role, screen: 'Profile' });
 
-  expect(screen.getByTestId('tab-bar')).toHaveTextContent(expectedText);
+  expect(await screen.findByTestId('tab-bar')).toHaveTextContent(expectedText);
 });
 
 it("does not open an administrator's screen for a candidate", async () => {
   await renderApp({ role: 'candidate', screen: 'InstituteSettings' });
 
+  await screen.findByRole('tab', { name: 'Home' });
   expect(screen.queryByText('Institute settings')).toBeNull();
 });
 

@@ -97,3 +97,18 @@ it('keeps the selection from an earlier filter when all listed questions are sel
 
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });
+
+it('says when a question to add to an exam has been deleted', async () => {
+  const { fakeApi } = await selectQuestion();
+  fakeApi.setResponse('listExams', buildPage([buildExam()]));
+  fakeApi.setError('addExamQuestions', {
+    status: 400,
+    code: 'invalid_input',
+    fields: { 'questionIds.0': 'unknown_question' },
+  });
+
+  fireEvent.press(screen.getByText('Add to exam'));
+  fireEvent.press(await screen.findByText('Biology midterm'));
+
+  expect(await screen.findByText(/just deleted one of these questions/)).toBeOnTheScreen();
+});

@@ -75,3 +75,20 @@ describe('a version conflict', () => {
     expect(body).toMatchObject({ version: 1, title: 'Algebra resit' });
   });
 });
+
+it('saves without a group that was deleted while the form was open', async () => {
+  const { fakeApi } = await openDraft({ groupIds: ['deleted', 'kept'] });
+  fakeApi.setError('saveExam', {
+    status: 400,
+    code: 'invalid_input',
+    fields: { 'groupIds.0': 'unknown_group' },
+  });
+  fireEvent.press(screen.getByText('Save draft'));
+  await screen.findByText(/no longer exists/);
+  fakeApi.clearResponse('saveExam');
+
+  fireEvent.press(screen.getByText('Save draft'));
+
+  await screen.findByText('Draft saved');
+  expect(fakeApi.getRequests('saveExam').at(-1)?.body).toMatchObject({ groupIds: ['kept'] });
+});
