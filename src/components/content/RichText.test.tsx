@@ -141,12 +141,10 @@ describe('RichTextField', () => {
   }
 
   async function chooseImage(mimeType: string) {
-    jest
-      .mocked(launchImageLibraryAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ uri: 'file:///photo', width: 400, height: 300, mimeType }],
-      });
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: 'file:///photo', width: 400, height: 300, mimeType }],
+    });
     fireEvent.press(screen.getByRole('button', { name: 'Add an image' }));
     fireEvent.press(await screen.findByRole('button', { name: 'Choose an image' }));
     await screen.findByRole('button', { name: 'Choose another' });

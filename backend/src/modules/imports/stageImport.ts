@@ -82,15 +82,13 @@ export async function stageImport(context: LongRunningContext, task: ParseTask):
   const importId = randomUUID();
   const mappingProblem = layout?.problem ?? null;
   await context.runTransaction(async ({ transaction, actor, now }) => {
-    await transaction
-      .insert(questionImports)
-      .values({
-        id: importId,
-        instituteId: actor.instituteId,
-        createdBy: actor.memberId,
-        createdAt: now,
-        mappingProblem,
-      });
+    await transaction.insert(questionImports).values({
+      id: importId,
+      instituteId: actor.instituteId,
+      createdBy: actor.memberId,
+      createdAt: now,
+      mappingProblem,
+    });
   });
 
   const rows: ImportItemRow[] = [];
