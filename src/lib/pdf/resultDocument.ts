@@ -1,11 +1,10 @@
 import { i18n } from '../../i18n';
 import { lightColors as colors } from '../../theme';
-import { getBlankChipIndexes, getBlankTexts, getSelectedIndexes, type Answer } from '../../utils/answers';
+import { getBlankChipIndexes, getBlankTexts, getSelectedIndexes } from '../../utils/answers';
 import { formatDateTimeWithZone } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
 import { formatScore } from '../../utils/numbers';
 import { describeRelease } from '../describeRelease';
-import type { Attempt, AttemptQuestion } from '../attemptsApi';
 import type { AttemptResult, AttemptReview, ReviewedQuestion } from '../resultsApi';
 import { escapeHtml, renderRichTextHtml, RICH_TEXT_CSS } from '../richText/renderRichTextHtml';
 import { buildPdfPage, buildScoreSummaryHtml, type PdfBrand } from './pdfPage';
@@ -13,12 +12,10 @@ import { buildPdfPage, buildScoreSummaryHtml, type PdfBrand } from './pdfPage';
 type ResultDocument = {
   brand: PdfBrand;
   result: AttemptResult;
-  /** The review after release, and before it the attempt, which holds no key. */
-  content: AttemptReview | Attempt;
+  /** Null before the answers are released. */
+  review: AttemptReview | null;
   imageDataUris: Record<string, string>;
 };
-
-type PrintedQuestion = AttemptQuestion & { answer: Answer | null; solution: ReviewedQuestion | null };
 
 type RenderText = (source: string, hasBlanks?: boolean) => string;
 
@@ -31,105 +28,83 @@ const QUESTION_CSS = `
 .answers > * > tr > * { padding: 4pt 8pt; vertical-align: top; }
 .answers th:first-child { width: 48pt; }
 .chips .rich-text { display: inline-block; margin: 2pt; padding: 1pt 6pt; border-radius: 4pt; background: ${colors.muted}; }
-.chosen { background: ${colors.primaryTint}; }
 .correct { background: ${colors.successTint}; }
 .incorrect { background: ${colors.dangerTint}; }
 .explanation { margin-top: 8pt; padding-top: 6pt; border-top: 1px solid ${colors.border}; }
 `;
 
-function buildChoicesHtml({ options, answer, solution }: PrintedQuestion, renderText: RenderText): string {
-  const chosenIndexes = getSelectedIndexes(answer);
-  const correctIndexes: unknown[] = solution ? [solution.correct].flat() : [];
-  const chosenClassName = solution ? 'incorrect' : 'chosen';
+function buildChoicesHtml(question: ReviewedQuestion, renderText: RenderText): string {
+  const chosenIndexes = getSelectedIndexes(question.answer);
+  const correctIndexes: unknown[] = [question.correct].flat();
 
-  const rows = options.map((option, index) => {
+  const rows = question.options.map((option, index) => {
     const [isChosen, isCorrect] = [chosenIndexes.includes(index), correctIndexes.includes(index)];
     const labels = [isChosen && i18n.t('results.pdf.chosen'), isCorrect && i18n.t('results.pdf.correct')];
-    const className = isCorrect ? 'correct' : isChosen ? chosenClassName : '';
+    const className = isCorrect ? 'correct' : isChosen ? 'incorrect' : '';
     const letter = String.fromCharCode('A'.charCodeAt(0) + index);
     return `<div class="option ${className}"><b>${letter}</b>${renderText(option)}<span class="figure">${labels.filter(Boolean).join(' · ')}</span></div>`;
   });
   return rows.join('');
 }
 
-function buildBlanksHtml(question: PrintedQuestion, renderText: RenderText): string {
-  const { type, options, answer, blankCount, solution } = question;
+function buildBlanksHtml(question: ReviewedQuestion, renderText: RenderText): string {
+  const { type, options, answer, blankCount, blankResults } = question;
   const renderChip = (index: number | null): string =>
     index === null ? '' : renderText(options[index] ?? '');
   const givenAnswers =
     type === 'fill'
       ? getBlankTexts(answer, blankCount).map(escapeHtml)
       : getBlankChipIndexes(answer, blankCount).map(renderChip);
-  const keys = Array.isArray(solution?.correct) ? solution.correct : [];
+  const keys = Array.isArray(question.correct) ? question.correct : [];
 
-  const rows = givenAnswers.map((givenAnswer, index) => {
-    const answerCell = `<td>${givenAnswer || '—'}</td>`;
-    const key = keys[index];
-    if (key === undefined) return `<tr><td>${index + 1}</td>${answerCell}</tr>`;
+  const rows = keys.map((key, index) => {
     const keyHtml = Array.isArray(key)
       ? escapeHtml(key.join(i18n.t('question.alternativeSeparator')))
       : renderChip(key);
-    const [className, symbol] = solution?.blankResults?.[index] ? ['correct', '✓'] : ['incorrect', '✗'];
-    return `<tr class="${className}"><td>${index + 1} ${symbol}</td>${answerCell}<td>${keyHtml}</td></tr>`;
+    const [className, symbol] = blankResults?.[index] ? ['correct', '✓'] : ['incorrect', '✗'];
+    return `<tr class="${className}"><td>${index + 1} ${symbol}</td><td>${givenAnswers[index] || '—'}</td><td>${keyHtml}</td></tr>`;
   });
-  const headings = [i18n.t('results.pdf.blank'), i18n.t('results.pdf.chosen')];
-  if (solution) headings.push(i18n.t('results.pdf.correct'));
+  const headings = [i18n.t('results.pdf.blank'), i18n.t('results.pdf.chosen'), i18n.t('results.pdf.correct')];
   return `<div class="chips">${options.map((option) => renderText(option)).join('')}</div>
     <table class="answers"><tr class="secondary">${headings.map((heading) => `<th>${heading}</th>`).join('')}</tr>${rows.join('')}</table>`;
 }
 
-function buildQuestionHtml(question: PrintedQuestion, index: number, renderText: RenderText): string {
-  const { type, stem, marks, solution } = question;
-  const hasBlanks = type === 'fill' || type === 'dragdrop';
+function buildQuestionHtml(question: ReviewedQuestion, index: number, renderText: RenderText): string {
+  const hasBlanks = question.type === 'fill' || question.type === 'dragdrop';
   const details = [
     i18n.t('results.questionNumber', { number: index + 1 }),
-    ...(solution ? [solution.topicName, formatDuration(solution.timeSec)] : []),
+    question.topicName,
+    formatDuration(question.timeSec),
   ];
-  const marksText = solution
-    ? `${i18n.t(`results.outcomes.${solution.outcome}`)} · ${formatScore(solution.awardedMarks, marks)}`
-    : i18n.t('common.marks', { count: marks });
-  const explanation = solution?.explanation
-    ? `<div class="explanation"><div class="secondary">${i18n.t('results.explanation')}</div>${renderText(solution.explanation)}</div>`
+  const explanation = question.explanation
+    ? `<div class="explanation"><div class="secondary">${i18n.t('results.explanation')}</div>${renderText(question.explanation)}</div>`
     : '';
 
   return `<section class="card">
     <div class="row">
       <span class="secondary">${escapeHtml(details.join(' · '))}</span>
-      <span class="figure">${marksText}</span>
+      <span class="figure">${i18n.t(`results.outcomes.${question.outcome}`)} · ${formatScore(question.awardedMarks, question.marks)}</span>
     </div>
-    <div class="stem">${renderText(stem, hasBlanks)}</div>
+    <div class="stem">${renderText(question.stem, hasBlanks)}</div>
     ${hasBlanks ? buildBlanksHtml(question, renderText) : buildChoicesHtml(question, renderText)}
     ${explanation}
   </section>`;
 }
 
-function listPrintedQuestions(content: ResultDocument['content']): PrintedQuestion[] {
-  return 'answers' in content
-    ? content.questions.map((question) => ({
-        ...question,
-        answer: content.answers[question.id] ?? null,
-        solution: null,
-      }))
-    : content.questions.map((question) => ({ ...question, solution: question }));
-}
-
-function buildQuestionsHtml({ content, imageDataUris }: ResultDocument): string {
+function buildReviewHtml(review: AttemptReview, imageDataUris: Record<string, string>): string {
   const renderBlank = (blankNumber: number): string => `<span class="blank">${blankNumber}</span>`;
   const renderText: RenderText = (source, hasBlanks) =>
-    renderRichTextHtml(source, content.assets, {
+    renderRichTextHtml(source, review.assets, {
       imageDataUris,
       renderBlank: hasBlanks ? renderBlank : undefined,
     });
-  return listPrintedQuestions(content)
-    .map((question, index) => buildQuestionHtml(question, index, renderText))
-    .join('');
+  return review.questions.map((question, index) => buildQuestionHtml(question, index, renderText)).join('');
 }
 
-export function buildResultHtml(resultDocument: ResultDocument): string {
-  const { brand, result } = resultDocument;
-  const releaseHtml = result.release.isReleased
-    ? ''
-    : `<p class="secondary">${escapeHtml(i18n.t('results.pdf.unreleased', { release: describeRelease(result.release) }))}</p>`;
+export function buildResultHtml({ brand, result, review, imageDataUris }: ResultDocument): string {
+  const questionsHtml = review
+    ? buildReviewHtml(review, imageDataUris)
+    : `<p class="secondary">${escapeHtml(describeRelease(result.release))}</p>`;
 
   return buildPdfPage({
     brand,
@@ -140,7 +115,7 @@ export function buildResultHtml(resultDocument: ResultDocument): string {
       formatDateTimeWithZone(result.submittedAt),
       formatDuration(result.elapsedSec),
     ],
-    bodyHtml: buildScoreSummaryHtml(result) + releaseHtml + buildQuestionsHtml(resultDocument),
+    bodyHtml: buildScoreSummaryHtml(result) + questionsHtml,
     css: RICH_TEXT_CSS + QUESTION_CSS,
   });
 }
