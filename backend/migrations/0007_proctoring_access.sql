@@ -59,6 +59,9 @@ ALTER TABLE accommodation_changes ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON accommodation_changes TO markwell_request;
 CREATE POLICY admins_write ON accommodation_changes FOR ALL
   USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'admin'));
+-- An author who assigns a candidate again restores that candidate's accommodation.
+CREATE POLICY authors_read ON accommodation_changes FOR SELECT
+  USING (institute_id = (SELECT current_institute_id()) AND (SELECT current_member_role() = 'author'));
 
 ALTER TABLE meetings ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE (ended_at) ON meetings TO markwell_request;

@@ -17,6 +17,37 @@ describe('accommodations', () => {
     return admin.put(`/exams/${exam.id}/accommodations/${candidate.id}`, body);
   }
 
+  function readAccommodations({ admin, exam }) {
+    return queryAsMember(
+      server,
+      admin,
+      `SELECT extra_time_min, is_proctoring_waived FROM exam_assignments WHERE exam_id = '${exam.id}'`,
+    );
+  }
+
+  it('return with their latest values when a removed member is restored', async () => {
+    const fixture = await createMonitoredExam(server);
+    await saveAccommodation(fixture, { extraTimeMin: 10 });
+    server.clock.advanceSeconds(60);
+    await saveAccommodation(fixture, { extraTimeMin: 15, isProctoringWaived: true });
+    await requireBody(fixture.admin.delete(`/members/${fixture.candidate.id}`));
+
+    await requireBody(fixture.admin.post(`/members/${fixture.candidate.id}/restore`));
+
+    expect(await readAccommodations(fixture)).toEqual([{ extra_time_min: 15, is_proctoring_waived: true }]);
+  });
+
+  it('return when an author assigns the candidate again', async () => {
+    const fixture = await createMonitoredExam(server);
+    const { author, candidate, exam } = fixture;
+    await saveAccommodation(fixture, { extraTimeMin: 15 });
+    const unassigned = await requireBody(author.put(`/exams/${exam.id}`, { ...exam, candidateIds: [] }));
+
+    await requireBody(author.put(`/exams/${exam.id}`, { ...unassigned, candidateIds: [candidate.id] }));
+
+    expect(await readAccommodations(fixture)).toEqual([{ extra_time_min: 15, is_proctoring_waived: false }]);
+  });
+
   it('keep all extra time past the closing time', async () => {
     const fixture = await createMonitoredExam(server, { closesAt: server.clock.getInstant(30) });
     await saveAccommodation(fixture, { extraTimeMin: 15 });

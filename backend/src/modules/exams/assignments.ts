@@ -4,6 +4,7 @@ import { isAnyOf, lockKey, runWithoutNestedLoops } from '../../db/queryHelpers.j
 import { ApiError } from '../../errors.js';
 import { groupMembers } from '../groups/tables.js';
 import { members } from '../members/tables.js';
+import { accommodationChanges } from '../monitor/tables.js';
 import { sendAssignmentMail } from './assignmentMail.js';
 import { hasParticipated } from './participation.js';
 import { MAX_CANDIDATE_COUNT } from './schemas.js';
@@ -22,6 +23,14 @@ function selectPicks(examIds: string[], memberIds: string[] | undefined): SQL {
     WHERE ${isAnyOf(sql`picks.exam_id`, examIds)} AND ${memberCondition}`;
 }
 
+function selectLatestAccommodations(examIds: string[]): SQL {
+  return sql`
+    SELECT DISTINCT ON (exam_id, member_id) exam_id, member_id, extra_time_min, is_proctoring_waived
+    FROM ${accommodationChanges}
+    WHERE ${isAnyOf(accommodationChanges.examId, examIds)}
+    ORDER BY exam_id, member_id, changed_at DESC`;
+}
+
 async function requireCandidateLimit({ transaction }: MemberContext, examIds: string[]): Promise<void> {
   const [exceeded] = await transaction
     .select({ examId: examAssignments.examId })
@@ -38,7 +47,7 @@ async function requireCandidateLimit({ transaction }: MemberContext, examIds: st
   }
 }
 
-/** Returns the added assignments. */
+/** Returns the added assignments. A candidate who was assigned before gets their accommodation back. */
 async function writeAssignments(
   { transaction, actor }: MemberContext,
   examIds: string[],
@@ -59,8 +68,10 @@ async function writeAssignments(
     ),
   );
   const { rows } = await transaction.execute<{ examId: string; memberId: string }>(sql`
-    INSERT INTO ${examAssignments} (institute_id, exam_id, member_id)
-    SELECT ${actor.instituteId}, exam_id, member_id FROM (${picks}) AS picked
+    INSERT INTO ${examAssignments} (institute_id, exam_id, member_id, extra_time_min, is_proctoring_waived)
+    SELECT ${actor.instituteId}, exam_id, member_id, coalesce(extra_time_min, 0), coalesce(is_proctoring_waived, false)
+    FROM (${picks}) AS picked
+    LEFT JOIN (${selectLatestAccommodations(examIds)}) AS accommodation USING (exam_id, member_id)
     ON CONFLICT DO NOTHING
     RETURNING exam_id AS "examId", member_id AS "memberId"`);
   return rows;

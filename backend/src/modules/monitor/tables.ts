@@ -1,6 +1,6 @@
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../db/columns.js';
-import { referenceAssignment, referenceExam } from '../exams/tables.js';
+import { referenceExam } from '../exams/tables.js';
 import { referenceMember } from '../members/tables.js';
 
 export const announcements = pgTable(
@@ -20,7 +20,10 @@ export const announcements = pgTable(
   ],
 );
 
-/** The audit trail of an assignment's `extraTimeMin` and `isProctoringWaived`. */
+/**
+ * The audit trail of an assignment's `extraTimeMin` and `isProctoringWaived`. The rows remain when the
+ * assignment is deleted, so that a candidate who is assigned again gets the latest values back.
+ */
 export const accommodationChanges = pgTable(
   'accommodation_changes',
   {
@@ -35,12 +38,8 @@ export const accommodationChanges = pgTable(
   },
   (table) => [
     index().on(table.examId, table.memberId),
-    referenceAssignment(
-      'accommodation_changes_assignment_fk',
-      table.instituteId,
-      table.examId,
-      table.memberId,
-    ).onDelete('cascade'),
+    referenceExam('accommodation_changes_exam_fk', table.instituteId, table.examId).onDelete('cascade'),
+    referenceMember('accommodation_changes_member_fk', table.instituteId, table.memberId),
     referenceMember('accommodation_changes_changed_by_fk', table.instituteId, table.changedBy),
   ],
 );
