@@ -130,6 +130,14 @@ describe('publishing', () => {
       closesAt: server.clock.getInstant(0),
     });
   });
+
+  it('refuses to close an exam that has not opened', async () => {
+    const exam = await createPublishedExam(institute, { opensAt: server.clock.getInstant(30) });
+
+    const response = await author.post(`/exams/${exam.id}/close`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'exam_not_open' } });
+  });
 });
 
 describe('after an attempt has started', () => {

@@ -98,7 +98,7 @@ export const examRoutes: Route[] = [
     operationId: 'closeExam',
     method: 'post',
     path: '/exams/:id/close',
-    summary: 'Close an exam now; attempts in progress keep their time',
+    summary: 'Close an open exam now; attempts in progress keep their time',
     roles: AUTHOR_ROLES,
     params: idParamsSchema,
     response: examSchema,

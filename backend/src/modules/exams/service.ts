@@ -122,8 +122,11 @@ export async function closeExam(context: MemberContext, id: string): Promise<Exa
   const exam = await lockExistingExam(context, id);
   if (exam.status === 'closed') return exam;
   if (exam.status === 'draft') throw new ApiError(409, 'exam_not_published', `exam ${id} is a draft`);
+  // Closing would release the answer key before anyone has sat the exam.
+  if (!exam.isOpen)
+    throw new ApiError(409, 'exam_not_open', `exam ${id} opens at ${exam.opensAt.toISOString()}`);
 
-  // An exam that is closed before it opens keeps a valid window.
+  // opensAt must precede closesAt, also for an exam that is closed at the instant it opens.
   const opensAt = new Date(Math.min(exam.opensAt.getTime(), context.now.getTime() - 1000));
   await updateExamRow(context, id, { opensAt, closesAt: context.now });
   return getExam(context, id);
