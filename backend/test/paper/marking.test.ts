@@ -24,6 +24,41 @@ async function listResultMailSubjects(email: string) {
     .sort();
 }
 
+describe('a row with no mark', () => {
+  const SECOND_ROW_MARKS = [{ label: '2', score: 5 }];
+
+  /** The scheme's rows are worth 4 and 6, and only the first has a topic. */
+  async function markSecondRow(totalMarks: number) {
+    const setup = await createUploadedSheet(server, { exam: { totalMarks } });
+    await correctSheet(setup.examiner, setup.sheet.id, { marks: SECOND_ROW_MARKS });
+    return setup;
+  }
+
+  it('counts as 0 in its topic when every question is required', async () => {
+    const { candidate, sheetPath } = await markSecondRow(10);
+
+    const { result } = await requireBody(candidate.get(`${sheetPath}/result`));
+
+    expect(result.topicScores).toMatchObject([{ score: 0, totalMarks: 4 }]);
+  });
+
+  it('is left out of its topic on a paper with a choice of questions', async () => {
+    const { candidate, sheetPath } = await markSecondRow(6);
+
+    const { result } = await requireBody(candidate.get(`${sheetPath}/result`));
+
+    expect(result.topicScores).toEqual([]);
+  });
+
+  it('still has no mark when a paper with a choice of questions is opened for amendment', async () => {
+    const { examiner, sheetPath } = await markSecondRow(6);
+
+    const { correction } = await requireBody(examiner.post(`${sheetPath}/claim`));
+
+    expect(correction.marks).toEqual(SECOND_ROW_MARKS);
+  });
+});
+
 describe('saving marks', () => {
   it('shows the candidate the total, topic scores, comment and annotations', async () => {
     const { examiner, candidate, sheetPath, marksBody } = await createClaimedSheet(server);

@@ -42,7 +42,10 @@ async function getSavedWork(
   sheet: SheetRow,
 ): Promise<{ version: number; correction: Correction }> {
   const [result] = await transaction.select().from(sheetResults).where(eq(sheetResults.sheetId, sheet.id));
-  if (result) return { version: result.version, correction: result };
+  if (result) {
+    const marks = result.marks.filter((row) => !row.isUnchosen);
+    return { version: result.version, correction: { ...result, marks } };
+  }
 
   const [draft] = await transaction
     .select()

@@ -21,6 +21,7 @@ function calculateTopicScores(marks: MarkedRow[]): SheetTopicScore[] {
 /**
  * A row with no mark scores 0. The rows' maximums may add up to more than `totalMarks`,
  * as on a paper that offers a choice of questions, but the marks may not.
+ * On such a paper a row with no mark is left out of its topic's score.
  */
 export function scoreSheet(
   scheme: SchemeRow[],
@@ -33,7 +34,12 @@ export function scoreSheet(
     throw new ApiError(409, 'scheme_changed', `scheme has no row labelled ${unknownMark.label}`);
 
   const scoresByLabel = new Map(enteredMarks.map(({ label, score }) => [label, score]));
-  const marks = scheme.map((row) => ({ ...row, score: scoresByLabel.get(row.label) ?? 0 }));
+  const offersChoice = sumMarks(scheme.map((row) => row.maxMarks)) > totalMarks;
+  const marks = scheme.map((row) => ({
+    ...row,
+    score: scoresByLabel.get(row.label) ?? 0,
+    isUnchosen: offersChoice && !scoresByLabel.has(row.label),
+  }));
   const excessiveRow = marks.find((row) => row.score > row.maxMarks);
   if (excessiveRow) {
     const { label, score, maxMarks } = excessiveRow;
@@ -48,5 +54,5 @@ export function scoreSheet(
       `marks add up to ${totalScore}, totalMarks is ${totalMarks}`,
     );
   }
-  return { totalScore, marks, topicScores: calculateTopicScores(marks) };
+  return { totalScore, marks, topicScores: calculateTopicScores(marks.filter((row) => !row.isUnchosen)) };
 }

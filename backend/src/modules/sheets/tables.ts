@@ -19,7 +19,8 @@ import type { Correction, PageMarkup } from './correctionSchemas.js';
 
 export const SHEET_STATES = ['uploaded', 'inCorrection', 'corrected'] as const;
 
-export type MarkedRow = SchemeRow & { score: number };
+/** `isUnchosen` is true for a row with no mark on a paper that offers a choice of questions. */
+export type MarkedRow = SchemeRow & { score: number; isUnchosen: boolean };
 
 export type SheetTopicScore = { topicId: string; score: number; totalMarks: number };
 
