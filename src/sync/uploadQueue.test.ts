@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { createTestDevice } from '../../test/createTestDevice';
 import type { ApiClient } from '../lib/apiClient';
 import { ApiError } from '../lib/apiError';
@@ -54,6 +56,35 @@ it('sends its own copy of a file, and deletes the copy afterwards', async () => 
   const [[, copyPath]] = jest.mocked(device.files.importFile).mock.calls;
   expect(send.mock.calls[0][1].files).toEqual([{ ...FILE, uri: expect.stringContaining(copyPath) }]);
   expect(await device.files.getUri(copyPath)).toBeNull();
+});
+
+describe('a payload over the 2 MB limit of an AsyncStorage row', () => {
+  const payload = 'x'.repeat(3_000_000);
+
+  it('is not written to the row', async () => {
+    await storeUploads([{ id: 'a', payload }]);
+
+    const row = await AsyncStorage.getItem(`uploads/test/${MEMBER_ID}/a`);
+
+    expect(row.length).toBeLessThan(1000);
+  });
+
+  it('is sent after a restart', async () => {
+    const { listSentPayloads } = startQueue({ device: await storeUploads([{ id: 'a', payload }]) });
+
+    await jest.runAllTimersAsync();
+
+    expect(listSentPayloads()).toEqual([payload]);
+  });
+
+  it('is deleted after its delivery', async () => {
+    const { device } = startQueue({ device: await storeUploads([{ id: 'a', payload }]) });
+
+    await jest.runAllTimersAsync();
+
+    const [[payloadPath]] = jest.mocked(device.files.writeText).mock.calls;
+    expect(await device.files.getUri(payloadPath)).toBeNull();
+  });
 });
 
 it("does not send one member's uploads for the next", async () => {

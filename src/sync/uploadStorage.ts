@@ -2,7 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices, LocalFile } from '../device/types';
 import type { ApiError } from '../lib/apiError';
-import { readRecords, writeRecord } from './jsonStorage';
+import { parseStoredJson, readRecords, writeRecord } from './jsonStorage';
+
+/** Android cannot read an AsyncStorage row of over 2 MB, and a character takes up to 3 bytes. */
+const MAX_INLINE_PAYLOAD_LENGTH = 500_000;
 
 export type Upload<Payload> = { id: string; payload: Payload; files: LocalFile[] };
 
@@ -15,6 +18,9 @@ export type UploadRecord<Payload> = {
   files: Omit<LocalFile, 'uri'>[];
   refusal?: Pick<ApiError, 'status' | 'body'>;
 };
+
+/** A record whose payload is too long for its row has the payload in a file. */
+type StoredRecord<Payload> = UploadRecord<Payload> | Omit<UploadRecord<Payload>, 'payload'>;
 
 export type UploadStorage<Payload> = {
   /** Oldest first. */
@@ -35,18 +41,34 @@ export function createUploadStorage<Payload>(
 ): UploadStorage<Payload> {
   const prefix = `uploads/${queueName}/${memberId}/`;
   const getFilePath = (revisionId: string, index: number) => `${prefix}${revisionId}/${index}`;
-  const update = (record: UploadRecord<Payload>) => writeRecord(prefix + record.id, record);
+  const getPayloadPath = (revisionId: string) => `${prefix}${revisionId}/payload.json`;
+  const removeFiles = ({ revisionId }: UploadRecord<Payload>) => device.files.remove(prefix + revisionId);
 
-  async function removeFiles({ revisionId, files }: UploadRecord<Payload>) {
-    if (files.length > 0) await device.files.remove(prefix + revisionId);
+  async function update(record: UploadRecord<Payload>) {
+    const { payload, ...recordWithoutPayload } = record;
+    const payloadJson = JSON.stringify(payload);
+    if (payloadJson.length <= MAX_INLINE_PAYLOAD_LENGTH) return writeRecord(prefix + record.id, record);
+
+    await device.files.writeText(getPayloadPath(record.revisionId), payloadJson);
+    await writeRecord(prefix + record.id, recordWithoutPayload);
+  }
+
+  /** Undefined when the payload's file is missing or damaged. */
+  async function loadPayload(record: StoredRecord<Payload>): Promise<UploadRecord<Payload> | undefined> {
+    if ('payload' in record) return record;
+    const payload = parseStoredJson<Payload>(await device.files.readText(getPayloadPath(record.revisionId)));
+    return payload === undefined ? undefined : { ...record, payload };
   }
 
   return {
     update,
     removeFiles,
     async list() {
-      const records = await readRecords<UploadRecord<Payload>>(prefix);
-      return records.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+      const storedRecords = await readRecords<StoredRecord<Payload>>(prefix);
+      const records = await Promise.all(storedRecords.map(loadPayload));
+      return records
+        .filter((record) => record !== undefined)
+        .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
     },
     async add({ id, payload, files }, sequenceNumber) {
       const revisionId = device.createUuid();
