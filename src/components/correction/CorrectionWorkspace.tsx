@@ -42,6 +42,7 @@ export function CorrectionWorkspace({ sheet, onReload }: Props) {
   const canSave = sheet.scheme.length > 0 && !isOverTotal && (editor.isDirty || !isAmendment);
   // Marks with no scan are entered from the list of candidates, which is where the next one is chosen.
   const opensNext = !isAmendment && sheet.pageCount > 0;
+  const hasDraft = editor.isDirty && !isAmendment;
   const { examId } = sheet;
 
   const menuItems: MenuItem[] = [
@@ -127,7 +128,10 @@ export function CorrectionWorkspace({ sheet, onReload }: Props) {
     >
       <Stack gap="sm" pointerEvents={actions.isSaving ? 'none' : 'auto'} style={styles.body}>
         {sheet.pageCount === 0 ? (
-          <UnscannedMarks sheet={sheet} editor={editor} />
+          <>
+            <UnscannedMarks sheet={sheet} editor={editor} />
+            {hasDraft && <DraftStatusPill status={editor.draftStatus} />}
+          </>
         ) : (
           <>
             <AnnotationArea
@@ -135,7 +139,7 @@ export function CorrectionWorkspace({ sheet, onReload }: Props) {
               editor={editor}
             >
               <View pointerEvents="none" style={styles.draftStatus}>
-                {editor.isDirty && !isAmendment && <DraftStatusPill status={editor.draftStatus} />}
+                {hasDraft && <DraftStatusPill status={editor.draftStatus} />}
               </View>
             </AnnotationArea>
             <MarksPanel scheme={sheet.scheme} editor={editor} />

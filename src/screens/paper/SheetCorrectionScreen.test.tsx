@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildSheetCorrection } from '../../../dev/fakeApi/rows/paper';
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { MAX_ANNOTATION_COUNT } from '../../lib/paper/correctionEdits';
 import type { SheetCorrection } from '../../lib/sheetsApi';
@@ -172,6 +173,17 @@ describe('marking', () => {
     await renderScreen(SheetCorrectionScreen, { ...options, fakeApi, device });
 
     expect(await screen.findByText('4 / 10')).toBeOnTheScreen();
+  });
+
+  it('shows the draft status of marks with no scan', async () => {
+    const fakeApi = createFakeApi();
+    fakeApi.setResponse('claimAnswerSheet', buildSheetCorrection({ pageCount: 0, pages: [] }));
+    const { services } = await renderScreen(SheetCorrectionScreen, { ...options, fakeApi });
+    await pressButton('Increase Question 1');
+
+    await act(async () => services.paper.correctionDrafts.retryNow());
+
+    expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
   });
 
   it('names the cause of a refused draft', async () => {
