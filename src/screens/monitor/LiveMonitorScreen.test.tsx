@@ -42,6 +42,20 @@ it('filters by a summary tile', async () => {
   );
 });
 
+it('clears a search that matches nobody', async () => {
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse('listMonitoredCandidates', ({ query }) =>
+    buildPage(query.search ? [] : [buildMonitoredCandidate()]),
+  );
+  await renderMonitor(fakeApi);
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Zoe');
+
+  await pressButton('Show everyone');
+
+  expect(await screen.findByText('Tomas Lind')).toBeOnTheScreen();
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
 it('says since when it is out of date after a failed refresh', async () => {
   const { fakeApi, services } = await renderMonitor();
   fakeApi.setOffline(true);

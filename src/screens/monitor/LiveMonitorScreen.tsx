@@ -16,6 +16,7 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
   const { examId } = route.params;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
   const [filter, setFilter] = useState<CandidateFilter>();
   const [openSheet, setOpenSheet] = useState<'announcement' | 'addTime' | null>(null);
   const summaryQuery = useMonitorSummary(examId);
@@ -23,6 +24,13 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
   const openAttemptCount = summaryQuery.data?.counts.withOpenAttempt ?? 0;
   const emptyReason = search ? 'search' : (filter ?? 'all');
   const closeSheet = () => setOpenSheet(null);
+
+  function clearFilters() {
+    setFilter(undefined);
+    setSearch('');
+    // The search field holds its own text, which a new key resets.
+    setSearchFieldKey(searchFieldKey + 1);
+  }
 
   const footer = summaryQuery.data && (
     <>
@@ -60,6 +68,7 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
                   onFilterChange={setFilter}
                 />
                 <CandidateFilters
+                  key={searchFieldKey}
                   counts={summary.counts}
                   filter={filter}
                   onFilterChange={setFilter}
@@ -73,7 +82,9 @@ export function LiveMonitorScreen({ navigation, route }: StackScreenProps<'LiveM
                 tone={emptyReason === 'flagged' ? 'success' : 'primary'}
                 title={t(`monitor.empty.${emptyReason}`)}
                 action={
-                  filter && { label: t('monitor.empty.showEveryone'), onPress: () => setFilter(undefined) }
+                  emptyReason === 'all'
+                    ? undefined
+                    : { label: t('monitor.empty.showEveryone'), onPress: clearFilters }
                 }
               />
             }
