@@ -6,7 +6,7 @@ import * as lessonsApi from '../lib/lessonsApi';
 import type { ContentImage } from '../lib/richText/contentAssets';
 import type { ImageCache } from '../sync/imageCache';
 import type { LessonCache, ReadingPosition, SavedLesson } from '../sync/lessonCache';
-import { createTaskQueue } from '../utils/taskQueue';
+import { createSerialRunner } from '../utils/serialRunner';
 
 export type MyLessonsState = {
   /** Most recently read or imported first. Null until `restore` resolves. */
@@ -32,8 +32,8 @@ const START_POSITION: ReadingPosition = { rowIndex: 0, progress: 0 };
 
 export function createMyLessonsStore({ apiClient, lessonCache, imageCache }: Options): MyLessonsStore {
   // A synchronization that overlapped an import would drop the new lesson as unknown to the server.
-  const enqueueTransfer = createTaskQueue();
-  const enqueueIndexUpdate = createTaskQueue();
+  const enqueueTransfer = createSerialRunner();
+  const enqueueIndexUpdate = createSerialRunner();
 
   return createStore<MyLessonsState>()((set, get) => {
     const findSavedLesson = (lessonId: string) => get().savedLessons?.find(({ id }) => id === lessonId);

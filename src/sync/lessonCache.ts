@@ -1,6 +1,7 @@
 import type { FileCache } from '../device/types';
 import type { Lesson, LessonSummary } from '../lib/lessonsApi';
 import type { ContentImage } from '../lib/richText/contentAssets';
+import { parseStoredJson } from './jsonStorage';
 
 /** `rowIndex` is the row that the reader opens at, and `progress` the fraction read, from 0 to 1. */
 export type ReadingPosition = { rowIndex: number; progress: number };
@@ -22,13 +23,8 @@ export function createLessonCache(memberId: string, files: FileCache): LessonCac
   const getPath = (name: string) => `${directory}/${name}.json`;
 
   async function readJson<Value>(name: string): Promise<Value | null> {
-    const text = await files.readText(getPath(name));
-    try {
-      return JSON.parse(text ?? 'null') as Value | null;
-    } catch {
-      // A truncated file counts as missing, so the lesson is downloaded again.
-      return null;
-    }
+    // A truncated file counts as missing, so the lesson is downloaded again.
+    return parseStoredJson<Value>(await files.readText(getPath(name))) ?? null;
   }
 
   return {

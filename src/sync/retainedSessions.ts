@@ -5,7 +5,7 @@ import { logOut } from '../lib/accountsApi';
 import { createApiClient } from '../lib/apiClient';
 import { isApiError } from '../lib/apiError';
 import { getBackoffDelayMs } from '../utils/backoff';
-import { createTaskQueue } from '../utils/taskQueue';
+import { createSerialRunner } from '../utils/serialRunner';
 import type { MemberData } from './memberData';
 
 /** The same key holds the member ID in AsyncStorage and the token in secure storage, which cannot list keys. */
@@ -23,7 +23,7 @@ export function createRetainedSessions(device: DeviceServices, memberData: Membe
   let isStarted = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = createSerialRunner();
 
   /** Resolves to whether the token is no longer needed. */
   async function deliverAndRevoke(token: string, memberId: string | null): Promise<boolean> {

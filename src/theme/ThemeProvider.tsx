@@ -6,7 +6,9 @@ import type { MD3Theme } from 'react-native-paper';
 import { createNavigationTheme, createPaperTheme } from './libraryThemes';
 import { darkColors, lightColors, type Colors } from './tokens';
 
-export type ThemePreference = 'light' | 'dark' | 'system';
+export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 type Theme = { colors: Colors; isDark: boolean; paperTheme: MD3Theme; navigationTheme: NavigationTheme };
 

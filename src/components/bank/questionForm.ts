@@ -1,9 +1,9 @@
 import { listBlankNumbers, scanContent } from '../../lib/contentTokens';
 import type { Question, QuestionInput, QuestionType } from '../../lib/questionsApi';
+import { MAX_BLANK_COUNT } from '../question/blanks';
 
 export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 26;
-export const MAX_BLANK_COUNT = 26;
 const DEFAULT_OPTION_COUNT = 4;
 
 /** Holds the answer fields of every type, so that switching the type discards no text. */

@@ -1,9 +1,9 @@
 import { i18n } from '../../i18n';
 import { listBlankNumbers } from '../../lib/contentTokens';
+import { MAX_BLANK_COUNT } from '../question/blanks';
 import {
   hasBlanks,
   listEditableBlankNumbers,
-  MAX_BLANK_COUNT,
   MIN_OPTION_COUNT,
   type QuestionFormValues,
 } from './questionForm';

@@ -2,6 +2,7 @@ import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_TITLE_LENGTH } from '../../lib/examFields';
 import type { Exam } from '../../lib/examsApi';
 import {
   Card,
@@ -16,7 +17,7 @@ import {
   Text,
 } from '../ui';
 import { CandidatePicker } from './CandidatePicker';
-import { MAX_TITLE_LENGTH, RULE_SWITCHES, type ExamFormValues } from './examForm';
+import { RULE_SWITCHES, type ExamFormValues } from './examForm';
 import { ExamQuestionsField } from './ExamQuestionsField';
 import { ExamWindowFields } from './ExamWindowFields';
 import { ModeRulesField } from './ModeRulesField';

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../hooks/useAppServices';
 import { useCloseExam, useCopyPaperExam, useDeleteExam } from '../../hooks/useExams';
+import { createDefaultWindow } from '../../lib/examFields';
 import type { Exam } from '../../lib/examsApi';
 import { OverflowMenu, useConfirm, useSnackbar, type MenuItem } from '../ui';
-import { createCopyTitle, createEmptyExamValues } from './examForm';
+import { createCopyTitle } from './examForm';
 
 type Props = { exam: Exam; onEdit: () => void };
 
@@ -25,7 +26,7 @@ export function ExamMenu({ exam, onEdit }: Props) {
     if (kind === 'online') return navigation.navigate('ExamBuilder', { examId: id, isCopy: true });
 
     copyPaperExam.mutate(
-      { title: createCopyTitle(title), opensAt: createEmptyExamValues(clock.now()).opensAt },
+      { title: createCopyTitle(title), opensAt: createDefaultWindow(clock.now()).opensAt },
       {
         onSuccess({ examId }) {
           showMessage(t('exams.builder.copySaved'));

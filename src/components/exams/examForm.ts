@@ -1,14 +1,10 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfHour } from 'date-fns/startOfHour';
-
 import { i18n } from '../../i18n';
+import { createDefaultWindow, MAX_TITLE_LENGTH } from '../../lib/examFields';
 import type { Exam, ExamInput, ExamWithQuestions } from '../../lib/examsApi';
 import type { Question } from '../../lib/questionsApi';
 import { truncateText } from '../../utils/text';
 import type { Audience } from './audience';
 
-const DEFAULT_WINDOW_DAYS = 7;
-export const MAX_TITLE_LENGTH = 200;
 
 export type PickedQuestion = Pick<Question, 'id' | 'stem' | 'topicName' | 'marks'>;
 export type ModeRules = Pick<Exam, 'answerRelease' | 'learnModeAvailability'>;
@@ -61,15 +57,13 @@ export function convertToPickedQuestion({ id, stem, topicName, marks }: Question
 }
 
 export function createEmptyExamValues(nowMs: number): ExamFormValues {
-  const opensAt = startOfHour(nowMs);
   return {
     title: '',
     questions: [],
     audience: { candidateIds: [], groupIds: [] },
     // No default, so that no key is released unless the author chose it.
     modeRules: { answerRelease: null, learnModeAvailability: null },
-    opensAt: opensAt.toISOString(),
-    closesAt: addDays(opensAt, DEFAULT_WINDOW_DAYS).toISOString(),
+    ...createDefaultWindow(nowMs),
     durationMin: 60,
     maxAttempts: 1,
     allowPause: false,

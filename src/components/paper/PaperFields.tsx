@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiClient } from '../../hooks/useAppServices';
 import { useTopics } from '../../hooks/useTopics';
+import { MAX_TITLE_LENGTH } from '../../lib/examFields';
 import { toViewablePages } from '../../lib/paper/pages';
 import type { PaperFormValues, SavedPaperExam } from '../../lib/paper/paperForm';
 import { MAX_PAPER_PAGE_COUNT } from '../../lib/papersApi';
@@ -23,7 +24,6 @@ import { DraftPageEditor } from './DraftPageEditor';
 import { PageStrip } from './PageThumbnail';
 import { SchemeFields } from './SchemeFields';
 
-const MAX_TITLE_LENGTH = 200;
 const MAX_TOTAL_MARKS = 100_000;
 
 type Props = { saved: SavedPaperExam | undefined; isSaving: boolean };

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisplayPrefs } from '../../hooks/useDisplayPrefs';
-import { EXAM_FONT_SIZES, FontScaleProvider } from '../../theme';
+import { EXAM_FONT_SIZES, FontScaleProvider, THEME_PREFERENCES } from '../../theme';
 import { BottomSheet, Card, SegmentedControl, SwitchRow, Text } from '../ui';
 
 const THEME_ICONS = { light: 'lightTheme', dark: 'darkTheme', system: 'phone' } as const;
-const THEMES = ['light', 'dark', 'system'] as const;
 
 type Props = { isVisible: boolean; onDismiss: () => void };
 
@@ -31,7 +30,7 @@ export function DisplaySettingsSheet({ isVisible, onDismiss }: Props): ReactElem
       <Text variant="label">{t('player.display.theme')}</Text>
       <SegmentedControl
         label={t('player.display.theme')}
-        options={THEMES.map((value) => ({
+        options={THEME_PREFERENCES.map((value) => ({
           value,
           label: t(`player.display.themes.${value}`),
           icon: THEME_ICONS[value],

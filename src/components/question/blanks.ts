@@ -1,9 +1,9 @@
 import { listBlankNumbers } from '../../lib/contentTokens';
 import type { Tone } from '../../theme';
 
-// Bounds the count for a stem that an author is still typing, such as one with [[99999]].
-const MAX_BLANK_COUNT = 26;
+export const MAX_BLANK_COUNT = 26;
 
+/** Bounded for a stem that an author is still typing, such as one with [[99999]]. */
 export function countBlanks(stem: string): number {
   return Math.min(MAX_BLANK_COUNT, Math.max(0, ...listBlankNumbers(stem)));
 }

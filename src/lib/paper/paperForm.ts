@@ -1,12 +1,9 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfHour } from 'date-fns/startOfHour';
-
 import type { DraftPage } from '../../device/pagePicker';
+import { createDefaultWindow } from '../examFields';
 import type { Exam, ExamInput } from '../examsApi';
 import type { Paper, PaperInput } from '../papersApi';
 import { buildSchemeInput, convertToRowValues, type SchemeRowValues } from './schemeRows';
 
-const DEFAULT_WINDOW_DAYS = 7;
 
 export type SavedPaperExam = { exam: Exam; paper: Paper };
 
@@ -21,11 +18,9 @@ export type PaperFormValues = Pick<Exam, 'title' | 'opensAt' | 'closesAt' | 'pas
 };
 
 export function createEmptyPaperValues(nowMs: number): PaperFormValues {
-  const opensAt = startOfHour(nowMs);
   return {
     title: '',
-    opensAt: opensAt.toISOString(),
-    closesAt: addDays(opensAt, DEFAULT_WINDOW_DAYS).toISOString(),
+    ...createDefaultWindow(nowMs),
     passPercent: null,
     totalMarks: null,
     audience: { candidateIds: [], groupIds: [] },

@@ -1,3 +1,4 @@
+import { AUTHOR_ROLES } from '../../lib/roles';
 import { QuestionBankScreen } from '../../screens/bank/QuestionBankScreen';
 import { QuestionEditorScreen } from '../../screens/bank/QuestionEditorScreen';
 import { TopicsScreen } from '../../screens/bank/TopicsScreen';
@@ -9,8 +10,8 @@ export const bankArea: AreaScreens = {
     defineStackScreen({
       name: 'QuestionEditor',
       component: QuestionEditorScreen,
-      roles: ['admin', 'author'],
+      roles: AUTHOR_ROLES,
     }),
-    defineStackScreen({ name: 'Topics', component: TopicsScreen, roles: ['admin', 'author'] }),
+    defineStackScreen({ name: 'Topics', component: TopicsScreen, roles: AUTHOR_ROLES }),
   ],
 };

@@ -1,3 +1,4 @@
+import { AUTHOR_ROLES } from '../../lib/roles';
 import { GradebookScreen } from '../../screens/gradebook/GradebookScreen';
 import { MemberResultsScreen } from '../../screens/gradebook/MemberResultsScreen';
 import { QuestionAnalysisScreen } from '../../screens/gradebook/QuestionAnalysisScreen';
@@ -5,14 +6,12 @@ import { QuestionRegradeScreen } from '../../screens/gradebook/QuestionRegradeSc
 import { RegradeHistoryScreen } from '../../screens/gradebook/RegradeHistoryScreen';
 import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
-const roles = ['author', 'admin'] as const;
-
 export const gradebookArea: AreaScreens = {
   stackScreens: [
-    defineStackScreen({ name: 'Gradebook', component: GradebookScreen, roles }),
-    defineStackScreen({ name: 'QuestionAnalysis', component: QuestionAnalysisScreen, roles }),
-    defineStackScreen({ name: 'QuestionRegrade', component: QuestionRegradeScreen, roles }),
-    defineStackScreen({ name: 'RegradeHistory', component: RegradeHistoryScreen, roles }),
-    defineStackScreen({ name: 'MemberResults', component: MemberResultsScreen, roles }),
+    defineStackScreen({ name: 'Gradebook', component: GradebookScreen, roles: AUTHOR_ROLES }),
+    defineStackScreen({ name: 'QuestionAnalysis', component: QuestionAnalysisScreen, roles: AUTHOR_ROLES }),
+    defineStackScreen({ name: 'QuestionRegrade', component: QuestionRegradeScreen, roles: AUTHOR_ROLES }),
+    defineStackScreen({ name: 'RegradeHistory', component: RegradeHistoryScreen, roles: AUTHOR_ROLES }),
+    defineStackScreen({ name: 'MemberResults', component: MemberResultsScreen, roles: AUTHOR_ROLES }),
   ],
 };

@@ -1,3 +1,4 @@
+import { AUTHOR_ROLES } from '../../lib/roles';
 import { QuestionExportScreen } from '../../screens/imports/QuestionExportScreen';
 import { QuestionImportScreen } from '../../screens/imports/QuestionImportScreen';
 import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
@@ -7,12 +8,12 @@ export const importsArea: AreaScreens = {
     defineStackScreen({
       name: 'QuestionImport',
       component: QuestionImportScreen,
-      roles: ['admin', 'author'],
+      roles: AUTHOR_ROLES,
     }),
     defineStackScreen({
       name: 'QuestionExport',
       component: QuestionExportScreen,
-      roles: ['admin', 'author'],
+      roles: AUTHOR_ROLES,
     }),
   ],
 };

@@ -1,3 +1,4 @@
+import { AUTHOR_AND_CANDIDATE_ROLES, AUTHOR_ROLES } from '../../lib/roles';
 import { LessonEditorScreen } from '../../screens/lessons/LessonEditorScreen';
 import { LessonLibraryScreen } from '../../screens/lessons/LessonLibraryScreen';
 import { LessonReaderScreen } from '../../screens/lessons/LessonReaderScreen';
@@ -9,8 +10,8 @@ export const lessonsArea: AreaScreens = {
     defineStackScreen({
       name: 'LessonReader',
       component: LessonReaderScreen,
-      roles: ['admin', 'author', 'candidate'],
+      roles: AUTHOR_AND_CANDIDATE_ROLES,
     }),
-    defineStackScreen({ name: 'LessonEditor', component: LessonEditorScreen, roles: ['admin', 'author'] }),
+    defineStackScreen({ name: 'LessonEditor', component: LessonEditorScreen, roles: AUTHOR_ROLES }),
   ],
 };

@@ -1,4 +1,4 @@
-import { ALL_ROLES } from '../../lib/roles';
+import { ALL_ROLES, AUTHOR_ROLES, EXAMINER_ROLES } from '../../lib/roles';
 import { AnswerSheetUploadScreen } from '../../screens/paper/AnswerSheetUploadScreen';
 import { CorrectedSheetsScreen } from '../../screens/paper/CorrectedSheetsScreen';
 import { CorrectionQueueScreen } from '../../screens/paper/CorrectionQueueScreen';
@@ -11,15 +11,13 @@ import { PaperResultScreen } from '../../screens/paper/PaperResultScreen';
 import { SheetCorrectionScreen } from '../../screens/paper/SheetCorrectionScreen';
 import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
-const EXAMINER_ROLES = ['examiner', 'admin'] as const;
-
 // A sideways drag moves, turns or draws on the page, so it must not also go back.
 const PAGE_SCREEN_OPTIONS = { gestureEnabled: false };
 
 export const paperArea: AreaScreens = {
   tabScreens: { CorrectionQueue: CorrectionQueueScreen, CorrectedSheets: CorrectedSheetsScreen },
   stackScreens: [
-    defineStackScreen({ name: 'PaperImport', component: PaperImportScreen, roles: ['author', 'admin'] }),
+    defineStackScreen({ name: 'PaperImport', component: PaperImportScreen, roles: AUTHOR_ROLES }),
     defineStackScreen({ name: 'PaperExam', component: PaperExamScreen, roles: ALL_ROLES }),
     defineStackScreen({
       name: 'PageViewer',

@@ -1,14 +1,13 @@
+import { AUTHOR_AND_CANDIDATE_ROLES } from '../../lib/roles';
 import { AttemptResultScreen } from '../../screens/results/AttemptResultScreen';
 import { AttemptReviewScreen } from '../../screens/results/AttemptReviewScreen';
 import { ResultListScreen } from '../../screens/results/ResultListScreen';
 import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 
-const RESULT_ROLES = ['candidate', 'author', 'admin'] as const;
-
 export const resultsArea: AreaScreens = {
   tabScreens: { ResultList: ResultListScreen },
   stackScreens: [
-    defineStackScreen({ name: 'AttemptResult', component: AttemptResultScreen, roles: RESULT_ROLES }),
-    defineStackScreen({ name: 'AttemptReview', component: AttemptReviewScreen, roles: RESULT_ROLES }),
+    defineStackScreen({ name: 'AttemptResult', component: AttemptResultScreen, roles: AUTHOR_AND_CANDIDATE_ROLES }),
+    defineStackScreen({ name: 'AttemptReview', component: AttemptReviewScreen, roles: AUTHOR_AND_CANDIDATE_ROLES }),
   ],
 };

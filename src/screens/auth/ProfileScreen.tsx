@@ -8,8 +8,8 @@ import { ListRow, ScreenLayout, SectionHeading, SegmentedControl, useSnackbar } 
 import { useDisplayPrefs } from '../../hooks/useDisplayPrefs';
 import { useMe, useSession } from '../../hooks/useSession';
 import type { TabScreenProps } from '../../navigation/types';
+import { THEME_PREFERENCES } from '../../theme';
 
-const THEMES = ['light', 'dark', 'system'] as const;
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
       <SectionHeading title={t('auth.profile.appearance')} />
       <SegmentedControl
         label={t('auth.profile.appearance')}
-        options={THEMES.map((theme) => ({ value: theme, label: t(`auth.profile.themes.${theme}`) }))}
+        options={THEME_PREFERENCES.map((theme) => ({ value: theme, label: t(`auth.profile.themes.${theme}`) }))}
         value={displayPrefs.theme}
         onChange={(theme) => displayPrefs.update({ theme })}
       />
