@@ -7,7 +7,7 @@ import type { Member, Role } from '../../src/lib/apiTypes';
 import { getEnvironment } from './environment';
 import { receiveSignInCode } from './mail';
 
-export const DEMO_PASSWORD = 'markwell-demo';
+const DEMO_PASSWORD = 'markwell-demo';
 
 export type UserAccount = { email: string; token: string; api: ApiClient };
 export type Account = UserAccount & { member: Member };

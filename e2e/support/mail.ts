@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { getEnvironment } from './environment';
 
 /** The subjects of the mail that the dev server has printed for `email`, oldest first. */
-export function readMailSubjects(email: string): string[] {
+function readMailSubjects(email: string): string[] {
   const marker = `Mail to ${email}: `;
   return readFileSync(getEnvironment().serverLogFile, 'utf8')
     .split('\n')

@@ -9,7 +9,7 @@ export type PickedFile = { name: string; mimeType: string; buffer: Buffer };
 
 const HOUR_MS = 60 * 60_000;
 
-export const TWO_QUESTION_SCHEME = [
+const TWO_QUESTION_SCHEME = [
   { label: '1', maxMarks: 4 },
   { label: '2', maxMarks: 6 },
 ];

@@ -8,7 +8,7 @@ import { useAppServices } from './useAppServices';
 const LOCATION_INTERVAL_MS = 60_000;
 
 /** A failed report must not interrupt the exam; the monitor shows the gap that it leaves. */
-export function ignoreReportFailure(): void {}
+function ignoreReportFailure(): void {}
 
 export function useProctorReporter(attemptId: string): ProctorReporter {
   const { proctor, player, device } = useAppServices();

@@ -8,7 +8,7 @@ import type { AttemptState } from '../../src/store/attemptStore';
 import { writeSession } from '../../src/store/sessionStorage';
 import { createTestDevice } from '../createTestDevice';
 
-export const ATTEMPT_ID = 'attempt-1';
+const ATTEMPT_ID = 'attempt-1';
 
 export type TestPhone = {
   /** Signs the candidate in, starts the app and opens the attempt. */

@@ -1,6 +1,5 @@
 import type { Announcement, LateChange } from '../../../src/lib/examControlsApi';
 import type {
-  LiveExam,
   MonitoredCandidate,
   MonitoredCandidateDetail,
   MonitoredExam,
@@ -21,10 +20,6 @@ const MONITORED_EXAM: MonitoredExam = {
 
 type MonitoredAttempt = NonNullable<MonitoredCandidate['attempt']>;
 
-export function buildLiveExam(overrides: Partial<LiveExam> = {}): LiveExam {
-  return { ...MONITORED_EXAM, assignedCount: 55, inProgressCount: 42, submittedCount: 11, ...overrides };
-}
-
 export function buildMonitorSummary(counts: Partial<MonitorSummary['counts']> = {}): MonitorSummary {
   return {
     exam: MONITORED_EXAM,
@@ -43,7 +38,7 @@ export function buildMonitorSummary(counts: Partial<MonitorSummary['counts']> = 
   };
 }
 
-export function buildMonitoredAttempt(overrides: Partial<MonitoredAttempt> = {}): MonitoredAttempt {
+function buildMonitoredAttempt(overrides: Partial<MonitoredAttempt> = {}): MonitoredAttempt {
   return {
     id: 'attempt-1',
     state: 'inProgress',

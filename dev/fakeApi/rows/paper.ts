@@ -92,7 +92,7 @@ export function buildSheetCorrection(overrides: Partial<SheetCorrection> = {}): 
   };
 }
 
-export function buildSheetMarks(overrides: Partial<SheetMarks> = {}): SheetMarks {
+function buildSheetMarks(overrides: Partial<SheetMarks> = {}): SheetMarks {
   return {
     totalScore: 7,
     percent: 70,

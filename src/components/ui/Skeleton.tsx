@@ -17,7 +17,7 @@ export function Skeleton({ width = '100%', height = 14, borderRadius = spacing.s
 }
 
 /** Pulses its children and announces them as one loading indicator. */
-export function SkeletonGroup({ children }: { children: ReactNode }) {
+function SkeletonGroup({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {

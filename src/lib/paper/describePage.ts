@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import type { Annotation } from '../sheetsApi';
 import type { ViewablePage } from './pages';
 
-export function listNoteTexts({ markup }: ViewablePage): string[] {
+function listNoteTexts({ markup }: ViewablePage): string[] {
   return (markup?.annotations ?? []).flatMap((annotation) =>
     annotation.kind === 'note' ? [annotation.text] : [],
   );

@@ -35,5 +35,3 @@ export type InvalidFormula = z.infer<typeof contentPreviewSchema>['invalidFormul
 
 export type StoredContentImage = Omit<ContentImage, 'url'> & { storageKey: string };
 export type StoredContentAssets = { formulas: Formula[]; images: StoredContentImage[] };
-
-export const EMPTY_CONTENT_ASSETS: StoredContentAssets & ContentAssets = { formulas: [], images: [] };

@@ -20,7 +20,7 @@ export const MONITOR_FLAGS = [
   'appExit',
   'deviceSwitch',
 ] as const;
-export const CANDIDATE_FILTERS = [
+const CANDIDATE_FILTERS = [
   'flagged',
   'inProgress',
   'notStarted',

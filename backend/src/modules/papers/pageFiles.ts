@@ -95,7 +95,7 @@ export async function convertToPageImages(files: PageFile[], limits: PageLimits)
 }
 
 /** A failed removal leaves only unreferenced files, so it does not fail the request. */
-export async function removePages({ dependencies }: PublicContext, pages: StoredPage[]): Promise<void> {
+async function removePages({ dependencies }: PublicContext, pages: StoredPage[]): Promise<void> {
   if (!pages[0]) return;
   const directoryKey = path.posix.dirname(pages[0].storageKey);
   await dependencies.fileStorage

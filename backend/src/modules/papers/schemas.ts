@@ -9,7 +9,7 @@ import {
 } from '../sheets/schemas.js';
 import { pageImageSchema } from './pageFiles.js';
 
-export const schemeInputSchema = z
+const schemeInputSchema = z
   .array(
     z.object({
       label: rowLabelSchema,

@@ -18,8 +18,6 @@ import { referenceTopic } from '../topics/tables.js';
 
 export const QUESTION_TYPES = ['single', 'multi', 'fill', 'dragdrop'] as const;
 
-export type QuestionType = (typeof QUESTION_TYPES)[number];
-
 /** single: option index; multi: option indexes; fill: accepted strings per blank; dragdrop: option index per blank. */
 export type AnswerKey = number | number[] | string[][];
 

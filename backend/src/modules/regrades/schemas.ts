@@ -70,7 +70,6 @@ export const correctionRecordSchema = z
 
 export const correctionPageSchema = createPageSchema(correctionRecordSchema);
 
-export type RegradeChange = z.output<typeof regradeChangeSchema>;
 export type RegradePreviewRequest = z.output<typeof regradePreviewRequestSchema>;
 export type RegradeRequest = z.output<typeof regradeRequestSchema>;
 export type OverrideRequest = z.output<typeof overrideRequestSchema>;
