@@ -1,5 +1,5 @@
 import { createEmail, createInstitute, signInWithCode } from '../support/accounts';
-import { demoAccount, expect, test } from '../support/fixtures';
+import { signInDemoAccount, expect, test } from '../support/fixtures';
 import { signInWithPassword } from '../support/signIn';
 
 test('sign-in', async ({ page, context, openApp, gallery }) => {
@@ -31,7 +31,7 @@ test('no institute', async ({ page, openApp, gallery }) => {
 });
 
 test('profile', async ({ page, openApp, gallery }) => {
-  await openApp(await demoAccount('candidate'), { screen: 'Profile' });
+  await openApp(await signInDemoAccount('candidate'), { screen: 'Profile' });
   await gallery.capture('profile');
 
   await page.getByRole('button', { name: 'Delete my account' }).click();

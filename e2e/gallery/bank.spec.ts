@@ -1,13 +1,13 @@
 import { createQuestion, createTopic } from '../support/authoring';
-import { demoAccount, expect, test } from '../support/fixtures';
+import { signInDemoAccount, expect, test } from '../support/fixtures';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
 test('question bank', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
   await gallery.captureStates('bank', { account, path: '/questions', emptyBody: EMPTY_PAGE });
 
-  await openApp(await demoAccount('admin'), { screen: 'QuestionBank' });
+  await openApp(await signInDemoAccount('admin'), { screen: 'QuestionBank' });
   await expect(page.getByText(/Last edited by/).first()).toBeVisible();
   await gallery.capture('bank-admin');
 
@@ -31,7 +31,7 @@ test('question bank', async ({ page, gallery, openApp }) => {
 });
 
 test('topics', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
   await gallery.captureStates('topics', {
     account,
     screen: 'Topics',
@@ -47,7 +47,7 @@ test('topics', async ({ page, gallery, openApp }) => {
 });
 
 test('question editor', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
 
   await openApp(account, { screen: 'QuestionEditor' });
   await page.getByRole('button', { name: 'Save' }).click();

@@ -1,5 +1,5 @@
 import { createDraftExam, createQuestion, createTopic } from '../support/authoring';
-import { demoAccount, expect, test, type Account } from '../support/fixtures';
+import { signInDemoAccount, expect, test, type Account } from '../support/fixtures';
 
 async function findExamParams({ api }: Account, search: string): Promise<{ examId: string | undefined }> {
   const { items } = await api.get('/exams', { query: { search } });
@@ -7,7 +7,7 @@ async function findExamParams({ api }: Account, search: string): Promise<{ examI
 }
 
 test('exam list', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
   await gallery.captureStates('list', {
     account,
     screen: 'ExamList',
@@ -21,7 +21,7 @@ test('exam list', async ({ page, gallery, openApp }) => {
 });
 
 test('exam detail', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('admin');
+  const account = await signInDemoAccount('admin');
   const openExamParams = await findExamParams(account, 'Biology midterm');
   await gallery.captureStates('detail', {
     account,
@@ -45,7 +45,7 @@ test('exam detail', async ({ page, gallery, openApp }) => {
 });
 
 test('exam builder', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
 
   async function captureSheet(name: string, buttonName: string | RegExp) {
     await page.getByRole('button', { name: buttonName }).click();

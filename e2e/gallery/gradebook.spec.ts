@@ -1,12 +1,12 @@
 import { pressButton, publishExamForCandidate, SINGLE_QUESTION } from '../support/examPlayer';
-import { demoAccount, expect, test, type Account } from '../support/fixtures';
+import { signInDemoAccount, expect, test, type Account } from '../support/fixtures';
 
 async function findExamId({ api }: Account, search: string): Promise<string | undefined> {
   return (await api.get('/exams', { query: { search } })).items[0]?.id;
 }
 
 test('gradebook', async ({ page, openApp, gallery }) => {
-  const author = await demoAccount('author');
+  const author = await signInDemoAccount('author');
   await openApp(author, {
     screen: 'Gradebook',
     params: { examId: await findExamId(author, 'Biology basics') },
@@ -35,7 +35,7 @@ test('gradebook', async ({ page, openApp, gallery }) => {
 });
 
 test('question analysis and regrade', async ({ page, openApp, gallery }) => {
-  const author = await demoAccount('author');
+  const author = await signInDemoAccount('author');
   await openApp(author, {
     screen: 'QuestionAnalysis',
     params: { examId: await findExamId(author, 'Chemistry quiz') },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { demoAccount, expect, test } from '../support/fixtures';
+import { signInDemoAccount, expect, test } from '../support/fixtures';
 
 const CSV = [
   'Question,Option 1,Option 2,Option 3,Answer,Explanation,Figure,Reviewer',
@@ -50,7 +50,7 @@ test('question import', async ({ page, institute, openApp, gallery }) => {
 });
 
 test('question export', async ({ page, openApp, gallery }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
   await openApp(account, { screen: 'QuestionExport', params: { search: 'cell' } });
   await expect(page.getByText('File format')).toBeVisible();
   await gallery.capture('export');

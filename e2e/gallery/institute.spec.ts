@@ -1,9 +1,9 @@
-import { demoAccount, expect, test } from '../support/fixtures';
+import { signInDemoAccount, expect, test } from '../support/fixtures';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
 test('admin home', async ({ page, institute, openApp, gallery }) => {
-  const account = await demoAccount('admin');
+  const account = await signInDemoAccount('admin');
   await openApp(account);
   await expect(page.getByText('@northfield.example').first()).toBeAttached();
   await gallery.capture('home');
@@ -20,7 +20,7 @@ test('admin home', async ({ page, institute, openApp, gallery }) => {
 });
 
 test('members', async ({ page, openApp, gallery }) => {
-  const account = await demoAccount('admin');
+  const account = await signInDemoAccount('admin');
   await openApp(account, { screen: 'Members' });
   await expect(page.getByText('@northfield.example').last()).toBeVisible();
   await gallery.capture('members');
@@ -93,7 +93,7 @@ test('roster import', async ({ page, institute, openApp, gallery }) => {
 });
 
 test('groups', async ({ page, openApp, gallery }) => {
-  const account = await demoAccount('admin');
+  const account = await signInDemoAccount('admin');
   await openApp(account, { screen: 'Groups' });
   const groupRow = page.getByRole('button', { name: /\d+ candidates/ }).first();
   await expect(groupRow).toBeVisible();

@@ -1,21 +1,21 @@
 import { pressButton } from '../support/examPlayer';
-import { demoAccount, expect, test } from '../support/fixtures';
+import { signInDemoAccount, expect, test } from '../support/fixtures';
 
 async function findLessonId(search: string): Promise<string | undefined> {
-  const { api } = await demoAccount('author');
+  const { api } = await signInDemoAccount('author');
   const { items } = await api.get('/lessons', { query: { search } });
   return items[0]?.id;
 }
 
 test('library', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('candidate');
+  const account = await signInDemoAccount('candidate');
   await openApp(account, { screen: 'LessonLibrary' });
   await expect(page.getByText('In My Lessons')).toHaveCount(2);
   await gallery.capture('library');
   await page.getByRole('radio', { name: 'My Lessons' }).click();
   await gallery.capture('my-lessons');
 
-  await openApp(await demoAccount('admin'), { screen: 'LessonLibrary' });
+  await openApp(await signInDemoAccount('admin'), { screen: 'LessonLibrary' });
   await expect(page.getByText('Inside an animal cell')).toBeVisible();
   await gallery.capture('library-staff');
 });
@@ -23,7 +23,7 @@ test('library', async ({ page, gallery, openApp }) => {
 test('library states', async ({ page, gallery, institute, openApp }) => {
   const emptyBody = { items: [], nextCursor: null };
   await gallery.captureStates('library', {
-    account: await demoAccount('author'),
+    account: await signInDemoAccount('author'),
     screen: 'LessonLibrary',
     path: '/lessons',
     emptyBody,
@@ -38,7 +38,7 @@ test('library states', async ({ page, gallery, institute, openApp }) => {
 });
 
 test('reader', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('candidate');
+  const account = await signInDemoAccount('candidate');
   await openApp(account, { screen: 'LessonReader', params: { lessonId: await findLessonId('tour') } });
   await expect(page.getByText('Available offline')).toBeVisible();
   await gallery.capture('reader');
@@ -57,7 +57,7 @@ test('reader', async ({ page, gallery, openApp }) => {
 test('reader states', async ({ gallery }) => {
   const params = { lessonId: await findLessonId('quadratic') };
   await gallery.captureStates('reader', {
-    account: await demoAccount('candidate'),
+    account: await signInDemoAccount('candidate'),
     screen: 'LessonReader',
     params,
     path: /^\/lessons\//,
@@ -65,7 +65,7 @@ test('reader states', async ({ gallery }) => {
 });
 
 test('editor', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
   await openApp(account, { screen: 'LessonEditor' });
   await pressButton(page, 'Save');
   await gallery.capture('editor-new');
@@ -90,7 +90,7 @@ test('editor', async ({ page, gallery, openApp }) => {
 });
 
 test('editor conflict', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
   const id = (await findLessonId('Punnett')) ?? '';
   const lesson = await account.api.get('/lessons/{id}', { path: { id } });
   await openApp(account, { screen: 'LessonEditor', params: { lessonId: id } });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { MULTI_QUESTION, pressButton, publishExamForCandidate, SINGLE_QUESTION } from '../support/examPlayer';
-import { demoAccount, expect, test, type Account } from '../support/fixtures';
+import { signInDemoAccount, expect, test, type Account } from '../support/fixtures';
 import { grantProctoringPermissions, startProctoredExam } from '../support/proctoring';
 
 async function findSeededMidterm({ api }: Account): Promise<string> {
@@ -18,7 +18,7 @@ function closeSheet(page: Page): Promise<void> {
 }
 
 test('live monitor', async ({ page, openApp, gallery }) => {
-  const account = await demoAccount('admin');
+  const account = await signInDemoAccount('admin');
   const examId = await findSeededMidterm(account);
   const route = { screen: 'LiveMonitor', params: { examId } } as const;
   await openApp(account, route);
@@ -40,7 +40,7 @@ test('live monitor', async ({ page, openApp, gallery }) => {
 });
 
 test('timeline', async ({ page, openApp, gallery }) => {
-  const account = await demoAccount('admin');
+  const account = await signInDemoAccount('admin');
   const examId = await findSeededMidterm(account);
   const { items } = await account.api.get('/exams/{id}/monitor/candidates', {
     path: { id: examId },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { demoAccount, expect, test } from '../support/fixtures';
+import { signInDemoAccount, expect, test } from '../support/fixtures';
 import {
   dragOnPage,
   drawPage,
@@ -13,12 +13,12 @@ import {
 const EMPTY_LIST = { items: [], nextCursor: null };
 
 async function findExamId(title: string): Promise<string> {
-  const { items } = await (await demoAccount('admin')).api.get('/papers');
+  const { items } = await (await signInDemoAccount('admin')).api.get('/papers');
   return items.find((exam) => exam.title === title)?.examId ?? '';
 }
 
 async function findSheetId(examTitle: string, search: string): Promise<string> {
-  const { api } = await demoAccount('admin');
+  const { api } = await signInDemoAccount('admin');
   const { items } = await api.get('/papers/{id}/hand-ins', {
     path: { id: await findExamId(examTitle) },
     query: { search },
@@ -31,7 +31,7 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 }
 
 test('paper import', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('author');
+  const account = await signInDemoAccount('author');
   const params = { examId: await findExamId('Algebra paper 2') };
   await gallery.captureStates('import', {
     account,
@@ -56,7 +56,7 @@ test('paper import', async ({ page, gallery, openApp }) => {
 });
 
 test('question paper', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('candidate');
+  const account = await signInDemoAccount('candidate');
   const params = { examId: await findExamId('Algebra paper 2') };
   await gallery.captureStates('exam', {
     account,
@@ -99,7 +99,7 @@ test('answer sheet upload', async ({ page, context, gallery, institute, openApp 
 });
 
 test('correction queues', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('examiner');
+  const account = await signInDemoAccount('examiner');
   await gallery.captureStates('queue', {
     account,
     screen: 'CorrectionQueue',
@@ -120,13 +120,13 @@ test('correction queues', async ({ page, gallery, openApp }) => {
   await expect(getPageCanvas(page)).toBeVisible();
   await gallery.capture('correction-claimed');
 
-  await openApp(await demoAccount('admin'), { screen: 'CorrectedSheets' });
+  await openApp(await signInDemoAccount('admin'), { screen: 'CorrectedSheets' });
   await expect(page.getByText('Tomas Lind').first()).toBeVisible();
   await gallery.capture('corrected');
 });
 
 test('correction', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('examiner');
+  const account = await signInDemoAccount('examiner');
   const params = { sheetId: await findSheetId('Algebra paper 2', 'Sofía') };
   await gallery.captureStates('correction', { account, screen: 'SheetCorrection', params, path: /\/claim$/ });
 
@@ -171,7 +171,7 @@ test('correction without a scheme', async ({ page, gallery, institute, openApp }
 });
 
 test('hand-ins', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('examiner');
+  const account = await signInDemoAccount('examiner');
   const params = { examId: await findExamId('Chemistry hall test') };
   await gallery.captureStates('hand-ins', {
     account,
@@ -193,7 +193,7 @@ test('hand-ins', async ({ page, gallery, openApp }) => {
 });
 
 test('paper result', async ({ page, gallery, openApp }) => {
-  const account = await demoAccount('candidate');
+  const account = await signInDemoAccount('candidate');
   const params = { sheetId: await findSheetId('Algebra paper 1', 'Asha') };
   await gallery.captureStates('result', { account, screen: 'PaperResult', params, path: /\/result$/ });
 
@@ -203,7 +203,7 @@ test('paper result', async ({ page, gallery, openApp }) => {
   await page.getByRole('button', { name: /^Page 1 of 2/ }).scrollIntoViewIfNeeded();
   await gallery.capture('result-pages');
 
-  await openApp(await demoAccount('examiner'), { screen: 'PaperResult', params });
+  await openApp(await signInDemoAccount('examiner'), { screen: 'PaperResult', params });
   await pressButton(page, 'Amend');
   await pressButton(page, 'Decrease Question 1');
   await pressButton(page, 'Save amendment');

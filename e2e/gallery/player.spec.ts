@@ -12,12 +12,12 @@ import {
   startExam,
   submitExam,
 } from '../support/examPlayer';
-import { createSecondSession, demoAccount, expect, test } from '../support/fixtures';
+import { createSecondSession, signInDemoAccount, expect, test } from '../support/fixtures';
 
 const QUESTIONS = [SINGLE_QUESTION, MULTI_QUESTION, FILL_QUESTION, DRAG_DROP_QUESTION];
 
 test('candidate home', async ({ page, openApp, gallery, institute }) => {
-  await openApp(await demoAccount('candidate'));
+  await openApp(await signInDemoAccount('candidate'));
   await expect(page.getByText('Coming up')).toBeVisible();
   await gallery.capture('home');
 

@@ -1,10 +1,10 @@
 import { completeAttempt } from '../support/completedAttempts';
 import { pressButton, publishExamForCandidate, SINGLE_QUESTION } from '../support/examPlayer';
-import { demoAccount, expect, test } from '../support/fixtures';
+import { signInDemoAccount, expect, test } from '../support/fixtures';
 import { printSharedPdf } from '../support/pdf';
 
 test('results, result and review', async ({ page, openApp, gallery }) => {
-  await openApp(await demoAccount('candidate'), { screen: 'ResultList' });
+  await openApp(await signInDemoAccount('candidate'), { screen: 'ResultList' });
   await expect(page.getByText('All results')).toBeVisible();
   await gallery.capture('list');
 

@@ -60,7 +60,7 @@ export async function createSecondSession({ email }: Account): Promise<Account> 
 }
 
 /** Signs in to the seeded institute, which all tests of a run share. */
-export async function demoAccount(role: Role): Promise<Account> {
+export async function signInDemoAccount(role: Role): Promise<Account> {
   const email = `${role}@northfield.example`;
   const { token } = await createClient(null).post('/auth/login', {
     body: { email, password: DEMO_PASSWORD },

@@ -51,5 +51,5 @@ export const test = baseTest.extend<Fixtures>({
 });
 
 export { expect };
-export { createSecondSession, createUploadFile, demoAccount, type Account } from './accounts';
+export { createSecondSession, createUploadFile, signInDemoAccount, type Account } from './accounts';
 export { readSharedPdfHtml, restartApp } from './app';

@@ -1,4 +1,4 @@
-import { getMe } from '../lib/accountsApi';
+import { getCurrentAccount } from '../lib/accountsApi';
 import type { PdfBrand } from '../lib/pdf/pdfPage';
 import { useApiClient, useDevice } from './useAppServices';
 import { useInstitute } from './useSession';
@@ -13,7 +13,7 @@ export function usePdfBrandLoader(): () => Promise<PdfBrand> {
 
   return async () => {
     // The stored profile's signed URL may have expired.
-    const currentUrl = logoUrl && (await getMe(apiClient)).institute?.logoUrl;
+    const currentUrl = logoUrl && (await getCurrentAccount(apiClient)).institute?.logoUrl;
     if (!currentUrl) return { name, logoDataUri: null };
 
     const base64 = await files.readBase64(

@@ -24,7 +24,7 @@ export function logOut(apiClient: ApiClient): Promise<void> {
   return apiClient.post('/auth/logout', { isRetryEnabled: false });
 }
 
-export function getMe(apiClient: ApiClient): Promise<Me> {
+export function getCurrentAccount(apiClient: ApiClient): Promise<Me> {
   return apiClient.get('/me');
 }
 

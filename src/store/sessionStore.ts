@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceServices } from '../device/types';
-import { getMe } from '../lib/accountsApi';
+import { getCurrentAccount } from '../lib/accountsApi';
 import { createApiClient } from '../lib/apiClient';
 import type { Me } from '../lib/apiTypes';
 import type { MemberData } from '../sync/memberData';
@@ -39,7 +39,7 @@ export function selectMemberId(state: SessionState): string | null {
 export function createSessionStore({ device, memberData, retainedSessions }: Dependencies): SessionStore {
   return createStore<SessionState>((set, get) => {
     function fetchMe(token: string): Promise<Me> {
-      return getMe(createApiClient({ ...device.api, getToken: () => token, onUnauthorized: get().expire }));
+      return getCurrentAccount(createApiClient({ ...device.api, getToken: () => token, onUnauthorized: get().expire }));
     }
 
     /** Hands the current token to `retainedSessions` before `replace` overwrites or removes it. */

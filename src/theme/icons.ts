@@ -212,7 +212,7 @@ export const icons = {
   exportFile: FileDownIcon,
   spreadsheet: FileSpreadsheetIcon,
   paste: ClipboardPasteIcon,
-  folder: FolderOpenIcon,
+  browseFiles: FolderOpenIcon,
   image: ImageIcon,
   camera: CameraIcon,
   scan: ScanLineIcon,

@@ -42,15 +42,15 @@ async function sitExam(
   for (const { candidate, attempt } of sittings) {
     const responses = attempt.questions.map((displayed) => {
       const authored = questions.find(({ id }) => id === displayed.id);
-      const draw = (purpose: string): number =>
+      const drawRandom = (purpose: string): number =>
         drawRatio(purpose, candidate.email, displayed.stem, attempt.examTitle);
       const difficulty = drawRatio('difficulty', displayed.stem) * 0.4 - 0.2;
-      const isCorrect = draw('correct') < getAbility(context, candidate) - difficulty;
-      const isSkipped = !authored || draw('skip') < SKIP_PROBABILITY;
+      const isCorrect = drawRandom('correct') < getAbility(context, candidate) - difficulty;
+      const isSkipped = !authored || drawRandom('skip') < SKIP_PROBABILITY;
       return {
         id: displayed.id,
-        answer: isSkipped ? null : simulateAnswer(displayed, authored, isCorrect, draw('mistake')),
-        timeSec: Math.round(SECONDS_PER_QUESTION * (0.8 + 2 * difficulty) * (0.5 + draw('time'))),
+        answer: isSkipped ? null : simulateAnswer(displayed, authored, isCorrect, drawRandom('mistake')),
+        timeSec: Math.round(SECONDS_PER_QUESTION * (0.8 + 2 * difficulty) * (0.5 + drawRandom('time'))),
       };
     });
     const progress = {

@@ -48,7 +48,7 @@ export async function seedExams(
     return exam;
   }
 
-  async function publish(...draftArguments: Parameters<typeof saveDraft>): Promise<SeedExam> {
+  async function publishExam(...draftArguments: Parameters<typeof saveDraft>): Promise<SeedExam> {
     const exam = await saveDraft(...draftArguments);
     await requireBody(author.post(`/exams/${exam.id}/publish`));
     return exam;
@@ -58,30 +58,30 @@ export async function seedExams(
   const biologyMidterm = [...cells.slice(0, 4), ...plants.slice(0, 4), ...genetics.slice(0, 4)];
 
   return {
-    closedTest: await publish('Biology basics', biologyBasics, [-14 * DAY_HOURS, -13 * DAY_HOURS], {
+    closedTest: await publishExam('Biology basics', biologyBasics, [-14 * DAY_HOURS, -13 * DAY_HOURS], {
       ...FORMAL_EXAM,
       passPercent: 50,
       durationMin: 30,
     }),
-    closedQuiz: await publish('Chemistry quiz 3', chemistry, [-2 * DAY_HOURS, -DAY_HOURS], CLASS_TEST),
-    openMidterm: await publish('Biology midterm', biologyMidterm, [-1, 6], {
+    closedQuiz: await publishExam('Chemistry quiz 3', chemistry, [-2 * DAY_HOURS, -DAY_HOURS], CLASS_TEST),
+    openMidterm: await publishExam('Biology midterm', biologyMidterm, [-1, 6], {
       ...FORMAL_EXAM,
       proctored: true,
       durationMin: 45,
       passPercent: 50,
       shuffleOptions: true,
     }),
-    openClassTest: await publish('Algebra class test', algebra, [-2, 7 * DAY_HOURS], {
+    openClassTest: await publishExam('Algebra class test', algebra, [-2, 7 * DAY_HOURS], {
       ...CLASS_TEST,
       allowPause: true,
     }),
-    practice: await publish('Biology practice', biologyBasics, [-7 * DAY_HOURS, 90 * DAY_HOURS], {
+    practice: await publishExam('Biology practice', biologyBasics, [-7 * DAY_HOURS, 90 * DAY_HOURS], {
       ...PRACTICE,
       allowPause: true,
       maxAttempts: 10,
       shuffleQuestions: true,
     }),
-    upcoming: await publish(
+    upcoming: await publishExam(
       'End-of-term science exam',
       [...biologyMidterm, ...chemistry],
       [10 * DAY_HOURS, 10 * DAY_HOURS + 3],

@@ -11,13 +11,13 @@ const keys: AnswerKey[] = [
 ];
 const questions = keys.map((key) => ({ key, options }));
 
-function arrange(shuffleSeed: string, isShuffled: boolean) {
+function arrangeQuestion(shuffleSeed: string, isShuffled: boolean) {
   const settings = { shuffleSeed, shuffleQuestions: isShuffled, shuffleOptions: isShuffled };
   return arrangeQuestions(questions, settings);
 }
 
 it('keeps the arrangement of a seed that stored answers depend on', () => {
-  const summary = arrange('seed', true).map(
+  const summary = arrangeQuestion('seed', true).map(
     ({ question, optionOrder }) => `${question.key.type} ${optionOrder.join('')}`,
   );
 
@@ -25,17 +25,17 @@ it('keeps the arrangement of a seed that stored answers depend on', () => {
 });
 
 it('keeps the authored order of choice options when shuffling is off', () => {
-  expect(arrange('seed', false)[0].optionOrder).toEqual([0, 1, 2, 3, 4]);
+  expect(arrangeQuestion('seed', false)[0].optionOrder).toEqual([0, 1, 2, 3, 4]);
 });
 
 it('shuffles chips when shuffling is off', () => {
-  expect(arrange('seed', false)[2].optionOrder).not.toEqual([0, 1, 2, 3, 4]);
+  expect(arrangeQuestion('seed', false)[2].optionOrder).not.toEqual([0, 1, 2, 3, 4]);
 });
 
 it('maps the displayed key back to the authored key', () => {
   fc.assert(
     fc.property(fc.uuid(), (seed) => {
-      const { optionOrder } = arrange(seed, false)[2];
+      const { optionOrder } = arrangeQuestion(seed, false)[2];
       const displayedKey = toDisplayedKey(keys[2], optionOrder) as number[];
 
       expect(toAuthoredAnswer(displayedKey, optionOrder)).toEqual(keys[2].correct);

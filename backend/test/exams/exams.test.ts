@@ -175,15 +175,15 @@ describe('assignments', () => {
     return { group, exam: await createPublishedExam(institute, { candidateIds: [], groupIds: [group.id] }) };
   }
 
-  async function addNewcomer(group) {
-    const newcomer = await addMember(institute);
-    await requireBody(admin.patch(`/groups/${group.id}/members`, { addedMemberIds: [newcomer.id] }));
+  async function addNewGroupMember(group) {
+    const newMember = await addMember(institute);
+    await requireBody(admin.patch(`/groups/${group.id}/members`, { addedMemberIds: [newMember.id] }));
   }
 
   it('reach someone who joins the group later', async () => {
     const { group, exam } = await createGroupExam();
 
-    await addNewcomer(group);
+    await addNewGroupMember(group);
 
     expect(await countCandidates(exam)).toBe(2);
   });
@@ -192,7 +192,7 @@ describe('assignments', () => {
     const { group, exam } = await createGroupExam();
     await author.post(`/exams/${exam.id}/close`);
 
-    await addNewcomer(group);
+    await addNewGroupMember(group);
 
     expect(await countCandidates(exam)).toBe(1);
   });

@@ -234,7 +234,7 @@ describe('late changes', () => {
 });
 
 describe('announcements', () => {
-  function announce({ admin, exam }, message: string, id = randomUUID()) {
+  function postAnnouncement({ admin, exam }, message: string, id = randomUUID()) {
     return admin.post(`/exams/${exam.id}/announcements`, { id, message });
   }
 
@@ -245,9 +245,9 @@ describe('announcements', () => {
 
   it('reach the player, newest first', async () => {
     const fixture = await createProctoredAttempt(server);
-    await announce(fixture, 'First');
+    await postAnnouncement(fixture, 'First');
     server.clock.advanceSeconds(1);
-    await announce(fixture, 'Second');
+    await postAnnouncement(fixture, 'Second');
 
     expect(await listMessages(fixture)).toEqual(['Second', 'First']);
   });
@@ -260,19 +260,19 @@ describe('announcements', () => {
     const fixture = await createProctoredAttempt(server);
     const id = randomUUID();
 
-    await Promise.all([announce(fixture, 'Once', id), announce(fixture, 'Once', id)]);
+    await Promise.all([postAnnouncement(fixture, 'Once', id), postAnnouncement(fixture, 'Once', id)]);
 
     expect(await listMessages(fixture)).toEqual(['Once']);
   });
 
   it('are hidden from a candidate who has not started', async () => {
     const fixture = await createMonitoredExam(server);
-    await announce(fixture, 'Question 4 should read "cell wall".');
+    await postAnnouncement(fixture, 'Question 4 should read "cell wall".');
 
     expect(await queryAsMember(server, fixture.candidate, 'SELECT id FROM announcements')).toEqual([]);
   });
 
   it('refuse a blank message', async () => {
-    expect((await announce(await createMonitoredExam(server), '  ')).status).toBe(400);
+    expect((await postAnnouncement(await createMonitoredExam(server), '  ')).status).toBe(400);
   });
 });

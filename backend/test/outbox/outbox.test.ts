@@ -12,7 +12,7 @@ const MESSAGE = { recipient: 'asha@example.org', subject: 'New exam', body: 'Ope
 
 beforeEach(() => server.dependencies.database.owner.delete(mailOutbox));
 
-const enqueue = (messages, priority) =>
+const enqueueMessage = (messages, priority) =>
   enqueueMail(server.dependencies.database.owner, messages, server.clock.getTime(), priority);
 
 async function deliverOverSmtp(message) {
@@ -32,7 +32,7 @@ async function deliverOverSmtp(message) {
   await once(listener, 'listening');
   onTestFinished(() => void smtpServer.close());
 
-  await enqueue([message], 'bulk');
+  await enqueueMessage([message], 'bulk');
   const mailer = createSmtpMailer(
     `smtp://127.0.0.1:${listener.address().port}`,
     'Markwell <exams@example.org>',
@@ -55,7 +55,7 @@ describe('mail outbox', () => {
   });
 
   it('sends a message again after a failure', async () => {
-    await enqueue([MESSAGE], 'bulk');
+    await enqueueMessage([MESSAGE], 'bulk');
     await deliverDueMail(
       { ...server.dependencies, mailer: { send: () => Promise.reject(new Error('SMTP is down')) } },
       'bulk',
@@ -68,8 +68,8 @@ describe('mail outbox', () => {
   });
 
   it('sends urgent mail without waiting for earlier bulk mail', async () => {
-    await enqueue(Array(20).fill(MESSAGE), 'bulk');
-    await enqueue([{ ...MESSAGE, subject: 'Code' }], 'urgent');
+    await enqueueMessage(Array(20).fill(MESSAGE), 'bulk');
+    await enqueueMessage([{ ...MESSAGE, subject: 'Code' }], 'urgent');
 
     await deliverDueMail(server.dependencies, 'urgent');
 
@@ -77,7 +77,7 @@ describe('mail outbox', () => {
   });
 
   it('sends each message once with two concurrent workers', async () => {
-    await enqueue(Array(12).fill(MESSAGE), 'bulk');
+    await enqueueMessage(Array(12).fill(MESSAGE), 'bulk');
 
     await Promise.all([server.runJobs(), server.runJobs()]);
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ExamAnalysis, QuestionAnalysis, RegradeChange } from '../../lib/regradesApi';
 import { RichText } from '../content/RichText';
 import { QuestionView } from '../question/QuestionView';
-import { Button, Card, ListRow, ProgressBar, Row, SectionHeading, Stack, StatusPill, Text } from '../ui';
+import { Button, Card, LinearProgress, ListRow, Row, SectionHeading, Stack, StatusPill, Text } from '../ui';
 
 type Props = {
   analysis: ExamAnalysis;
@@ -36,7 +36,7 @@ function OptionCounts({ analysis: { assets, attemptCount }, question }: Omit<Pro
                 {chosenCount}
               </Text>
             </Row>
-            <ProgressBar
+            <LinearProgress
               progress={chosenCount / attemptCount}
               tone={correctIndexes.includes(index) ? 'success' : 'primary'}
               label={t('common.candidates', { count: chosenCount })}

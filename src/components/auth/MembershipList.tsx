@@ -19,7 +19,7 @@ export function MembershipList() {
     <>
       {invites.length > 0 && <SectionHeading title={t('auth.memberships.invites')} />}
       {invites.map((membership) => (
-        <InviteCard key={membership.memberId} membership={membership} />
+        <PendingInviteCard key={membership.memberId} membership={membership} />
       ))}
       {others.length > 0 && <SectionHeading title={t('auth.memberships.others')} />}
       {others.map((membership) => (
@@ -29,7 +29,7 @@ export function MembershipList() {
   );
 }
 
-function InviteCard({ membership: { memberId, instituteName, role } }: Props) {
+function PendingInviteCard({ membership: { memberId, instituteName, role } }: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const accept = useSelectMembership();

@@ -10,7 +10,7 @@ import type { LocalFile } from '../../device/types';
 import { useContentImageUpload } from '../../hooks/useContentImageUpload';
 import { formatImageReference } from '../../lib/contentTokens';
 import { lightColors, radius } from '../../theme';
-import { BottomSheet, Button, ErrorNotice, FormTextField, Notice, ProgressBar } from '../ui';
+import { BottomSheet, Button, ErrorNotice, FormTextField, LinearProgress, Notice } from '../ui';
 
 const MAX_IMAGE_DIMENSION = 1600;
 
@@ -57,7 +57,7 @@ function ImageForm({ onInsert }: Pick<Props, 'onInsert'>) {
         maxLength={300}
         rules={{ validate: (altText) => altText.trim() !== '' || t('content.image.altTextRequired') }}
       />
-      {upload.isPending && <ProgressBar progress={progress} label={t('content.image.uploading')} />}
+      {upload.isPending && <LinearProgress progress={progress} label={t('content.image.uploading')} />}
       <ErrorNotice error={upload.error} />
       <Button
         label={t('content.image.insert')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CandidateExam } from '../../lib/attemptsApi';
 import { SectionHeading } from '../ui';
-import { ExamRow } from './ExamRow';
+import { CandidateExamRow } from './CandidateExamRow';
 
 type Props = { title: string; exams: CandidateExam[]; collapsedCount?: number };
 
@@ -19,7 +19,7 @@ export function ExamSection({ title, exams, collapsedCount = Infinity }: Props):
     <>
       <SectionHeading title={title} action={visibleExams.length < exams.length ? expandAction : undefined} />
       {visibleExams.map((exam) => (
-        <ExamRow key={exam.id} exam={exam} />
+        <CandidateExamRow key={exam.id} exam={exam} />
       ))}
     </>
   );

@@ -5,19 +5,7 @@ import { StyleSheet } from 'react-native';
 import { pickImportFile } from '../../device/pickImportFile';
 import type { ImportSource } from '../../lib/importsApi';
 import { spacing } from '../../theme';
-import {
-  Button,
-  Card,
-  IconTile,
-  Notice,
-  ProgressBar,
-  ScreenLayout,
-  SegmentedControl,
-  Text,
-  TextField,
-  useDiscardGuard,
-  useSnackbar,
-} from '../ui';
+import { Button, Card, IconTile, LinearProgress, Notice, ScreenLayout, SegmentedControl, Text, TextField, useDiscardGuard, useSnackbar } from '../ui';
 import { getImportErrorMessage } from './importErrorMessage';
 
 const MAX_FILE_BYTES = 25 * 1024 * 1024;
@@ -78,7 +66,7 @@ export function ImportSourcePicker(props: Props) {
         <Button
           grow
           label={t(isPasting ? 'common.preview' : 'imports.source.chooseFile')}
-          icon={isPasting ? 'show' : 'folder'}
+          icon={isPasting ? 'show' : 'browseFiles'}
           loading={isLoading}
           onPress={isPasting ? submitText : chooseFile}
         />
@@ -136,7 +124,7 @@ function FileCard({
         <Text variant="heading" align="center" aria-live="polite">
           {status}
         </Text>
-        <ProgressBar progress={progress} label={status} />
+        <LinearProgress progress={progress} label={status} />
       </Card>
     );
   }

@@ -12,7 +12,7 @@ import { DisplaySettingsButton } from '../player/DisplaySettingsButton';
 import { QuestionScrollView } from '../question/QuestionScrollView';
 import { QuestionView } from '../question/QuestionView';
 import { OUTCOME_STYLES } from '../results/outcomeStyles';
-import { Button, ProgressBar, Row, ScreenLayout, StatusPill, Text, useSnackbar } from '../ui';
+import { Button, LinearProgress, Row, ScreenLayout, StatusPill, Text, useSnackbar } from '../ui';
 import { FlashCard } from './FlashCard';
 
 type Props = { attempt: Attempt; question: AttemptQuestion; round: LearnRound };
@@ -66,7 +66,7 @@ export function LearnQuestion({ attempt, question, round }: Props) {
 
   const progress = (
     <>
-      <ProgressBar progress={(round.cardIndex + 1) / round.questions.length} label={position} />
+      <LinearProgress progress={(round.cardIndex + 1) / round.questions.length} label={position} />
       <Row justify="space-between" aria-live="polite" style={styles.status}>
         <Text variant="captionStrong" color="textSecondary">
           {position}

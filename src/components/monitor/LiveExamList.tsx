@@ -6,7 +6,7 @@ import { useLiveExams } from '../../hooks/useMonitor';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { LiveExam } from '../../lib/monitorApi';
 import { spacing } from '../../theme';
-import { Button, ListRow, ListSkeleton, Notice, ProgressBar, SectionHeading } from '../ui';
+import { Button, LinearProgress, ListRow, ListSkeleton, Notice, SectionHeading } from '../ui';
 
 export function LiveExamList() {
   const { t } = useTranslation();
@@ -65,7 +65,7 @@ function LiveExamRow({ exam }: { exam: LiveExam }) {
       onPress={() => navigation.navigate('LiveMonitor', { examId: exam.id })}
     >
       <View style={styles.progress}>
-        <ProgressBar
+        <LinearProgress
           tone="success"
           height={4}
           label={t('monitor.filters.submitted')}

@@ -13,7 +13,7 @@ import { DraftPageCard, toViewablePage } from './DraftPageCard';
 const SOURCE_ICONS: [PageSource, IconName][] = [
   ['camera', 'camera'],
   ['photos', 'image'],
-  ['files', 'folder'],
+  ['files', 'browseFiles'],
 ];
 
 type Props = {

@@ -18,17 +18,7 @@ import {
 import type { StackNavigation } from '../../navigation/types';
 import { removeRefusedAudience } from '../exams/audience';
 import { PublishSheet } from '../exams/PublishSheet';
-import {
-  applyFieldErrors,
-  Button,
-  ErrorNotice,
-  Fact,
-  FormConflictSheet,
-  ProgressBar,
-  ScreenLayout,
-  useDiscardGuard,
-  useSnackbar,
-} from '../ui';
+import { applyFieldErrors, Button, ErrorNotice, Fact, FormConflictSheet, LinearProgress, ScreenLayout, useDiscardGuard, useSnackbar } from '../ui';
 import { listPaperConflictSections } from './paperConflictSections';
 import { PaperFields } from './PaperFields';
 
@@ -153,7 +143,7 @@ function UploadProgress({ progress }: { progress: number }) {
   return (
     <>
       <Fact icon="upload" color="primary" label={label} />
-      <ProgressBar progress={progress} label={label} />
+      <LinearProgress progress={progress} label={label} />
     </>
   );
 }

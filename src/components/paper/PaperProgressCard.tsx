@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { PaperProgress } from '../../lib/papersApi';
 import { formatDateTime } from '../../utils/dates';
-import { Card, Fact, Icon, ProgressBar, Row, Stack, Text } from '../ui';
+import { Card, Fact, Icon, LinearProgress, Row, Stack, Text } from '../ui';
 
 type Props = { progress: PaperProgress; onPress?: () => void };
 
@@ -28,7 +28,7 @@ export function PaperProgressCard({ progress, onPress }: Props) {
         </Stack>
         {onPress && <Icon name="forward" color="textSecondary" />}
       </Row>
-      <ProgressBar
+      <LinearProgress
         height={8}
         tone={correctedCount === handedInCount ? 'success' : 'primary'}
         progress={correctedCount / Math.max(handedInCount, 1)}

@@ -5,7 +5,7 @@ import type { SheetUpload } from '../../hooks/useSheetUpload';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { ApiError } from '../../lib/apiError';
 import { formatPercent } from '../../utils/numbers';
-import { Button, Card, ListRow, ProgressBar, Row } from '../ui';
+import { Button, Card, LinearProgress, ListRow, Row } from '../ui';
 
 type Props = { upload: SheetUpload; onEditPages: () => void };
 
@@ -71,7 +71,7 @@ export function SheetUploadStatus({ upload, onEditPages }: Props) {
   return (
     <Card>
       <ListRow plain icon="upload" tone="primary" title={title} subtitle={t('paper.upload.sendingMessage')} />
-      <ProgressBar progress={upload.progress} label={t('paper.upload.progressLabel')} />
+      <LinearProgress progress={upload.progress} label={t('paper.upload.progressLabel')} />
       <Button compact variant="text" label={t('paper.upload.cancel')} onPress={() => void cancelAndEdit()} />
     </Card>
   );

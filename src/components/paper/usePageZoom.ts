@@ -28,8 +28,8 @@ type PageZoom = {
 /** Centres content that is smaller than the viewport, and keeps larger content covering it. */
 function clampOffset(offset: number, viewportLength: number, contentLength: number, maxOffset = 0): number {
   'worklet';
-  const slack = viewportLength - contentLength;
-  return slack >= 0 ? slack / 2 : clamp(offset, slack, maxOffset);
+  const freeLength = viewportLength - contentLength;
+  return freeLength >= 0 ? freeLength / 2 : clamp(offset, freeLength, maxOffset);
 }
 
 /** Unlike ZoomView's content, a page fills the width and is taller than the viewport, so it pans at every scale. */

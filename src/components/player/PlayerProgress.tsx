@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { selectAnsweredCount, type AttemptStore } from '../../store/attemptStore';
-import { ProgressBar, Row, Text } from '../ui';
+import { LinearProgress, Row, Text } from '../ui';
 import { SaveStatePill } from './SaveStatePill';
 
 export function PlayerProgress({ store }: { store: AttemptStore }): ReactElement {
@@ -15,7 +15,7 @@ export function PlayerProgress({ store }: { store: AttemptStore }): ReactElement
 
   return (
     <>
-      <ProgressBar
+      <LinearProgress
         progress={answeredCount / total}
         label={t('player.answeredCount', { answeredCount, total })}
       />

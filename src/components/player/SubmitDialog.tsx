@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { selectAnsweredCount, type AttemptStore } from '../../store/attemptStore';
-import { ConfirmDialog } from '../ui';
+import { ConfirmationDialog } from '../ui';
 
 type Props = { store: AttemptStore; onDismiss: () => void };
 
@@ -26,7 +26,7 @@ export function SubmitDialog({ store, onDismiss }: Props): ReactElement {
   }
 
   return (
-    <ConfirmDialog
+    <ConfirmationDialog
       visible
       title={t('player.submit.title')}
       message={sentences.filter(Boolean).join(' ')}

@@ -9,7 +9,7 @@ import { Icon, Text, Touchable } from '../ui';
 
 const MARKER_SIZE = 30;
 
-export type OptionVerdict = 'correct' | 'incorrect';
+export type AnswerOutcome = 'correct' | 'incorrect';
 
 type Props = {
   optionIndex: number;
@@ -17,7 +17,7 @@ type Props = {
   assets?: ContentAssets;
   isMultiple: boolean;
   isSelected: boolean;
-  verdict?: OptionVerdict;
+  verdict?: AnswerOutcome;
   onPress?: () => void;
 };
 

@@ -4,7 +4,7 @@ import { getSelectedIndexes } from '../../utils/answers';
 import { toggleItem } from '../../utils/arrays';
 import { RichText } from '../content/RichText';
 import { Stack, Text } from '../ui';
-import { AnswerOption, type OptionVerdict } from './AnswerOption';
+import { AnswerOption, type AnswerOutcome } from './AnswerOption';
 import type { QuestionViewProps } from './types';
 
 export function ChoiceQuestion(props: QuestionViewProps): ReactElement {
@@ -20,7 +20,7 @@ export function ChoiceQuestion(props: QuestionViewProps): ReactElement {
     onAnswerChange?.(indexes.length > 0 ? indexes : null);
   }
 
-  function getVerdict(optionIndex: number): OptionVerdict | undefined {
+  function getVerdict(optionIndex: number): AnswerOutcome | undefined {
     if (answerKey === undefined) return undefined;
     if (correctIndexes.includes(optionIndex)) return 'correct';
     return selectedIndexes.includes(optionIndex) ? 'incorrect' : undefined;

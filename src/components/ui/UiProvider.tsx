@@ -6,7 +6,7 @@ import { PaperProvider, Portal, Snackbar } from 'react-native-paper';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { radius, useTheme } from '../../theme';
 import type { Action } from './Button';
-import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+import { ConfirmationDialog, type ConfirmOptions } from './ConfirmationDialog';
 import { ModalBackground } from './ModalBackground';
 import { paperSettings } from './paperSettings';
 
@@ -57,7 +57,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
         <ModalBackground>
           {children}
           {confirmRequest && (
-            <ConfirmDialog
+            <ConfirmationDialog
               visible
               {...confirmRequest.options}
               onConfirm={() => settleConfirmRequest(true)}

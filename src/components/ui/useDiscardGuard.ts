@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ConfirmOptions } from './ConfirmDialog';
+import type { ConfirmOptions } from './ConfirmationDialog';
 import { useConfirm } from './UiProvider';
 
 type DiscardGuard = { leaveWithoutPrompt: (navigate: () => void) => void };

@@ -13,7 +13,7 @@ describe('rotation', () => {
     expect(rotatePoint(rotatePoint(POINT, quarterTurns), -quarterTurns)).toEqual(POINT);
   });
 
-  it('keeps a tick on the same spot of the rotated page', () => {
+  it('keeps a tick at the same position of the rotated page', () => {
     const markup = { quarterTurns: 1, annotations: [{ kind: 'tick' as const, ...POINT }] };
 
     const layout = layOutAnnotations({ uri: '', width: 100, height: 200, markup });

@@ -30,7 +30,7 @@ export function ExamDetailScreen({ route }: StackScreenProps<'ExamDetail'>) {
   const { t } = useTranslation();
   const examQuery = useExam(route.params.examId);
   useRefetchOnFocus(['exams']);
-  if (examQuery.data) return <ExamOverview exam={examQuery.data} onRefresh={examQuery.refetch} />;
+  if (examQuery.data) return <LoadedExamDetail exam={examQuery.data} onRefresh={examQuery.refetch} />;
 
   return (
     <ScreenLayout headerTitle={t('exams.detail.title')}>
@@ -39,7 +39,7 @@ export function ExamDetailScreen({ route }: StackScreenProps<'ExamDetail'>) {
   );
 }
 
-function ExamOverview({ exam, onRefresh }: { exam: Exam; onRefresh: () => unknown }) {
+function LoadedExamDetail({ exam, onRefresh }: { exam: Exam; onRefresh: () => unknown }) {
   const { t } = useTranslation();
   const { edit, main, others } = useExamLinks(exam);
   const [isPublishing, setIsPublishing] = useState(false);

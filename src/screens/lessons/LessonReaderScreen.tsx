@@ -9,7 +9,7 @@ import { LessonHeading } from '../../components/lessons/LessonHeading';
 import { createLessonRows, type LessonRow } from '../../components/lessons/lessonRows';
 import { useMyLessonActions } from '../../components/lessons/useMyLessonActions';
 import { useReadingPosition } from '../../components/lessons/useReadingPosition';
-import { Button, IconButton, Notice, ProgressBar, QueryPlaceholder, ScreenLayout } from '../../components/ui';
+import { Button, IconButton, LinearProgress, Notice, QueryPlaceholder, ScreenLayout } from '../../components/ui';
 import { useDisplayPrefs } from '../../hooks/useDisplayPrefs';
 import { useMyLessonsSync, useReadableLesson, useSavedLesson } from '../../hooks/useMyLessons';
 import { useMember } from '../../hooks/useSession';
@@ -65,7 +65,7 @@ function LessonReader({ lesson }: { lesson: Lesson }) {
           onPress={() => setIsContentsOpen(true)}
         />
       }
-      belowHeader={<ProgressBar progress={progress} height={4} label={t('lessons.reader.progress')} />}
+      belowHeader={<LinearProgress progress={progress} height={4} label={t('lessons.reader.progress')} />}
       hideOfflineNotice={isSaved}
       footer={!isSaved && <PrimaryAction lesson={lesson} />}
     >

@@ -28,7 +28,7 @@ async function renderSheet(overrides: Partial<SheetCorrection> = {}) {
   return rendered;
 }
 
-async function press(label: string) {
+async function pressByLabel(label: string) {
   await act(async () => fireEvent.press(screen.getByLabelText(label)));
 }
 
@@ -37,7 +37,7 @@ async function tapPage(x: number, y: number) {
 }
 
 async function saveMarks({ fakeApi }) {
-  await press('Save and open next');
+  await pressByLabel('Save and open next');
   await waitFor(() => expect(fakeApi.getRequests('claimNextAnswerSheet')).toHaveLength(1));
   return fakeApi.getRequests('saveSheetMarks')[0].body;
 }
@@ -56,7 +56,7 @@ describe('annotating', () => {
   it('stores a tick on a rotated page in the coordinates of the original', async () => {
     const rendered = await renderSheet(MARKED);
 
-    await press('Rotate the page');
+    await pressByLabel('Rotate the page');
     await tapPage(25, 70);
 
     expect((await saveMarks(rendered)).pageMarkups).toEqual([
@@ -85,7 +85,7 @@ describe('annotating', () => {
 
   it('draws a pen stroke', async () => {
     await renderSheet();
-    await press('Pen');
+    await pressByLabel('Pen');
 
     await act(async () =>
       fireGestureHandler(getByGestureTestId('page-draw'), [
@@ -113,9 +113,9 @@ describe('annotating', () => {
   it('returns to the page of the annotation that undo removes', async () => {
     await renderSheet();
     await tapPage(25, 70);
-    await press('Next page');
+    await pressByLabel('Next page');
 
-    await press('Undo');
+    await pressByLabel('Undo');
 
     expect(screen.getByLabelText('Page 1 of 2')).toBeOnTheScreen();
   });
@@ -125,17 +125,17 @@ describe('marking', () => {
   it('moves to the next question and keeps a running total', async () => {
     await renderSheet();
 
-    await press('Question 1: give 4 marks');
-    await press('Increase Question 2');
+    await pressByLabel('Question 1: give 4 marks');
+    await pressByLabel('Increase Question 2');
 
     expect(screen.getByText('4.5 / 10')).toBeOnTheScreen();
   });
 
   it('asks before saving with an unmarked question', async () => {
     await renderSheet();
-    await press('Question 1: give 4 marks');
+    await pressByLabel('Question 1: give 4 marks');
 
-    await press('Save and open next');
+    await pressByLabel('Save and open next');
 
     expect(await screen.findByText('1 question has no mark')).toBeOnTheScreen();
   });
@@ -154,10 +154,10 @@ describe('marking', () => {
   it('repeats the request ID when a failed save is tried again', async () => {
     const { fakeApi } = await renderSheet(MARKED);
     fakeApi.setError('saveSheetMarks', { status: 500, code: 'internal_error' });
-    await press('Save and open next');
+    await pressByLabel('Save and open next');
     await screen.findByText(/The server had a problem/);
 
-    await press('Save and open next');
+    await pressByLabel('Save and open next');
 
     await waitFor(() => expect(fakeApi.getRequests('saveSheetMarks')).toHaveLength(2));
     const [first, second] = fakeApi.getRequests('saveSheetMarks');
@@ -167,7 +167,7 @@ describe('marking', () => {
   it('restores marks that had not reached the server before a restart', async () => {
     const { fakeApi, device } = await renderSheet();
     fakeApi.setError('saveCorrectionDraft', { status: 503, code: 'unavailable' });
-    await press('Question 1: give 4 marks');
+    await pressByLabel('Question 1: give 4 marks');
     await screen.unmountAsync();
 
     await renderScreen(SheetCorrectionScreen, { ...options, fakeApi, device });
@@ -189,7 +189,7 @@ describe('marking', () => {
   it('names the cause of a refused draft', async () => {
     const { fakeApi, services } = await renderSheet();
     fakeApi.setError('saveCorrectionDraft', { status: 409, code: 'sheet_replaced' });
-    await press('Question 1: give 4 marks');
+    await pressByLabel('Question 1: give 4 marks');
 
     await act(async () => services.paper.correctionDrafts.retryNow());
 
@@ -198,11 +198,11 @@ describe('marking', () => {
 
   it('sends an amendment with its reason and the version that was opened', async () => {
     const { fakeApi } = await renderSheet({ ...MARKED, state: 'corrected', claim: null, version: 2 });
-    await press('Decrease Question 1');
-    await press('Save amendment');
+    await pressByLabel('Decrease Question 1');
+    await pressByLabel('Save amendment');
 
     await act(async () => fireEvent.changeText(screen.getByLabelText('Reason'), 'Recount'));
-    await press('Amend result');
+    await pressByLabel('Amend result');
 
     await waitFor(() =>
       expect(fakeApi.getRequests('saveSheetMarks')).toMatchObject([
@@ -225,7 +225,7 @@ describe('the claim', () => {
   it('is released when the examiner leaves an untouched sheet', async () => {
     const { fakeApi } = await renderSheet();
 
-    await press('Back');
+    await pressByLabel('Back');
 
     await waitFor(() => expect(fakeApi.getRequests('releaseAnswerSheet')).toHaveLength(1));
   });
@@ -233,9 +233,9 @@ describe('the claim', () => {
   it('is not released while its draft cannot be saved', async () => {
     const { fakeApi } = await renderSheet();
     fakeApi.setError('saveCorrectionDraft', { status: 500, code: 'internal_error' });
-    await press('Question 1: give 4 marks');
+    await pressByLabel('Question 1: give 4 marks');
 
-    await press('More actions');
+    await pressByLabel('More actions');
     fireEvent.press(await screen.findByText('Release the sheet'));
     fireEvent.press(await screen.findByText('Release'));
 
@@ -245,9 +245,9 @@ describe('the claim', () => {
 
   it('is kept when the examiner leaves a partly marked sheet', async () => {
     const { fakeApi } = await renderSheet();
-    await press('Question 1: give 4 marks');
+    await pressByLabel('Question 1: give 4 marks');
 
-    await press('Back');
+    await pressByLabel('Back');
 
     expect(fakeApi.getRequests('releaseAnswerSheet')).toEqual([]);
   });

@@ -11,7 +11,7 @@ type Props = {
   height?: number;
 };
 
-export function ProgressBar({ progress, label, tone = 'primary', height = 6 }: Props) {
+export function LinearProgress({ progress, label, tone = 'primary', height = 6 }: Props) {
   const styles = useStyles();
   const { foreground } = useToneColors(tone);
   const percent = Number.isFinite(progress) ? Math.round(clamp(progress, 0, 1) * 100) : 0;

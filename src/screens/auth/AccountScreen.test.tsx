@@ -4,7 +4,7 @@ import { buildMe } from '../../../dev/fakeApi/rows/auth';
 import { pressButton, typeInto } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
-import { ProfileScreen } from './ProfileScreen';
+import { AccountScreen } from './AccountScreen';
 
 const INVITE = {
   memberId: 'invite',
@@ -15,7 +15,7 @@ const INVITE = {
 
 describe('profile', () => {
   it('shows the new name after a rename', async () => {
-    await renderScreen(ProfileScreen, { role: 'author' });
+    await renderScreen(AccountScreen, { role: 'author' });
 
     await pressButton('Edit your name');
     await typeInto('Your name', 'Asha R. Rao');
@@ -25,13 +25,13 @@ describe('profile', () => {
   });
 
   it('offers a named candidate no rename', async () => {
-    await renderScreen(ProfileScreen, { role: 'candidate' });
+    await renderScreen(AccountScreen, { role: 'candidate' });
 
     expect(screen.queryByLabelText('Edit your name')).toBeNull();
   });
 
   it('changes the theme', async () => {
-    const { services } = await renderScreen(ProfileScreen);
+    const { services } = await renderScreen(AccountScreen);
 
     fireEvent.press(screen.getByText('Dark'));
 
@@ -39,7 +39,7 @@ describe('profile', () => {
   });
 
   it('continues with the token of an accepted invite', async () => {
-    const { services } = await renderScreen(ProfileScreen, {
+    const { services } = await renderScreen(AccountScreen, {
       me: buildMe('author', { memberships: [INVITE] }),
     });
 
@@ -49,7 +49,7 @@ describe('profile', () => {
   });
 
   it('warns about unsent work before signing out', async () => {
-    const { services } = await renderScreen(ProfileScreen);
+    const { services } = await renderScreen(AccountScreen);
     services.registerMemberData({ countUnsentItems: async () => 3 });
 
     await pressButton('Sign out');
@@ -58,7 +58,7 @@ describe('profile', () => {
   });
 
   it('signs out after deleting the account', async () => {
-    const { services } = await renderScreen(ProfileScreen);
+    const { services } = await renderScreen(AccountScreen);
 
     await pressButton('Delete my account');
     await pressButton('Delete account');
@@ -68,7 +68,7 @@ describe('profile', () => {
   });
 
   it('explains why the last administrator cannot delete their account', async () => {
-    const { fakeApi } = await renderScreen(ProfileScreen, { role: 'admin' });
+    const { fakeApi } = await renderScreen(AccountScreen, { role: 'admin' });
     fakeApi.setError('deleteAccount', { status: 409, code: 'last_admin' });
 
     await pressButton('Delete my account');

@@ -11,7 +11,7 @@ import type { TabScreenProps } from '../../navigation/types';
 import { THEME_PREFERENCES } from '../../theme';
 
 
-export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
+export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const { showError } = useSnackbar();
   const { hasPassword } = useMe().user;

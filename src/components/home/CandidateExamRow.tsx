@@ -9,7 +9,7 @@ import { formatDateTime } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { ListRow } from '../ui';
 
-export function ExamRow({ exam }: { exam: CandidateExam }): ReactElement {
+export function CandidateExamRow({ exam }: { exam: CandidateExam }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPaper = exam.kind === 'paper';

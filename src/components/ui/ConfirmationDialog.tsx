@@ -18,7 +18,7 @@ export type ConfirmOptions = {
 
 type Props = ConfirmOptions & { visible: boolean; onConfirm: () => void; onCancel: () => void };
 
-export function ConfirmDialog({
+export function ConfirmationDialog({
   visible,
   title,
   message,
