@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import {
@@ -6,6 +6,7 @@ import {
   buildImportItem,
   buildQuestionImport,
 } from '../../../dev/fakeApi/rows/imports';
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { QuestionImportScreen } from './QuestionImportScreen';
 
@@ -14,10 +15,6 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 const PASTED_TEXT = 'What is the capital of Peru?\nA. Quito\nB. Lima\nAnswer: B';
 
 const renderImport = () => renderScreen(QuestionImportScreen, { role: 'author' });
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile(size = 100): Promise<void> {
   const asset = {

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildAttempt, buildAttemptQuestion } from '../../../dev/fakeApi/rows/player';
 import { buildLearnCard } from '../../../dev/fakeApi/rows/results';
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { LearnSessionScreen } from './LearnSessionScreen';
 
@@ -18,10 +19,6 @@ async function renderLearnSession() {
   );
   await renderScreen(LearnSessionScreen, { role: 'candidate', params: { examId: 'exam-1' }, fakeApi });
   return fakeApi;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it("shows the server's verdict on a checked answer", async () => {

@@ -8,6 +8,7 @@ import {
   buildMonitoredCandidate,
   buildTimelineEntry,
 } from '../../../dev/fakeApi/rows/monitor';
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { CandidateTimelineScreen } from './CandidateTimelineScreen';
 
@@ -21,8 +22,6 @@ function renderTimeline({ detail = {}, entries = [buildTimelineEntry()] } = {}) 
     params: { examId: 'exam-1', memberId: 'member-tomas' },
   });
 }
-
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function chooseMenuItem(name: string) {
   await pressButton('More actions');

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../../../dev/fakeApi';
 import { buildPage } from '../../../dev/fakeApi/rows/institute';
 import { buildMonitoredCandidate, buildMonitorSummary } from '../../../dev/fakeApi/rows/monitor';
+import { pressButton } from '../../../test/actions';
 import { renderScreen } from '../../../test/render';
 import { LiveMonitorScreen } from './LiveMonitorScreen';
 
@@ -15,8 +16,6 @@ async function renderMonitor(fakeApi = createFakeApi()) {
   await screen.findByText('Tomas Lind');
   return result;
 }
-
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it("shows a candidate's progress, last location and flag", async () => {
   const fakeApi = createFakeApi();

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 
+import { pressButton } from '../../../test/actions';
 import { buildPhotos, mockPickedFiles } from '../../../test/pagePickers';
 import { renderScreen } from '../../../test/render';
 import { AnswerSheetUploadScreen } from './AnswerSheetUploadScreen';
@@ -13,10 +14,6 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const params = { examId: 'paper-exam' };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderWithPages(count: number, options = {}) {
   const rendered = await renderScreen(AnswerSheetUploadScreen, { params, ...options });

@@ -7,8 +7,8 @@ import { isAnyOf } from '../../db/queryHelpers.js';
 import { idSchema } from '../../http/schemas.js';
 import { examAssignments, exams } from '../exams/tables.js';
 import { members } from '../members/tables.js';
+import { candidateColumns } from '../results/names.js';
 import {
-  candidateColumns,
   matchesCandidate,
   selectSheetDetails,
   toSheetSummary,

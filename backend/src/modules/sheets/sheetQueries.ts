@@ -9,6 +9,7 @@ import { createNotFoundError } from '../../errors.js';
 import { idSchema } from '../../http/schemas.js';
 import { exams } from '../exams/tables.js';
 import { members } from '../members/tables.js';
+import { candidateColumns } from '../results/names.js';
 import type { SheetQuery, SheetSummary } from './schemas.js';
 import { answerSheets, sheetResults } from './tables.js';
 
@@ -16,12 +17,6 @@ export type SheetDetails = Awaited<ReturnType<typeof selectSheetDetails>>[number
 
 const uploaders = alias(members, 'uploaders');
 const claimants = alias(members, 'claimants');
-
-export const candidateColumns = {
-  id: members.id,
-  displayName: members.displayName,
-  rollNumber: members.rollNumber,
-};
 
 export function matchesCandidate(search: string | undefined): SQL | undefined {
   return containsWords(sql`lower(concat_ws(' ', ${members.displayName}, ${members.rollNumber}))`, search);
