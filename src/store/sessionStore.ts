@@ -39,7 +39,9 @@ export function selectMemberId(state: SessionState): string | null {
 export function createSessionStore({ device, memberData, retainedSessions }: Dependencies): SessionStore {
   return createStore<SessionState>((set, get) => {
     function fetchMe(token: string): Promise<Me> {
-      return getCurrentAccount(createApiClient({ ...device.api, getToken: () => token, onUnauthorized: get().expire }));
+      return getCurrentAccount(
+        createApiClient({ ...device.api, getToken: () => token, onUnauthorized: get().expire }),
+      );
     }
 
     /** Hands the current token to `retainedSessions` before `replace` overwrites or removes it. */

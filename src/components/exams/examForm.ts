@@ -5,7 +5,6 @@ import type { Question } from '../../lib/questionsApi';
 import { truncateText } from '../../utils/text';
 import type { Audience } from './audience';
 
-
 export type PickedQuestion = Pick<Question, 'id' | 'stem' | 'topicName' | 'marks'>;
 export type ModeRules = Pick<Exam, 'answerRelease' | 'learnModeAvailability'>;
 

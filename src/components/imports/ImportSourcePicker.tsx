@@ -5,7 +5,19 @@ import { StyleSheet } from 'react-native';
 import { pickImportFile } from '../../device/pickImportFile';
 import type { ImportSource } from '../../lib/importsApi';
 import { spacing } from '../../theme';
-import { Button, Card, IconTile, LinearProgress, Notice, ScreenLayout, SegmentedControl, Text, TextField, useDiscardGuard, useSnackbar } from '../ui';
+import {
+  Button,
+  Card,
+  IconTile,
+  LinearProgress,
+  Notice,
+  ScreenLayout,
+  SegmentedControl,
+  Text,
+  TextField,
+  useDiscardGuard,
+  useSnackbar,
+} from '../ui';
 import { getImportErrorMessage } from './importErrorMessage';
 
 const MAX_FILE_BYTES = 25 * 1024 * 1024;

@@ -18,7 +18,17 @@ import {
 import type { StackNavigation } from '../../navigation/types';
 import { removeRefusedAudience } from '../exams/audience';
 import { PublishSheet } from '../exams/PublishSheet';
-import { applyFieldErrors, Button, ErrorNotice, Fact, FormConflictSheet, LinearProgress, ScreenLayout, useDiscardGuard, useSnackbar } from '../ui';
+import {
+  applyFieldErrors,
+  Button,
+  ErrorNotice,
+  Fact,
+  FormConflictSheet,
+  LinearProgress,
+  ScreenLayout,
+  useDiscardGuard,
+  useSnackbar,
+} from '../ui';
 import { listPaperConflictSections } from './paperConflictSections';
 import { PaperFields } from './PaperFields';
 

@@ -4,7 +4,6 @@ import type { Exam, ExamInput } from '../examsApi';
 import type { Paper, PaperInput } from '../papersApi';
 import { buildSchemeInput, convertToRowValues, type SchemeRowValues } from './schemeRows';
 
-
 export type SavedPaperExam = { exam: Exam; paper: Paper };
 
 export type PaperFormValues = Pick<Exam, 'title' | 'opensAt' | 'closesAt' | 'passPercent'> & {

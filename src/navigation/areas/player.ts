@@ -7,7 +7,11 @@ import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 export const playerArea: AreaScreens = {
   tabScreens: { CandidateHome: CandidateHomeScreen },
   stackScreens: [
-    defineStackScreen({ name: 'ExamIntroduction', component: ExamIntroductionScreen, roles: CANDIDATE_ROLES }),
+    defineStackScreen({
+      name: 'ExamIntroduction',
+      component: ExamIntroductionScreen,
+      roles: CANDIDATE_ROLES,
+    }),
     defineStackScreen({
       name: 'ExamPlayer',
       component: ExamPlayerScreen,

@@ -7,7 +7,15 @@ import { defineStackScreen, type AreaScreens } from '../screenDefinitions';
 export const resultsArea: AreaScreens = {
   tabScreens: { ResultList: ResultListScreen },
   stackScreens: [
-    defineStackScreen({ name: 'AttemptResult', component: AttemptResultScreen, roles: AUTHOR_AND_CANDIDATE_ROLES }),
-    defineStackScreen({ name: 'AttemptReview', component: AttemptReviewScreen, roles: AUTHOR_AND_CANDIDATE_ROLES }),
+    defineStackScreen({
+      name: 'AttemptResult',
+      component: AttemptResultScreen,
+      roles: AUTHOR_AND_CANDIDATE_ROLES,
+    }),
+    defineStackScreen({
+      name: 'AttemptReview',
+      component: AttemptReviewScreen,
+      roles: AUTHOR_AND_CANDIDATE_ROLES,
+    }),
   ],
 };

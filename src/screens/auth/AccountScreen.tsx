@@ -10,7 +10,6 @@ import { useMe, useSession } from '../../hooks/useSession';
 import type { TabScreenProps } from '../../navigation/types';
 import { THEME_PREFERENCES } from '../../theme';
 
-
 export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const { showError } = useSnackbar();
@@ -26,7 +25,10 @@ export function AccountScreen({ navigation }: TabScreenProps<'Profile'>) {
       <SectionHeading title={t('auth.profile.appearance')} />
       <SegmentedControl
         label={t('auth.profile.appearance')}
-        options={THEME_PREFERENCES.map((theme) => ({ value: theme, label: t(`auth.profile.themes.${theme}`) }))}
+        options={THEME_PREFERENCES.map((theme) => ({
+          value: theme,
+          label: t(`auth.profile.themes.${theme}`),
+        }))}
         value={displayPrefs.theme}
         onChange={(theme) => displayPrefs.update({ theme })}
       />

@@ -9,7 +9,14 @@ import { LessonHeading } from '../../components/lessons/LessonHeading';
 import { createLessonRows, type LessonRow } from '../../components/lessons/lessonRows';
 import { useMyLessonActions } from '../../components/lessons/useMyLessonActions';
 import { useReadingPosition } from '../../components/lessons/useReadingPosition';
-import { Button, IconButton, LinearProgress, Notice, QueryPlaceholder, ScreenLayout } from '../../components/ui';
+import {
+  Button,
+  IconButton,
+  LinearProgress,
+  Notice,
+  QueryPlaceholder,
+  ScreenLayout,
+} from '../../components/ui';
 import { useDisplayPrefs } from '../../hooks/useDisplayPrefs';
 import { useMyLessonsSync, useReadableLesson, useSavedLesson } from '../../hooks/useMyLessons';
 import { useMember } from '../../hooks/useSession';

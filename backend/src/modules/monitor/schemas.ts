@@ -20,13 +20,7 @@ export const MONITOR_FLAGS = [
   'appExit',
   'deviceSwitch',
 ] as const;
-const CANDIDATE_FILTERS = [
-  'flagged',
-  'inProgress',
-  'notStarted',
-  'submitted',
-  'accommodated',
-] as const;
+const CANDIDATE_FILTERS = ['flagged', 'inProgress', 'notStarted', 'submitted', 'accommodated'] as const;
 const TIMELINE_FILTERS = ['snapshots', 'locations', 'activity'] as const;
 
 export const candidateParamsSchema = z.object({ id: idSchema, memberId: idSchema });

@@ -8,11 +8,7 @@ import { idSchema } from '../../http/schemas.js';
 import { examAssignments, exams } from '../exams/tables.js';
 import { members } from '../members/tables.js';
 import { candidateColumns } from '../results/names.js';
-import {
-  matchesCandidate,
-  selectSheetDetails,
-  toSheetSummary,
-} from '../sheets/sheetQueries.js';
+import { matchesCandidate, selectSheetDetails, toSheetSummary } from '../sheets/sheetQueries.js';
 import { answerSheets, sheetResults } from '../sheets/tables.js';
 import { getPaperExam, type PaperExam } from './paperExams.js';
 import type { HandIn, HandInQuery, PaperProgress } from './schemas.js';
