@@ -24,6 +24,27 @@ async function listResultMailSubjects(email: string) {
     .sort();
 }
 
+describe('a correction of 3 MB', () => {
+  const stroke = { kind: 'pen', points: Array(2000).fill({ x: 0.1234, y: 0.5678 }) };
+  const pageMarkups = [{ quarterTurns: 0, annotations: Array(65).fill(stroke) }];
+
+  it('is accepted as a draft', async () => {
+    const { examiner, sheetPath, marksBody } = await createClaimedSheet(server);
+
+    const response = await examiner.put(`${sheetPath}/draft`, { ...marksBody, pageMarkups });
+
+    expect(response.status).toBe(204);
+  });
+
+  it('is accepted with the marks', async () => {
+    const { examiner, sheetPath, marksBody } = await createClaimedSheet(server);
+
+    const response = await examiner.post(`${sheetPath}/marks`, { ...marksBody, pageMarkups });
+
+    expect(response.status).toBe(200);
+  });
+});
+
 describe('a row with no mark', () => {
   const SECOND_ROW_MARKS = [{ label: '2', score: 5 }];
 

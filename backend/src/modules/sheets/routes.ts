@@ -18,6 +18,9 @@ import {
 import { listSheets } from './sheetQueries.js';
 import { createUnscannedSheet, MAX_SHEET_FILE_BYTES, uploadSheet } from './sheetUpload.js';
 
+/** Pen strokes on 20 pages can exceed the default limit. */
+const MAX_CORRECTION_BYTES = 8 * 1024 * 1024;
+
 export const sheetRoutes: Route[] = [
   defineLongRunningRoute({
     operationId: 'uploadAnswerSheet',
@@ -87,6 +90,7 @@ export const sheetRoutes: Route[] = [
     roles: EXAMINER_ROLES,
     params: idParamsSchema,
     body: draftInputSchema,
+    maxBodyBytes: MAX_CORRECTION_BYTES,
     handle: (context, { params, body }) => saveDraft(context, params.id, body),
   }),
   defineRoute({
@@ -97,6 +101,7 @@ export const sheetRoutes: Route[] = [
     roles: EXAMINER_ROLES,
     params: idParamsSchema,
     body: marksInputSchema,
+    maxBodyBytes: MAX_CORRECTION_BYTES,
     response: sheetSummarySchema,
     handle: (context, { params, body }) => saveMarks(context, params.id, body),
   }),
