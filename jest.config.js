@@ -27,5 +27,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core free, which halves the speed of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

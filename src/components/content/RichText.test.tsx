@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { type ComponentProps, useState } from 'react';
 import { Text, TextInput } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { buildContentImage, buildFormula } from '../../../dev/fakeApi/rows/lessons';
+import { mockPickedFiles } from '../../../test/pagePickers';
 import { renderWithServices } from '../../../test/render';
 import { useImagePrefetch } from '../../hooks/useContentImages';
 import { FontScaleProvider, lightColors } from '../../theme';
@@ -13,17 +13,10 @@ import { RichText } from './RichText';
 import { RichTextField } from './RichTextField';
 
 jest.mock('expo-image-picker');
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-  ImageManipulator: {
-    manipulate: () => ({
-      renderAsync: async () => ({
-        width: 400,
-        height: 300,
-        saveAsync: async () => ({ uri: 'file:///converted' }),
-      }),
-    }),
-  },
 }));
 
 const image = buildContentImage();
@@ -141,10 +134,7 @@ describe('RichTextField', () => {
   }
 
   async function chooseImage(mimeType: string) {
-    jest.mocked(launchImageLibraryAsync).mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///photo', width: 400, height: 300, mimeType }],
-    });
+    mockPickedFiles([{ name: 'photo', mimeType }]);
     fireEvent.press(screen.getByRole('button', { name: 'Add an image' }));
     fireEvent.press(await screen.findByRole('button', { name: 'Choose an image' }));
     await screen.findByRole('button', { name: 'Choose another' });
