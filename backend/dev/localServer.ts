@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { createApp } from '../src/app.js';
 import type { Dependencies } from '../src/dependencies.js';
+import { createHttpServer } from '../src/http/httpServer.js';
 import { allJobs } from '../src/jobs/allJobs.js';
 import type { ManualClock } from './manualClock.js';
 
@@ -18,7 +19,7 @@ export type LocalServer = {
 export async function startLocalServer(
   dependencies: Dependencies & { clock: ManualClock },
 ): Promise<LocalServer> {
-  const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
+  const httpServer = createHttpServer(createApp(dependencies)).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
 
   return {

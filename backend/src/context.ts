@@ -10,6 +10,9 @@ export type PublicContext = {
   signFileUrl: SignFileUrl;
 };
 
+/** A request whose token is not verified yet. */
+export type FastPathContext = PublicContext & { tokenHash: string };
+
 /** A signed-in user, with or without a membership. No transaction is open. */
 export type AccountContext = PublicContext & { session: Session };
 

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 /** Drizzle's message and PostgreSQL's `detail` quote parameter values, which may be answers or secrets. */
 function serializeError(error: unknown): object {
@@ -17,4 +17,9 @@ function serializeError(error: unknown): object {
 /** Log an error under the key `error`, so that it passes through the serializer. */
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
+}
+
+/** Standard output, written four times a second instead of once per request. pino flushes it at exit. */
+export function createBufferedDestination(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 8192, periodicFlush: 250 });
 }

@@ -1,14 +1,14 @@
 import { loadEnvironmentFile, parseConfig } from './config.js';
 import { connectDatabase } from './db/database.js';
 import { systemClock } from './dependencies.js';
-import { createLogger } from './logger.js';
+import { createBufferedDestination, createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
 import { startServer } from './startServer.js';
 import { createDiskFileStorage } from './storage/fileStorage.js';
 
 loadEnvironmentFile();
 const config = parseConfig(process.env);
-const logger = createLogger(config.LOG_LEVEL);
+const logger = createLogger(config.LOG_LEVEL, createBufferedDestination());
 
 const port = await startServer({
   config,

@@ -1,24 +1,18 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app.js';
 import type { Dependencies } from './dependencies.js';
+import { createHttpServer } from './http/httpServer.js';
 import { allJobs } from './jobs/allJobs.js';
 import { startJobs } from './jobs/jobRunner.js';
-
-// Longer than the usual 60 s idle timeout of a proxy, so that the proxy closes a connection first.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Listens and runs the background jobs until SIGTERM or SIGINT, then drains both. Returns the port. */
 export async function startServer(
   dependencies: Dependencies,
   middleware: RequestHandler[] = [],
 ): Promise<number> {
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(dependencies, middleware),
-  );
+  const server = createHttpServer(createApp(dependencies, middleware));
   await once(server.listen(dependencies.config.PORT), 'listening');
   const stopJobs = startJobs(allJobs, dependencies);
 

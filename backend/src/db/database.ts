@@ -9,6 +9,8 @@ export type Transaction = PgDatabase<NodePgQueryResultHKT>;
 export type Database = {
   /** Connections switched to the request role, which row-level security restricts. */
   requestPool: pg.Pool;
+  /** A handle on `requestPool`, for a single statement that calls `open_session` itself. */
+  request: Transaction;
   ownerPool: pg.Pool;
   /** Bypasses row-level security. For sign-in, background jobs and reads of answer keys for scoring. */
   owner: Transaction;
@@ -73,6 +75,7 @@ export function connectDatabase(connectionString: string, poolSize: number, logg
 
   return {
     requestPool,
+    request: createDrizzleHandle(requestPool),
     ownerPool,
     owner: createOwnerHandle(ownerPool),
     close: async () => {

@@ -5,7 +5,7 @@ import { ApiError } from '../errors.js';
 import { hashToken } from '../modules/accounts/tokens.js';
 import type { Role } from '../modules/members/roles.js';
 
-function getTokenHash(request: Request): string {
+export function getTokenHash(request: Request): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new ApiError(401, 'invalid_session', 'Authorization header has no bearer token');
   return hashToken(token);

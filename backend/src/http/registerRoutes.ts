@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express, type Response } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../errors.js';
@@ -26,7 +27,10 @@ export function registerRoutes(app: Express, routes: readonly Route[], dependenc
       ? [express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES })]
       : [];
 
-    app[route.method](route.path, ...bodyParsers, async (request, response) => {
+    // A fast path's response is far below the size at which compression starts.
+    const compressors = 'tryFastPath' in route ? [] : [compression()];
+
+    app[route.method](route.path, ...bodyParsers, ...compressors, async (request, response) => {
       const now = dependencies.clock.getTime();
       const context = {
         dependencies,

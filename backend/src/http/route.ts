@@ -1,9 +1,15 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
-import type { AccountContext, LongRunningContext, MemberContext, PublicContext } from '../context.js';
-import type { ApiError } from '../errors.js';
+import type {
+  AccountContext,
+  FastPathContext,
+  LongRunningContext,
+  MemberContext,
+  PublicContext,
+} from '../context.js';
+import { ApiError } from '../errors.js';
 import type { Role } from '../modules/members/roles.js';
-import { authenticateAccount, runMemberTransaction } from './authentication.js';
+import { authenticateAccount, getTokenHash, runMemberTransaction } from './authentication.js';
 import { processUpload, type UploadedFile, type UploadLimits } from './uploads.js';
 import { parseInput } from './validation.js';
 
@@ -11,6 +17,11 @@ type Schema = z.ZodType | undefined;
 type Fields = z.ZodType<unknown, Record<string, unknown>> | undefined;
 type Parsed<S extends Schema> = S extends z.ZodType ? z.output<S> : undefined;
 type Returned<S extends Schema> = S extends z.ZodType ? z.input<S> : void;
+type ParsedRequest<Params extends Fields, Query extends Fields, Body extends Schema> = {
+  params: Parsed<Params>;
+  query: Parsed<Query>;
+  body: Parsed<Body>;
+};
 
 type RouteDescription<
   Params extends Fields,
@@ -43,7 +54,7 @@ type RouteDefinition<
   /** A thrown ApiError rolls the transaction back. A returned one is sent after the commit. */
   handle: (
     context: Context,
-    input: { params: Parsed<Params>; query: Parsed<Query>; body: Parsed<Body> } & ExtraInput,
+    input: ParsedRequest<Params, Query, Body> & ExtraInput,
   ) => Promise<Returned<Result> | ApiError>;
 };
 
@@ -60,7 +71,7 @@ function parsePart<S extends Schema>(schema: S | undefined, value: unknown): Par
 function parseRequest<Params extends Fields, Query extends Fields, Body extends Schema>(
   description: RouteDescription<Params, Query, Body, Schema>,
   request: Request,
-): { params: Parsed<Params>; query: Parsed<Query>; body: Parsed<Body> } {
+): ParsedRequest<Params, Query, Body> {
   return {
     params: parsePart(description.params, request.params),
     query: parsePart(description.query, description.query && request.query),
@@ -103,11 +114,34 @@ export function defineRoute<
   Q extends Fields = undefined,
   B extends Schema = undefined,
   R extends Schema = undefined,
->(definition: RouteDefinition<P, Q, B, R, MemberContext> & { roles: readonly Role[] }): Route {
+>(
+  definition: RouteDefinition<P, Q, B, R, MemberContext> & {
+    roles: readonly Role[];
+    /** Answers the usual case without a transaction, and checks the session itself. Undefined runs `handle`. */
+    tryFastPath?: (
+      context: FastPathContext,
+      input: ParsedRequest<P, Q, B>,
+    ) => Promise<Returned<R> | undefined>;
+  },
+): Route {
+  async function runFastPath(context: PublicContext, request: Request): Promise<Returned<R> | undefined> {
+    try {
+      return await definition.tryFastPath?.(
+        { ...context, tokenHash: getTokenHash(request) },
+        parseRequest(definition, request),
+      );
+    } catch (error) {
+      // `handle` repeats the refusal, and only once it has authenticated the request.
+      if (error instanceof ApiError) return undefined;
+      throw error;
+    }
+  }
+
   return {
     ...definition,
     access: definition.roles,
-    execute: (context, request) =>
+    execute: async (context, request) =>
+      (await runFastPath(context, request)) ??
       runMemberTransaction(context, request, definition.roles, (memberContext) =>
         definition.handle(memberContext, parseRequest(definition, request)),
       ),

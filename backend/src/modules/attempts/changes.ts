@@ -9,7 +9,7 @@ import type { ChangesRequest } from './schemas.js';
 import { needsScore, scoreAttempts, transitionAttempt } from './transitions.js';
 
 /** Several times the app's polling interval, so that one slow request is not reported as an outage. */
-const OFFLINE_GAP_SEC = 120;
+export const OFFLINE_GAP_SEC = 120;
 
 type IncomingChanges = ChangesRequest & { localSubmittedAt?: Date };
 

@@ -35,6 +35,6 @@ function runInTransaction(processBatch: (context: AttemptContext) => Promise<boo
 }
 
 export const attemptJobs: Job[] = [
-  { name: 'advance-attempt-timers', intervalMs: 2000, run: runInTransaction(advanceDueTimers) },
-  { name: 'queue-release-notices', intervalMs: 30_000, run: runInTransaction(queueReleaseNotices) },
+  { name: 'advanceAttemptTimers', intervalMs: 2000, run: runInTransaction(advanceDueTimers) },
+  { name: 'queueReleaseNotices', intervalMs: 30_000, run: runInTransaction(queueReleaseNotices) },
 ];

@@ -1,4 +1,5 @@
 import { and, eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { attemptColumns, type Attempt, type AttemptContext } from './queries.js';
 import type { QuestionSet } from './questionSets.js';
@@ -29,8 +30,15 @@ function updateIfProgressIsNewer(column: SQLWrapper, value: SQLWrapper): SQL {
   return sql`CASE WHEN ${isNewer} THEN ${value} ELSE ${column} END`;
 }
 
-// Saving is the most frequent request, so locking the attempt and both writes are one statement.
-const getMergeQuery = definePreparedQuery((transaction) => {
+/**
+ * The two parts of one statement: `openAttempt` locks and updates the attempt if it meets `condition` and
+ * returns `columns`; `storedAnswers` stores the answers. `toMergeParameters` supplies the placeholders.
+ */
+export function buildMergeSteps<Columns extends Partial<typeof attemptColumns>>(
+  transaction: Transaction,
+  condition: SQL | undefined,
+  columns: Columns,
+) {
   const openAttempt = transaction.$with('open_attempt').as(
     transaction
       .update(attempts)
@@ -52,17 +60,13 @@ const getMergeQuery = definePreparedQuery((transaction) => {
         ),
         bookmarks: updateIfProgressIsNewer(attempts.bookmarks, sql.placeholder('bookmarks')),
       })
-      .where(
-        and(
-          eq(attempts.id, sql.placeholder('id')),
-          isNull(attempts.finalizedAt),
-          or(
-            isNull(attempts.deadlineAt),
-            sql`${attempts.deadlineAt} >= ${sql.placeholder('earliestOpenDeadline')}`,
-          ),
-        ),
-      )
-      .returning(attemptColumns),
+      .where(and(eq(attempts.id, sql.placeholder('id')), isNull(attempts.finalizedAt), condition))
+      .returning({
+        ...columns,
+        id: attempts.id,
+        instituteId: attempts.instituteId,
+        memberId: attempts.memberId,
+      }),
   );
   const storedAnswers = transaction.$with('stored_answers').as(
     transaction
@@ -73,6 +77,15 @@ const getMergeQuery = definePreparedQuery((transaction) => {
       )
       .onConflictDoUpdate(keepHighestSequenceNumber(attemptAnswers)),
   );
+  return { openAttempt, storedAnswers };
+}
+
+const getMergeQuery = definePreparedQuery((transaction) => {
+  const isBeforeGraceEnd = or(
+    isNull(attempts.deadlineAt),
+    sql`${attempts.deadlineAt} >= ${sql.placeholder('earliestOpenDeadline')}`,
+  );
+  const { openAttempt, storedAnswers } = buildMergeSteps(transaction, isBeforeGraceEnd, attemptColumns);
   return transaction
     .with(openAttempt, storedAnswers)
     .select()
@@ -84,21 +97,15 @@ function getHighestSequenceNumber(changes: Pick<AnswerChange, 'sequenceNumber'>[
   return Math.max(0, ...changes.map(({ sequenceNumber }) => sequenceNumber));
 }
 
-/**
- * Stores `request` and returns the locked attempt. Stores nothing and returns undefined when the
- * attempt is missing, finalized or past its grace period.
- */
-export async function mergeChanges(
-  { transaction, now }: AttemptContext,
+export function toMergeParameters(
   id: string,
   { questions }: QuestionSet,
-  request: ChangesRequest,
-): Promise<Attempt | undefined> {
-  const { answers, progress } = request;
-  const [attempt] = await getMergeQuery(transaction).execute({
+  { answers, progress }: ChangesRequest,
+  now: Date,
+): Record<string, unknown> {
+  return {
     id,
     now: now.toISOString(),
-    earliestOpenDeadline: new Date(now.getTime() - GRACE_PERIOD_MS).toISOString(),
     changes: JSON.stringify(answers),
     highestSequenceNumber: getHighestSequenceNumber(progress ? [...answers, progress] : answers),
     progressSequenceNumber: progress?.sequenceNumber ?? null,
@@ -107,6 +114,22 @@ export async function mergeChanges(
       progress ? questions.map((question) => progress.timePerQ[question.id] ?? null) : [],
     ),
     bookmarks: JSON.stringify(progress?.bookmarks ?? []),
+  };
+}
+
+/**
+ * Stores `request` and returns the locked attempt. Stores nothing and returns undefined when the
+ * attempt is missing, finalized or past its grace period.
+ */
+export async function mergeChanges(
+  { transaction, now }: AttemptContext,
+  id: string,
+  questionSet: QuestionSet,
+  request: ChangesRequest,
+): Promise<Attempt | undefined> {
+  const [attempt] = await getMergeQuery(transaction).execute({
+    ...toMergeParameters(id, questionSet, request, now),
+    earliestOpenDeadline: new Date(now.getTime() - GRACE_PERIOD_MS).toISOString(),
   });
   return attempt;
 }

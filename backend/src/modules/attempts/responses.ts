@@ -7,9 +7,12 @@ import { loadQuestionSet, type PinnedQuestion } from './questionSets.js';
 import type { AttemptQuestion, AttemptResponse, AttemptStatus, Solution } from './schemas.js';
 import { arrangeOptions, arrangeQuestions, toDisplayedKey, type ArrangedQuestion } from './shuffling.js';
 import type { AttemptRow } from './tables.js';
-import { capQuestionTimes, getElapsedSec, getGracePeriodEnd, getRemainingSec } from './timer.js';
+import { capQuestionTimes, getElapsedSec, getGracePeriodEnd, getRemainingSec, type Timer } from './timer.js';
 
-export function toAttemptStatus(attempt: Attempt, now: Date): AttemptStatus {
+export function toAttemptStatus(
+  attempt: Timer & Pick<Attempt, 'deviceEpoch' | 'lateChangeCount'>,
+  now: Date,
+): AttemptStatus {
   return {
     state: attempt.state,
     serverTime: now,

@@ -4,6 +4,7 @@ import { CANDIDATE_ROLES } from '../members/roles.js';
 import { recordContact, saveChanges } from './changes.js';
 import { revealLearnCard } from './learn.js';
 import { toAttemptStatus } from './responses.js';
+import { trySaveRoutinely } from './routineSave.js';
 import {
   attemptSchema,
   attemptStatusSchema,
@@ -28,6 +29,7 @@ export const attemptRoutes: Route[] = [
     params: idParamsSchema,
     body: changesRequestSchema,
     response: attemptStatusSchema,
+    tryFastPath: (context, { params, body }) => trySaveRoutinely(context, params.id, body),
     handle: async (context, { params, body }) =>
       toAttemptStatus(await saveChanges(context, params.id, body), context.now),
   }),
@@ -39,6 +41,7 @@ export const attemptRoutes: Route[] = [
     roles: CANDIDATE_ROLES,
     params: idParamsSchema,
     response: attemptStatusSchema,
+    tryFastPath: (context, { params }) => trySaveRoutinely(context, params.id, { answers: [] }),
     handle: async (context, { params }) =>
       toAttemptStatus(await recordContact(context, params.id), context.now),
   }),
