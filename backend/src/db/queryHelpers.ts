@@ -10,7 +10,8 @@ export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
 /** True when the lower-case expression contains every word of `search`; undefined for an empty search. */
 export function containsWords(lowerCaseText: SQLWrapper, search: string | undefined): SQL | undefined {
   const words = (search ?? '').normalize('NFC').toLowerCase().split(/\s+/).filter(Boolean);
-  return and(...words.map((word) => sql`strpos(${lowerCaseText}, ${word}) > 0`));
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return and(...patterns.map((pattern) => sql`${lowerCaseText} LIKE ${pattern}`));
 }
 
 /**

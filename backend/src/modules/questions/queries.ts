@@ -70,6 +70,8 @@ export async function listQuestions(
   query: QuestionFilter & PageQuery,
 ): Promise<Page<Question>> {
   const before = decodeCursor(query.cursor, cursorSchema);
+  // The addition keeps a search off the updated_at index: for a rare word, walking all of it is slower than a table scan.
+  const sortKey = query.search ? sql`${questions.updatedAt} + interval '0'` : questions.updatedAt;
   const rows = await context.transaction
     .select({ id: questions.id, updatedAt: questions.updatedAt })
     .from(questions)
@@ -79,7 +81,7 @@ export async function listQuestions(
         before && sql`(${questions.updatedAt}, ${questions.id}) < (${before[0]}, ${before[1]})`,
       ),
     )
-    .orderBy(desc(questions.updatedAt), desc(questions.id))
+    .orderBy(desc(sortKey), desc(questions.id))
     .limit(query.limit + 1);
   const { items, nextCursor } = createPage(rows, query.limit, (row) => [row.updatedAt, row.id]);
   return {
