@@ -1,9 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createFieldError } from '../errors.js';
 
 export type PageQuery = { cursor?: string | undefined; limit: number };
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+/** The sort key of a list that is ordered by an instant and then by ID. */
+export const instantCursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 /** Returns the sort key that `createPage` encoded, or undefined for the first page. */
 export function decodeCursor<Schema extends z.ZodType>(

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { idSchema, instantInputSchema, instantSchema } from '../../http/schemas.js';
 import { contentAssetsSchema } from '../content/schemas.js';
+import { MAX_QUESTION_COUNT } from '../exams/schemas.js';
+import { MAX_OPTION_COUNT } from '../questions/schemas.js';
 import { QUESTION_TYPES } from '../questions/tables.js';
 import { ANSWER_OUTCOMES } from './scoring.js';
 import { ATTEMPT_MODES } from './tables.js';
 import { ATTEMPT_STATES } from './timer.js';
 
-const MAX_OPTION_COUNT = 26;
-const MAX_QUESTION_COUNT = 500;
 const MAX_CHANGE_COUNT = 1000;
 const MAX_BLANK_LENGTH = 500;
 const MAX_QUESTION_TIME_SEC = 10_000_000;

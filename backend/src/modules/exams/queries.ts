@@ -1,8 +1,7 @@
 import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
-import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
+import { createPage, decodeCursor, instantCursorSchema, type Page } from '../../db/pagination.js';
 import { containsWords } from '../../db/queryHelpers.js';
 import { createNotFoundError } from '../../errors.js';
 import { members } from '../members/tables.js';
@@ -12,8 +11,6 @@ import { listPublishBlockers } from './publishBlockers.js';
 import type { Exam, ExamQuery, ExamSummary } from './schemas.js';
 import { getExamStatus, hasExamStatus } from './status.js';
 import { examAssignments, examCandidates, examGroups, examQuestions, exams, type ExamRow } from './tables.js';
-
-const cursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 export async function findExam(transaction: Transaction, id: string): Promise<ExamRow> {
   const [exam] = await transaction.select().from(exams).where(eq(exams.id, id));
@@ -52,7 +49,7 @@ async function selectSummaries(
 }
 
 export async function listExams(context: MemberContext, query: ExamQuery): Promise<Page<ExamSummary>> {
-  const before = decodeCursor(query.cursor, cursorSchema);
+  const before = decodeCursor(query.cursor, instantCursorSchema);
   const condition = and(
     query.status && hasExamStatus(query.status, context.now),
     query.kind && eq(exams.kind, query.kind),

@@ -1,8 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../db/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  instantCursorSchema,
+  type Page,
+  type PageQuery,
+} from '../../db/pagination.js';
 import { containsWords, lockKey } from '../../db/queryHelpers.js';
 import { ApiError, createNotFoundError, createVersionConflictError } from '../../errors.js';
 import { signContentAssets } from '../content/assets.js';
@@ -22,8 +27,6 @@ import { lessonImports, lessons } from './tables.js';
 
 export const MAX_IMPORT_COUNT = 200;
 
-const cursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
-
 const summaryColumns = {
   id: lessons.id,
   version: lessons.version,
@@ -41,7 +44,7 @@ async function listSummaries(
   { cursor, limit }: PageQuery,
   filter: SQL | undefined,
 ): Promise<Page<LessonSummary>> {
-  const lastKey = decodeCursor(cursor, cursorSchema);
+  const lastKey = decodeCursor(cursor, instantCursorSchema);
   const rows = await transaction
     .select(summaryColumns)
     .from(lessons)

@@ -1,15 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
-import { createPage, decodeCursor, type PageQuery } from '../../db/pagination.js';
+import { createPage, decodeCursor, instantCursorSchema, type PageQuery } from '../../db/pagination.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { members } from '../members/tables.js';
 import { signRoomToken } from './roomToken.js';
 import type { Meeting, MeetingInput, ParticipantPage, RoomAccess } from './schemas.js';
 import { meetingParticipants, meetings } from './tables.js';
-
-const participantCursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 async function findMeeting(context: MemberContext, condition: SQL): Promise<Meeting | null> {
   const participantCount = context.transaction.$count(
@@ -92,7 +89,7 @@ export async function listParticipants(
   { cursor, limit }: PageQuery,
 ): Promise<ParticipantPage> {
   await requireLiveMeeting(context, meetingId);
-  const after = decodeCursor(cursor, participantCursorSchema);
+  const after = decodeCursor(cursor, instantCursorSchema);
   const { joinedAt, memberId } = meetingParticipants;
   const isInMeeting = eq(meetingParticipants.meetingId, meetingId);
 

@@ -1,13 +1,16 @@
 import { and, eq, exists, getTableColumns, gt, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../db/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  instantCursorSchema,
+  type Page,
+  type PageQuery,
+} from '../../db/pagination.js';
 import { createNotFoundError } from '../../errors.js';
 import { attempts } from '../attempts/tables.js';
 import { examAssignments, exams, type ExamRow } from '../exams/tables.js';
 import type { LiveExam } from './schemas.js';
-
-const liveExamCursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 const isMonitorable = and(eq(exams.kind, 'online'), isNotNull(exams.publishedAt));
 
@@ -25,7 +28,7 @@ export async function listLiveExams(
   { transaction, now }: MemberContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<LiveExam>> {
-  const after = decodeCursor(cursor, liveExamCursorSchema);
+  const after = decodeCursor(cursor, instantCursorSchema);
   const isExamAttempt = and(eq(attempts.examId, exams.id), eq(attempts.mode, 'exam'));
   const isInProgress = inArray(attempts.state, ['inProgress', 'paused']);
   const openAttempts = transaction

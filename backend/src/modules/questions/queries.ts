@@ -1,7 +1,12 @@
 import { and, desc, eq, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../db/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  instantCursorSchema,
+  type Page,
+  type PageQuery,
+} from '../../db/pagination.js';
 import { containsWords, isAnyOf } from '../../db/queryHelpers.js';
 import { createNotFoundError } from '../../errors.js';
 import { signContentAssets } from '../content/assets.js';
@@ -11,8 +16,6 @@ import { members } from '../members/tables.js';
 import { topics } from '../topics/tables.js';
 import type { Question, QuestionFilter, QuestionSample } from './schemas.js';
 import { questions, questionVersions } from './tables.js';
-
-const cursorSchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
 export function matchQuestionFilter({ search, topicId, type }: QuestionFilter): SQL | undefined {
   return and(
@@ -69,7 +72,7 @@ export async function listQuestions(
   context: MemberContext,
   query: QuestionFilter & PageQuery,
 ): Promise<Page<Question>> {
-  const before = decodeCursor(query.cursor, cursorSchema);
+  const before = decodeCursor(query.cursor, instantCursorSchema);
   // The addition keeps a search off the updated_at index: for a rare word, walking all of it is slower than a table scan.
   const sortKey = query.search ? sql`${questions.updatedAt} + interval '0'` : questions.updatedAt;
   const rows = await context.transaction
@@ -77,6 +80,8 @@ export async function listQuestions(
     .from(questions)
     .where(
       and(
+        // Row-level security has the same condition, but the planner can estimate only this one.
+        eq(questions.instituteId, context.actor.instituteId),
         matchQuestionFilter(query),
         before && sql`(${questions.updatedAt}, ${questions.id}) < (${before[0]}, ${before[1]})`,
       ),

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, idSchema, instantSchema, versionSchema } from '../../http/schemas.js';
 import { blankTextSchema, optionIndexSchema } from '../attempts/schemas.js';
-
-const MAX_ENTRY_COUNT = 26;
+import { MAX_OPTION_COUNT } from '../questions/schemas.js';
 
 const acceptedTextSchema = blankTextSchema.trim().min(1);
 const reasonSchema = z.string().trim().min(1).max(1000);
@@ -13,8 +12,8 @@ const regradeChangeSchema = z.discriminatedUnion('kind', [
     questionVersion: versionSchema.describe('The version whose authored option order `correct` uses.'),
     correct: z.union([
       optionIndexSchema,
-      z.array(optionIndexSchema).min(1).max(MAX_ENTRY_COUNT),
-      z.array(z.array(acceptedTextSchema).min(1).max(100)).min(1).max(MAX_ENTRY_COUNT),
+      z.array(optionIndexSchema).min(1).max(MAX_OPTION_COUNT),
+      z.array(z.array(acceptedTextSchema).min(1).max(100)).min(1).max(MAX_OPTION_COUNT),
     ]),
   }),
   z.object({
