@@ -6,15 +6,25 @@ import { BarChart, type Bar } from '../charts/BarChart';
 import { TopicBars } from '../charts/TopicBars';
 import { Card, EmptyState, Row, StatTile, Text } from '../ui';
 
-type Props = { summary: GradebookSummary };
+type Props = { summary: GradebookSummary; onShowCandidates: () => void };
 
-export function GradebookOverview({ summary }: Props) {
+export function GradebookOverview({ summary, onShowCandidates }: Props) {
   const { t } = useTranslation();
   const { meanPercent, medianPercent, passedCount, scoredCount, assignedCount, histogram, topicAverages } =
     summary;
   if (meanPercent === null || medianPercent === null) {
     return (
-      <EmptyState icon="gradebook" title={t('gradebook.noScores')} message={t('gradebook.noScoresMessage')} />
+      <EmptyState
+        icon="gradebook"
+        title={t('gradebook.noScores')}
+        message={t('gradebook.noScoresMessage')}
+        action={{
+          label: t('gradebook.showCandidates'),
+          icon: 'members',
+          variant: 'tonal',
+          onPress: onShowCandidates,
+        }}
+      />
     );
   }
 

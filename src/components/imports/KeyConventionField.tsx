@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { KeyConvention, SpreadsheetLayout } from '../../lib/importsApi';
+import { summarizeRichText } from '../../lib/richText/summarizeRichText';
 import { Card, ChoiceCards, SectionHeading, Text } from '../ui';
 
 const KEY_CONVENTIONS: KeyConvention[] = [
@@ -40,7 +41,7 @@ export function KeyConventionField({ example, value, onChange }: Props) {
           <Text variant="captionStrong" color="textSecondary">
             {t('imports.mapping.example')}
           </Text>
-          <Text variant="label">{example.stem}</Text>
+          <Text variant="label">{summarizeRichText(example.stem)}</Text>
           {example.key !== '' && <Text>{t('imports.mapping.exampleKey', { key: example.key })}</Text>}
         </Card>
       )}

@@ -17,17 +17,28 @@ import { Text } from './Text';
 
 // Below this window height, the full-size picture pushes the message and its action off the screen.
 const COMPACT_MAX_HEIGHT = 640;
+const CONTENT_MAX_WIDTH = 260;
 
 type Props = {
   icon: IconName;
   title: string;
   message?: string;
   tone?: Tone;
-  action?: Action;
+  /** Omits the picture in a short window, so that `action` stays visible below a list's filters. */
+  isPictureOptional?: boolean;
+  action?: Action & { variant?: 'tonal' };
   secondaryAction?: Action;
 };
 
-export function EmptyState({ icon, title, message, tone = 'primary', action, secondaryAction }: Props) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  isPictureOptional,
+  action,
+  secondaryAction,
+}: Props) {
   const styles = useStyles();
   const { background } = useToneColors(tone);
 
@@ -35,9 +46,8 @@ export function EmptyState({ icon, title, message, tone = 'primary', action, sec
 
   return (
     <Stack gap="sm" style={[styles.container, isCompact && styles.compactContainer]}>
-      {isCompact ? (
-        <IconTile icon={icon} tone={tone} size={56} />
-      ) : (
+      {isCompact && !isPictureOptional && <IconTile icon={icon} tone={tone} size={56} />}
+      {!isCompact && (
         <View style={[styles.circle, { backgroundColor: background }]}>
           <View style={styles.tile}>
             <Icon name={icon} size={40} color={toneColorNames[tone].foreground} />
@@ -48,7 +58,7 @@ export function EmptyState({ icon, title, message, tone = 'primary', action, sec
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       ) : null}
@@ -89,5 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: '0 8px 20px rgba(20, 23, 43, 0.12)',
     transform: [{ rotate: '-6deg' }],
   },
-  actions: { width: '100%', maxWidth: 260, marginTop: spacing.lg },
+  message: { maxWidth: CONTENT_MAX_WIDTH },
+  actions: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, marginTop: spacing.lg },
 }));

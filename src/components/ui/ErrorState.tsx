@@ -12,11 +12,12 @@ export function ErrorState({ error, onRetry }: Props) {
 
   return (
     <EmptyState
+      isPictureOptional
       icon={isOffline ? 'offline' : 'error'}
       tone={isOffline ? 'warning' : 'danger'}
       title={t('common.loadFailed')}
       message={getErrorMessage(error)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      action={{ label: t('common.retry'), icon: 'refresh', variant: 'tonal', onPress: onRetry }}
     />
   );
 }

@@ -39,5 +39,6 @@ export const useFieldStyles = createThemedStyles((colors) => ({
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   disabled: { backgroundColor: colors.muted, borderColor: colors.border },
 }));

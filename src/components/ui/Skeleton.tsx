@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } fr
 
 import { radius, spacing, useTheme } from '../../theme';
 import { Card } from './Card';
-import { Row, Stack } from './Layout';
+import { Divider, Row, Stack } from './Layout';
 
 const PULSE_DURATION_MS = 800;
 
@@ -72,6 +72,22 @@ export function DetailSkeleton() {
       </Card>
       <SkeletonRow />
       <SkeletonRow />
+    </SkeletonGroup>
+  );
+}
+
+export function ArticleSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton width="30%" height={24} borderRadius={radius.pill} />
+      <Skeleton width="80%" height={28} />
+      <Skeleton width="45%" height={12} />
+      <Divider />
+      <Skeleton width="55%" height={20} />
+      <Skeleton />
+      <Skeleton />
+      <Skeleton width="70%" />
+      <Skeleton height={180} borderRadius={radius.tile} />
     </SkeletonGroup>
   );
 }

@@ -48,7 +48,7 @@ export function TextField({
           fieldStyles.box,
           Boolean(trailing) && styles.withTrailing,
           Boolean(error) && fieldStyles.invalid,
-          isFocused && fieldStyles.focused,
+          isFocused && (error ? fieldStyles.focusedInvalid : fieldStyles.focused),
           inputProps.editable === false && fieldStyles.disabled,
         ]}
       >

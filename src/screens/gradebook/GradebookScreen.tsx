@@ -61,7 +61,11 @@ export function GradebookScreen({ navigation, route }: StackScreenProps<'Gradebo
       {section === 'overview' ? (
         <>
           {groupFilter}
-          <QueryView query={summaryQuery}>{(loaded) => <GradebookOverview summary={loaded} />}</QueryView>
+          <QueryView query={summaryQuery}>
+            {(loaded) => (
+              <GradebookOverview summary={loaded} onShowCandidates={() => setSection('candidates')} />
+            )}
+          </QueryView>
         </>
       ) : (
         <GradebookEntries examId={examId} groupId={group?.id} summary={summary} header={groupFilter} />

@@ -15,7 +15,9 @@ export function MemberResultsScreen({ route }: StackScreenProps<'MemberResults'>
       scroll={false}
       headerTitle={t('results.title')}
       title={member?.displayName}
-      subtitle={member?.rollNumber ?? member?.email}
+      subtitle={
+        member?.rollNumber ? t('gradebook.rollNumber', { rollNumber: member.rollNumber }) : member?.email
+      }
     >
       <ResultHistory
         memberId={memberId}

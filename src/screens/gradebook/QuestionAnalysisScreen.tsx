@@ -24,7 +24,7 @@ export function QuestionAnalysisScreen({ navigation, route }: StackScreenProps<'
         />
       }
       title={analysisQuery.data?.examTitle}
-      subtitle={t('gradebook.analysis.basis', { count: attemptCount })}
+      subtitle={attemptCount > 0 ? t('gradebook.analysis.basis', { count: attemptCount }) : undefined}
     >
       <QueryView query={analysisQuery}>
         {(analysis) =>
@@ -33,6 +33,11 @@ export function QuestionAnalysisScreen({ navigation, route }: StackScreenProps<'
               icon="analysis"
               title={t('gradebook.analysis.empty')}
               message={t('gradebook.analysis.emptyMessage')}
+              action={{
+                label: t('gradebook.analysis.checkAgain'),
+                icon: 'refresh',
+                onPress: analysisQuery.refetch,
+              }}
             />
           ) : (
             <AnalysisList analysis={analysis} onRefresh={analysisQuery.refetch} />

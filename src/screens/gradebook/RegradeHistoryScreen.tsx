@@ -18,9 +18,8 @@ export function RegradeHistoryScreen({ route }: StackScreenProps<'RegradeHistory
     const details = [
       question && t('results.questionNumber', { number: question.questionNumber }),
       t('gradebook.changedScores', { count: record.changedCount }),
-      record.createdByName,
-      formatDateTime(record.createdAt),
     ];
+    const attribution = [record.createdByName, formatDateTime(record.createdAt)];
     const values = {
       answer: record.answerTexts.map(summarizeRichText).join(', '),
       name: record.candidateName,
@@ -33,6 +32,9 @@ export function RegradeHistoryScreen({ route }: StackScreenProps<'RegradeHistory
         title={t(`gradebook.history.kinds.${record.kind}`, values)}
         subtitle={details.filter(Boolean).join(' · ')}
       >
+        <Text variant="caption" color="textSecondary">
+          {attribution.filter(Boolean).join(' · ')}
+        </Text>
         {record.reason ? <Text variant="caption">{record.reason}</Text> : null}
       </ListRow>
     );

@@ -10,6 +10,7 @@ import { createLessonRows, type LessonRow } from '../../components/lessons/lesso
 import { useMyLessonActions } from '../../components/lessons/useMyLessonActions';
 import { useReadingPosition } from '../../components/lessons/useReadingPosition';
 import {
+  ArticleSkeleton,
   Button,
   IconButton,
   LinearProgress,
@@ -102,7 +103,7 @@ export function LessonReaderScreen({ route }: StackScreenProps<'LessonReader'>):
   if (lessonQuery.data) return <LessonReader key={lessonQuery.data.id} lesson={lessonQuery.data} />;
   return (
     <ScreenLayout headerTitle={t('lessons.reader.header')}>
-      <QueryPlaceholder query={lessonQuery} />
+      <QueryPlaceholder query={lessonQuery} skeleton={<ArticleSkeleton />} />
     </ScreenLayout>
   );
 }
