@@ -92,12 +92,12 @@ export function buildSheetCorrection(overrides: Partial<SheetCorrection> = {}): 
   };
 }
 
-function buildSheetMarks(overrides: Partial<SheetMarks> = {}): SheetMarks {
+export function buildSheetMarks(overrides: Partial<SheetMarks> = {}): SheetMarks {
   return {
     totalScore: 7,
     percent: 70,
     isPassed: null,
-    marks: SCHEME.map((row) => ({ ...row, score: 3.5 })),
+    marks: SCHEME.map((row) => ({ ...row, score: 3.5, isUnchosen: false })),
     topicScores: [{ topicId: 'topic-algebra', name: 'Algebra', score: 3.5, totalMarks: 4 }],
     comment: 'Clear working.',
     pageMarkups: [{ quarterTurns: 0, annotations: [{ kind: 'note', x: 0.3, y: 0.5, text: 'Also x < -3' }] }],

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { describeAmendment } from '../../lib/paper/describeAmendment';
+import { formatRowScore } from '../../lib/paper/formatRowScore';
 import { formatRowTitle } from '../../lib/paper/formatRowTitle';
 import type { SheetMarks } from '../../lib/sheetsApi';
 import { formatDate } from '../../utils/dates';
-import { formatScore } from '../../utils/numbers';
 import { TopicBars } from '../charts/TopicBars';
 import { ScoreCard } from '../results/ScoreCard';
 import { Avatar, Card, Icon, ListRow, Notice, Row, Text } from '../ui';
 
-function getOutcome({ score, maxMarks }: SheetMarks['marks'][number]) {
+function getOutcome({ score, maxMarks, isUnchosen }: SheetMarks['marks'][number]) {
+  if (isUnchosen) return { name: 'subtract', color: 'textSecondary' } as const;
   if (score === maxMarks) return { name: 'success', color: 'success' } as const;
   return score === 0
     ? ({ name: 'incorrect', color: 'danger' } as const)
@@ -59,8 +60,8 @@ export function SheetMarksView({ result, totalMarks }: { result: SheetMarks; tot
             title={formatRowTitle(row.label)}
             subtitle={row.topicName ?? undefined}
             trailing={
-              <Text variant="label" tabular>
-                {formatScore(row.score, row.maxMarks)}
+              <Text variant="label" color={row.isUnchosen ? 'textSecondary' : 'text'} tabular>
+                {formatRowScore(row)}
               </Text>
             }
           />

@@ -1,9 +1,9 @@
 import { i18n } from '../../i18n';
 import { lightColors as colors } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { formatScore } from '../../utils/numbers';
 import { INK_COLORS, layOutAnnotations, NOTE_FONT_SIZE } from '../paper/annotationLayout';
 import { describeAmendment } from '../paper/describeAmendment';
+import { formatRowScore } from '../paper/formatRowScore';
 import { formatRowTitle } from '../paper/formatRowTitle';
 import { getAspectRatio, isSideways, type ViewablePage } from '../paper/pages';
 import { escapeHtml } from '../richText/renderRichTextHtml';
@@ -55,9 +55,9 @@ function buildTextCardHtml({ title, message }: { title: string; message: string 
   return `<div class="card"><div class="figure">${escapeHtml(title)}</div><div class="text">${escapeHtml(message)}</div></div>`;
 }
 
-function buildMarkHtml({ label, topicName, score, maxMarks }: SheetMarks['marks'][number]): string {
-  const title = `${escapeHtml(formatRowTitle(label))} <span class="secondary">${escapeHtml(topicName ?? '')}</span>`;
-  return `<div class="row mark"><span>${title}</span><span class="figure">${formatScore(score, maxMarks)}</span></div>`;
+function buildMarkHtml(row: SheetMarks['marks'][number]): string {
+  const title = `${escapeHtml(formatRowTitle(row.label))} <span class="secondary">${escapeHtml(row.topicName ?? '')}</span>`;
+  return `<div class="row mark"><span>${title}</span><span class="figure">${formatRowScore(row)}</span></div>`;
 }
 
 export function buildSheetHtml({ brand, sheet, result, pages }: SheetDocument): string {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi';
-import { buildSheetResult } from '../../../dev/fakeApi/rows/paper';
+import { buildSheetMarks, buildSheetResult } from '../../../dev/fakeApi/rows/paper';
 import { mockPickedFiles } from '../../../test/pagePickers';
 import { renderScreen } from '../../../test/render';
 import { PaperResultScreen } from './PaperResultScreen';
@@ -30,6 +30,16 @@ it('tells the candidate that a held result is awaited', async () => {
   await renderScreen(PaperResultScreen, { params, fakeApi });
 
   expect(await screen.findByText('Awaiting results')).toBeOnTheScreen();
+});
+
+it('shows an unchosen question as not chosen instead of scoring it 0', async () => {
+  const fakeApi = createFakeApi();
+  const marks = [{ ...buildSheetMarks().marks[0], score: 0, isUnchosen: true }];
+  fakeApi.setResponse('getSheetResult', buildSheetResult({ result: buildSheetMarks({ marks }) }));
+
+  await renderScreen(PaperResultScreen, { params, fakeApi });
+
+  expect(await screen.findByText('Not chosen')).toBeOnTheScreen();
 });
 
 it('embeds every page in the exported PDF', async () => {

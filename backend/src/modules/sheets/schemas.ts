@@ -95,7 +95,7 @@ const resultSchema = z.object({
   totalScore: z.number(),
   percent: z.number(),
   isPassed: z.boolean().nullable(),
-  marks: z.array(schemeRowSchema.extend({ score: z.number() })),
+  marks: z.array(schemeRowSchema.extend({ score: z.number(), isUnchosen: z.boolean() })),
   topicScores: z.array(
     z.object({ topicId: idSchema, name: z.string(), score: z.number(), totalMarks: z.number() }),
   ),
