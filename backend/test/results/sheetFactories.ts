@@ -45,7 +45,7 @@ export async function insertSheet(
     version: 1,
     requestId: id,
     totalScore: score,
-    marks: [{ label: '1a', maxMarks: 20, topicId: institute.topicId, score }],
+    marks: [{ label: '1a', maxMarks: 20, topicId: institute.topicId, score, isUnchosen: false }],
     topicScores: [{ topicId: institute.topicId, score, totalMarks: 20 }],
     comment: '',
     pageMarkups: [],

@@ -7,6 +7,7 @@ import {
   BottomSheet,
   Button,
   ErrorNotice,
+  FieldFrame,
   FormNumberField,
   FormSwitchRow,
   Notice,
@@ -59,17 +60,19 @@ export function AccommodationSheet({ detail: { exam, candidate }, visible, onClo
       ) : (
         <Text color="textSecondary">{t('monitor.accommodation.hint', { name: candidate.displayName })}</Text>
       )}
-      <SegmentedControl
-        label={t('monitor.accommodation.timeAllowed')}
-        options={TIME_FACTORS.map((value) => ({
-          value,
-          label: t('monitor.accommodation.factor', { factor: value }),
-        }))}
-        value={TIME_FACTORS.find((factor) => getExtraMinutes(factor) === extraTimeMin) ?? 0}
-        onChange={(factor) =>
-          form.setValue('extraTimeMin', getExtraMinutes(factor), { shouldValidate: true })
-        }
-      />
+      <FieldFrame label={t('monitor.accommodation.timeAllowed')}>
+        <SegmentedControl
+          label={t('monitor.accommodation.timeAllowed')}
+          options={TIME_FACTORS.map((value) => ({
+            value,
+            label: t('monitor.accommodation.factor', { factor: value }),
+          }))}
+          value={TIME_FACTORS.find((factor) => getExtraMinutes(factor) === extraTimeMin) ?? 0}
+          onChange={(factor) =>
+            form.setValue('extraTimeMin', getExtraMinutes(factor), { shouldValidate: true })
+          }
+        />
+      </FieldFrame>
       <FormNumberField
         control={form.control}
         name="extraTimeMin"

@@ -32,11 +32,11 @@ export function PerformanceSummary({
           <TrendChart points={trend} />
         </Card>
       )}
-      <Row gap="md" align="stretch">
+      <Row gap="md" align="stretch" wrap>
         {topicColumns
           .filter(({ topics }) => topics.length > 0)
           .map(({ title, topics, icon, color }) => (
-            <Card key={title} style={styles.fill}>
+            <Card key={title} style={styles.topicCard}>
               <Fact icon={icon} color={color} label={title} />
               <Stack gap="xs">
                 {topics.map(({ topicId, name, percent }) => (
@@ -63,4 +63,4 @@ export function PerformanceSummary({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ topicCard: { flexGrow: 1, flexBasis: 164 }, fill: { flex: 1 } });

@@ -102,7 +102,7 @@ async function readPaperColumns(
   const labels = [...new Set(rows.flatMap(({ marks }) => marks.map(({ label }) => label)))];
   const cells = rows.map(({ sheetId, marks }): [string, CsvCell[]] => [
     sheetId,
-    labels.map((label) => marks.find((row) => row.label === label)?.score ?? null),
+    labels.map((label) => marks.find((row) => row.label === label && !row.isUnchosen)?.score ?? null),
   ]);
   return { headers: labels.map((label) => `Question ${label}`), cellsByResultId: new Map(cells) };
 }

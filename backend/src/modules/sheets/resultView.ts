@@ -43,6 +43,7 @@ async function findResult(transaction: Transaction, sheetId: string): Promise<Sh
     isHeld: result.releasedAt === null,
     amendments: amendments.map((amendment) => ({
       ...amendment,
+      previousMarks: amendment.previousMarks.filter((row) => !row.isUnchosen),
       amendedByName: amendment.amendedByName ?? '',
     })),
   };
