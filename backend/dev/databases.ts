@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const INVALID_CATALOG_NAME = '3D000';
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
@@ -43,10 +44,15 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runStatement(
-    replaceDatabaseName(databaseUrl, 'postgres'),
-    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
-  );
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  const statement = `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)}`;
+  try {
+    await runStatement(maintenanceUrl, `${statement} WITH (FORCE)`);
+  } catch (error) {
+    // Only a superuser may force out an autovacuum worker. A plain DROP cancels it and waits.
+    if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE) throw error;
+    await runStatement(maintenanceUrl, statement);
+  }
 }
 
 /** One line that says what to do about a failed database setup, or undefined for any other error. */
@@ -56,7 +62,7 @@ export function describeSetupFailure(error: unknown, databaseUrl: string): strin
     ECONNREFUSED: `PostgreSQL is not running at ${host}: start it, or set DATABASE_URL to its address.`,
     '28P01': `PostgreSQL refused the password of "${username}": set DATABASE_URL to a working login (see README.md).`,
     '28000': `PostgreSQL has no login "${username}": create it (see README.md), or set DATABASE_URL to another.`,
-    '42501': `The login "${username}" needs more rights: run ALTER ROLE ${username} CREATEDB CREATEROLE.`,
+    [INSUFFICIENT_PRIVILEGE]: `The login "${username}" needs more rights: run ALTER ROLE ${username} CREATEDB CREATEROLE.`,
   };
   return adviceByCode[(error as NodeJS.ErrnoException).code ?? ''];
 }
